@@ -1,0 +1,29 @@
+import { PRIORITY_LABELS, STATUS_LABELS } from './tickets.js';
+
+export const EVENT_KINDS = ['created', 'comment', 'status', 'priority', 'assign', 'edit'];
+export const PLATFORM_NAMES = { chatA: 'Mattermost', chatB: 'Matrix' };
+export const PLATFORMS = Object.keys(PLATFORM_NAMES);
+
+export const authorOf = (event) => event.authorName ?? 'An alert rule';
+
+const changed = (field, labels, { from, to }) =>
+  `changed the ${field} from ${labels[from]} to ${labels[to]}`;
+
+const EDITS = {
+  title: ({ to }) => `changed the title to “${to}”`,
+  description: ({ to }) => (to ? 'changed the description' : 'removed the description'),
+  siteId: ({ to, toName }) => (to ? `changed the site to ${toName}` : 'removed the site'),
+};
+
+const ACTIONS = {
+  created: () => 'opened the ticket',
+  comment: () => 'commented',
+  status: (event) => changed('status', STATUS_LABELS, event),
+  priority: (event) => changed('priority', PRIORITY_LABELS, event),
+  assign: ({ to, toName, fromName }) =>
+    to ? `assigned the ticket to ${toName}` : `unassigned ${fromName}`,
+  edit: (event) => EDITS[event.text](event),
+};
+
+/** Who did what, for the timeline and for chat. It holds people's text, so show it as text. */
+export const describeEvent = (event) => `${authorOf(event)} ${ACTIONS[event.kind](event)}`;
