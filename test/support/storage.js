@@ -1,0 +1,85 @@
+import { randomBytes } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import pg from 'pg';
+import { onCleanup } from './cleanup.js';
+
+const POSTGRES_URL = process.env.TEST_DATABASE_URL;
+
+export const ENGINE = POSTGRES_URL ? 'postgres' : 'sqlite';
+
+/** Options for a test that needs several processes on one database. */
+export const POSTGRES_ONLY = { skip: ENGINE !== 'postgres' && 'needs TEST_DATABASE_URL' };
+
+const BIGINT = 20;
+const types = {
+  getTypeParser: (type, format) =>
+    type === BIGINT ? Number : pg.types.getTypeParser(type, format),
+};
+
+async function queryPostgres(connectionString, statement, values = []) {
+  const client = new pg.Client({ connectionString, types });
+  await client.connect();
+  try {
+    let position = 0;
+    const numbered = statement.replaceAll('?', () => `$${++position}`);
+    return (await client.query(numbered, values)).rows;
+  } finally {
+    await client.end();
+  }
+}
+
+async function querySqlite(file, statement, values = []) {
+  const connection = new Sqlite(file, { fileMustExist: true });
+  try {
+    connection.pragma('foreign_keys = ON');
+    const prepared = connection.prepare(statement);
+    if (prepared.reader) return prepared.all(values);
+    prepared.run(values);
+    return [];
+  } finally {
+    connection.close();
+  }
+}
+
+async function createPostgres(t) {
+  const name = `test_${randomBytes(8).toString('hex')}`;
+  await queryPostgres(POSTGRES_URL, `create database ${name}`);
+  onCleanup(t, () => queryPostgres(POSTGRES_URL, `drop database ${name} with (force)`));
+  const url = new URL(POSTGRES_URL);
+  url.pathname = `/${name}`;
+  return {
+    env: { DATABASE_URL: url.href },
+    query: (statement, values) => queryPostgres(url.href, statement, values),
+    listTables: `select tablename as name from pg_tables where schemaname = 'public'`,
+  };
+}
+
+const createSqlite = (dataDir) => ({
+  env: {},
+  query: (statement, values) => querySqlite(join(dataDir, 'survey-feedback.db'), statement, values),
+  listTables: `select name from sqlite_master where type = 'table'`,
+});
+
+/**
+ * An empty place for a server's data, removed with `t`: the settings that name it, and raw access
+ * that goes round the server. `query` takes `?` placeholders on both engines.
+ */
+export async function createStorage(t) {
+  const dataDir = await mkdtemp(join(tmpdir(), 'survey-feedback-test-'));
+  onCleanup(t, () => rm(dataDir, { recursive: true, force: true }));
+  const { env, query, listTables } = POSTGRES_URL ? await createPostgres(t) : createSqlite(dataDir);
+  const tables = async () => (await query(listTables)).map(({ name }) => name).sort();
+  const rows = (table) => query(`select * from "${table}"`);
+
+  /** Every row of every table, by table name. */
+  async function dump() {
+    const everything = {};
+    for (const table of await tables()) everything[table] = await rows(table);
+    return everything;
+  }
+
+  return { env: { DATA_DIR: dataDir, ...env }, dataDir, query, tables, rows, dump };
+}
