@@ -1,0 +1,102 @@
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+
+const noImports = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
+
+const OUTSIDE_SERVER = {
+  regex: '^(\\.\\./)+(mobile|scripts|test|bench)/',
+  message: 'The installed server holds only server/ and domain/.',
+};
+const DRIVERS = {
+  regex: '^(pg|better-sqlite3|@socket\\.io/postgres-adapter)(/|$)',
+  message: 'Only server/db knows which engine runs.',
+};
+const ROUTES = {
+  regex: '[/-]routes\\.js$',
+  message: 'Imports point one way: routes, operations, queries, db.',
+};
+const OPERATIONS = { ...ROUTES, regex: '[/-]operations\\.js$' };
+const UNSCOPED_QUERIES = [
+  ...['selectFrom', 'insertInto', 'updateTable', 'deleteFrom', 'mergeInto', 'replaceInto'],
+  ...['innerJoin', 'leftJoin', 'rightJoin', 'fullJoin', 'crossJoin'],
+  ...['innerJoinLateral', 'leftJoinLateral', 'crossJoinLateral'],
+].map((property) => ({
+  property,
+  message: 'Outside server/db, use the organisation-bound handle, which cannot miss its filter.',
+}));
+
+export default defineConfig([
+  globalIgnores(['mobile/{dist,.expo,android,ios}/']),
+  js.configs.recommended,
+  {
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      'prefer-const': 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+    },
+  },
+
+  {
+    files: ['*.js', '{server,scripts,test,bench}/**'],
+    languageOptions: { globals: globals.nodeBuiltin },
+  },
+  // These hold functions that run in the page.
+  { files: ['test/browser/**', 'bench/**'], languageOptions: { globals: globals.browser } },
+
+  {
+    files: ['domain/**'],
+    rules: noImports(
+      { regex: '^(?!zod$|\\.)', message: 'The rules run on phone and server alike: zod only.' },
+      { regex: '^(\\.\\./)+(server|mobile)/', message: 'The rules depend on neither side.' },
+    ),
+  },
+
+  {
+    files: ['server/**'],
+    ignores: ['server/db/**'],
+    rules: {
+      ...noImports(OUTSIDE_SERVER, DRIVERS, ROUTES),
+      'no-restricted-properties': ['error', ...UNSCOPED_QUERIES],
+    },
+  },
+  { files: ['server/http/**', 'server/**/*routes.js'], rules: noImports(OUTSIDE_SERVER, DRIVERS) },
+  {
+    files: ['server/**/*queries.js'],
+    rules: noImports(OUTSIDE_SERVER, DRIVERS, ROUTES, OPERATIONS),
+  },
+  {
+    files: ['server/db/**'],
+    rules: noImports(OUTSIDE_SERVER, {
+      regex:
+        '^(\\.\\./)+(http|realtime|accounts|sites|surveys|responses|kpis|alerts|tickets|chat)/',
+      message: 'The database layer knows no feature.',
+    }),
+  },
+
+  {
+    files: ['mobile/**/*.{js,jsx}'],
+    extends: [expo],
+    settings: {
+      'import/resolver': { typescript: { project: `${import.meta.dirname}/mobile/jsconfig.json` } },
+    },
+    rules: noImports({ regex: '^(\\.\\./)+server/', message: 'The app shares only domain/.' }),
+  },
+  {
+    files: ['mobile/src/{data,stores,utils}/**/*.{js,jsx}'],
+    rules: noImports({
+      regex: '^(@/|(\\.\\./)+)(screens|components|server)/',
+      message: 'Screens use data and stores, never the other way round.',
+    }),
+  },
+  { files: ['mobile/*.js'], languageOptions: { globals: globals.node } },
+  {
+    files: [
+      'mobile/**/*.test.{js,jsx}',
+      'mobile/{test,__mocks__}/**/*.{js,jsx}',
+      'mobile/jest*.js',
+    ],
+    languageOptions: { globals: { ...globals.jest, ...globals.node } },
+  },
+]);

@@ -1,0 +1,55 @@
+import assert from 'node:assert/strict';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { startTestServer } from '../../support/server.js';
+import { launchChromium } from './chromium.js';
+import { recordNotifications } from './notifications.js';
+
+export const webRoot = path.resolve(
+  process.env.WEB_BUILD ?? path.join(import.meta.dirname, '../../../mobile/dist'),
+);
+
+// Chromium logs every refused or failed request, and tests cause those on purpose.
+const FAILED_REQUEST = /^(Failed to load resource|WebSocket connection to)/;
+
+export async function signIn(page, { email, password }) {
+  const button = page.getByRole('button', { name: 'Sign in', exact: true });
+  await page.getByLabel('Email', { exact: true }).fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await button.click();
+  await page.getByLabel('Password', { exact: true }).waitFor({ state: 'hidden' });
+}
+
+/**
+ * A real server with the web build, and `open` for phone-sized pages on it, each with its own
+ * storage. The test fails if any page throws or logs an error.
+ */
+export async function startApp(t, serverOptions = {}) {
+  assert.ok(existsSync(path.join(webRoot, 'index.html')), `There is no web build in ${webRoot}`);
+  const browser = await launchChromium();
+  t.after(() => browser.close());
+  const server = await startTestServer(t, { webRoot, ...serverOptions });
+  const errors = [];
+  t.after(() => assert.deepEqual(errors, []));
+
+  async function open({ as, url = server.url, notifications = 'granted', ...device } = {}) {
+    const page = await browser.newPage({
+      viewport: { width: 390, height: 844 },
+      locale: 'en-GB',
+      timezoneId: 'UTC',
+      reducedMotion: 'reduce',
+      ...device,
+    });
+    page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+    page.on('console', (message) => {
+      const text = message.text();
+      if (message.type() === 'error' && !FAILED_REQUEST.test(text)) errors.push(text);
+    });
+    await page.addInitScript(recordNotifications, notifications);
+    await page.goto(`${url}/app/`);
+    if (as) await signIn(page, as);
+    return page;
+  }
+
+  return { server, open };
+}

@@ -1,0 +1,19 @@
+import assert from 'node:assert/strict';
+import path from 'node:path';
+import axe from 'axe-core';
+
+/** Fails on any serious or critical accessibility violation in what the page now shows. */
+export async function assertAccessible(page) {
+  await page.evaluate(axe.source);
+  const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
+  const serious = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
+  assert.deepEqual(serious, []);
+}
+
+/** Saves NAME.png in the folder that SCREENSHOTS names. Without that setting it saves nothing. */
+export async function screenshot(page, name) {
+  if (!process.env.SCREENSHOTS) return;
+  await page.screenshot({ path: path.join(process.env.SCREENSHOTS, `${name}.png`) });
+}
