@@ -8,8 +8,8 @@ import { createStorage } from './storage.js';
 
 const CLI = fileURLToPath(new URL('../../server/cli.js', import.meta.url));
 
-function launch(args, env) {
-  const child = spawn(process.execPath, [CLI, ...args], { env, stdio: ['ignore', 'pipe', 'pipe'] });
+function launch(args, env, cli = CLI) {
+  const child = spawn(process.execPath, [cli, ...args], { env, stdio: ['ignore', 'pipe', 'pipe'] });
   const printed = { stdout: '', stderr: '' };
   for (const stream of ['stdout', 'stderr']) {
     child[stream].setEncoding('utf8').on('data', (chunk) => (printed[stream] += chunk));
@@ -49,7 +49,7 @@ export async function startServerProcess(t, options = {}) {
     /** Starts on the same database and port as before, with any settings changed. */
     async start(changes) {
       environment = { ...environment, ...changes };
-      running = launch([], environment);
+      running = launch([], environment, options.cli);
       server.url = await addressOf(running);
       environment.PORT = new URL(server.url).port;
     },
