@@ -1,0 +1,3 @@
+// In this order: zod reads its settings when a schema is made.
+import './src/utils/configure-zod';
+import 'expo-router/entry';

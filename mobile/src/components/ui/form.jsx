@@ -1,0 +1,110 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { createContext, useContext } from 'react';
+import {
+  FormProvider,
+  useController,
+  useForm,
+  useFormContext,
+  useFormState,
+} from 'react-hook-form';
+import { View } from 'react-native';
+import { Button } from './button';
+import { useConfirm } from './confirm';
+import { Notice } from './notice';
+import { TextField } from './text-field';
+
+const Submit = createContext(null);
+
+/** A form that checks itself with the same `domain/` schema as the server. */
+export const useSchemaForm = (schema, defaultValues) =>
+  useForm({ resolver: zodResolver(schema), defaultValues });
+
+/** Puts each of the server's reasons beside its field, and anything else above the form. */
+function showRefusal(form, error) {
+  const placed = Object.entries(error.fields ?? {}).filter(([name]) => name in form.getValues());
+  for (const [name, message] of placed) form.setError(name, { message });
+  if (placed.length === 0) form.setError('root', { message: error.message });
+}
+
+function DiscardGuard() {
+  const navigation = useNavigation();
+  const { isDirty, isSubmitting } = useFormState();
+  const [confirm, dialog] = useConfirm();
+  usePreventRemove(isDirty && !isSubmitting, async ({ data }) => {
+    const discard = await confirm({
+      title: 'Discard your changes?',
+      message: 'What you entered here has not been saved.',
+      action: 'Discard',
+      cancel: 'Keep editing',
+      danger: true,
+    });
+    if (discard) navigation.dispatch(data.action);
+  });
+  return dialog;
+}
+
+/** `onSubmit` gets the parsed values. If it throws, the form says why and keeps what was typed. */
+export function Form({ form, onSubmit, guard = true, children }) {
+  const { errors, isSubmitting } = useFormState({ control: form.control });
+  const submit = form.handleSubmit(async (values) => {
+    try {
+      await onSubmit(values);
+      form.reset(form.getValues());
+    } catch (error) {
+      showRefusal(form, error);
+    }
+  });
+  return (
+    <FormProvider {...form}>
+      <Submit.Provider value={() => isSubmitting || submit()}>
+        <View className="gap-4">
+          {errors.root && <Notice tone="bad">{errors.root.message}</Notice>}
+          {children}
+        </View>
+        {guard && <DiscardGuard />}
+      </Submit.Provider>
+    </FormProvider>
+  );
+}
+
+/** A text field of the enclosing Form. Return moves to the field named by `next`, or submits. */
+export function FormField({ name, next, ...props }) {
+  const { setFocus } = useFormContext();
+  const submit = useContext(Submit);
+  const { field, fieldState } = useController({ name });
+  const returnKey = {
+    enterKeyHint: next ? 'next' : 'done',
+    submitBehavior: next ? 'submit' : 'blurAndSubmit',
+    onSubmitEditing: next ? () => setFocus(next) : submit,
+  };
+  return (
+    <TextField
+      ref={field.ref}
+      value={String(field.value ?? '')}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      error={fieldState.error?.message}
+      {...(!props.multiline && returnKey)}
+      {...props}
+    />
+  );
+}
+
+/** Binds any control that takes `value`, `onChange` and `error` to the enclosing Form. */
+export function FormControl({ name, as: Control, ...props }) {
+  const { field, fieldState } = useController({ name });
+  return (
+    <Control
+      value={field.value}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+      {...props}
+    />
+  );
+}
+
+export function SubmitButton(props) {
+  const { isSubmitting } = useFormState();
+  return <Button busy={isSubmitting} onPress={useContext(Submit)} {...props} />;
+}

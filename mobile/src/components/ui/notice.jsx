@@ -1,0 +1,34 @@
+import { View } from 'react-native';
+import { classes, TONES } from '@/theme';
+import { Icon } from './icon';
+import { Text } from './text';
+
+const ICONS = {
+  accent: 'information-outline',
+  quiet: 'information-outline',
+  good: 'check-circle-outline',
+  caution: 'alert-outline',
+  bad: 'alert-circle-outline',
+};
+const ROLES = { bad: 'alert', good: 'status' };
+
+/** A message in a tinted box. `action` goes under the text. */
+export function Notice({ tone = 'accent', icon = ICONS[tone], action, className, children }) {
+  return (
+    <View className={classes('flex-row gap-2.5 rounded-card p-3', TONES[tone].tint, className)}>
+      <Icon name={icon} size={18} tone={tone} />
+      <View className="flex-1 items-start gap-2">
+        <Text variant="detail" tone={tone} role={ROLES[tone]} className="w-full">
+          {children}
+        </Text>
+        {action}
+      </View>
+    </View>
+  );
+}
+
+/** Says why the latest of these writes failed, if it did. */
+export function Failure({ of }) {
+  const { error } = [of].flat().reduce((a, b) => (b.submittedAt > a.submittedAt ? b : a));
+  return error && <Notice tone="bad">{error.message}</Notice>;
+}

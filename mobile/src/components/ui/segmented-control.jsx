@@ -1,0 +1,45 @@
+import { View } from 'react-native';
+import { classes } from '@/theme';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+const LOOKS = {
+  page: { track: 'bg-quiet-tint', thumb: 'bg-primary', on: 'white', off: 'quiet' },
+  gradient: { track: 'bg-deep', thumb: 'bg-card', on: 'accent', off: 'white' },
+};
+
+/** One of a few choices. `options` are `{ value, label }`. */
+export function SegmentedControl({ label, options, value, onChange, on = 'page' }) {
+  const look = LOOKS[on];
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={classes('flex-row rounded-full', look.track)}
+    >
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={chosen}
+            onPress={() => onChange(option.value)}
+            className="min-h-11 flex-1 p-1"
+          >
+            <View
+              className={classes(
+                'grow items-center justify-center rounded-full px-1',
+                chosen && look.thumb,
+              )}
+            >
+              <Text variant="label" tone={chosen ? look.on : look.off} className="text-center">
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

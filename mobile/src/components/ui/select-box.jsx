@@ -1,0 +1,24 @@
+import { View } from 'react-native';
+import { fieldBox } from './field';
+import { Icon } from './icon';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+/** Looks like a text field, and opens a list or a calendar. */
+export function SelectBox({ label, text, placeholder, icon, error, ...props }) {
+  return (
+    <Touchable
+      aria-label={`${label}: ${text ?? placeholder}`}
+      className={fieldBox({ error })}
+      {...props}
+    >
+      {icon && <Icon name={icon} />}
+      <Text tone={text ? 'ink' : 'quiet'} numberOfLines={1} className="flex-1">
+        {text ?? placeholder}
+      </Text>
+      <View className="pr-3">
+        <Icon name="chevron-down" />
+      </View>
+    </Touchable>
+  );
+}
