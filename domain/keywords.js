@@ -1,5 +1,5 @@
 // Marks on other scripts make different letters (й, ガ), so only Latin and Greek ones go.
-const ACCENTED = /([A-Za-z\u00c0-\u024f\u0370-\u03ff])[\u0300-\u036f]+/g;
+const ACCENTED = /([A-Za-z\u00c0-\u02af\u0370-\u03ff])[\u0300-\u036f]+/g;
 // Unicode gives these no decomposition, and the last sigma of a word has its own form.
 const PLAIN_LETTERS = { ø: 'o', ł: 'l', đ: 'd', ħ: 'h', ŧ: 't', ς: 'σ' };
 
