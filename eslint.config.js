@@ -39,7 +39,7 @@ export default defineConfig([
   },
 
   {
-    files: ['*.js', '{server,scripts,test,bench}/**'],
+    files: ['*.js', '{server,scripts,test,bench}/**/*.js', 'mobile/assets/*.mjs'],
     languageOptions: { globals: globals.nodeBuiltin },
   },
   // These hold functions that run in the page.

@@ -45,7 +45,7 @@ const hash = hashOfSources();
 
 if (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== hash) {
   console.log('Building the web app.');
-  runExpo(['export', '--platform', 'web', '--max-workers', '2', '--output-dir', output]);
+  await runExpo(['export', '--platform', 'web', '--max-workers', '2', '--output-dir', output]);
   for (const name of readdirSync(output, { recursive: true })) {
     if (COMPRESSIBLE.test(name)) compress(path.join(output, name));
   }

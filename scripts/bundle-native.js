@@ -8,4 +8,4 @@ const platforms = ['--platform', 'android', '--platform', 'ios'];
 // Hermes has no compiler for Linux on Arm.
 const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
 
-runExpo(['export', ...platforms, ...bytecode, '--output-dir', output]);
+await runExpo(['export', ...platforms, ...bytecode, '--output-dir', output]);

@@ -1,23 +1,23 @@
 // These scripts run before anything is installed, so they use only what comes with Node.
-import { spawnSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
 export const ROOT = path.resolve(import.meta.dirname, '..');
 export const MOBILE = path.join(ROOT, 'mobile');
 
-/** Runs Node on this terminal, and ends the calling script if it fails. */
-export function runNode(args, { cwd = ROOT, env = {} } = {}) {
+/** Runs Node on this terminal. Its failure ends the calling script, and so the other way round. */
+export async function runNode(args, { cwd = ROOT, env = {} } = {}) {
   const options = { cwd, env: { ...process.env, ...env }, stdio: 'inherit' };
-  const { status } = spawnSync(process.execPath, args, options);
-  if (status !== 0) process.exit(status ?? 1);
+  const child = spawn(process.execPath, args, options);
+  process.on('exit', () => child.kill());
+  const [code] = await once(child, 'exit');
+  if (code !== 0) process.exit(code ?? 1);
 }
 
-/** The path of a file in one of the app's packages. */
-export const mobileTool = (name) => createRequire(path.join(MOBILE, 'package.json')).resolve(name);
-
-export const runExpo = (args, env) =>
-  runNode([mobileTool('expo/bin/cli'), ...args], {
-    cwd: MOBILE,
-    env: { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', ...env },
-  });
+export function runExpo(args, env) {
+  const expo = createRequire(path.join(MOBILE, 'package.json')).resolve('expo/bin/cli');
+  const quiet = { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' };
+  return runNode([expo, ...args], { cwd: MOBILE, env: { ...quiet, ...env } });
+}

@@ -17,4 +17,4 @@ const files = given.filter((argument) => !isFlag(argument)).flatMap(testsIn);
 
 // The limit is for a whole file, and only turns a hang into a failure.
 const defaults = ['--test-reporter=spec', '--test-timeout=900000'];
-runNode(['--test', ...defaults, ...given.filter(isFlag), ...files]);
+await runNode(['--test', ...defaults, ...given.filter(isFlag), ...files]);
