@@ -1,0 +1,102 @@
+import { setTimeout as delay } from 'node:timers/promises';
+import { OperatorError } from '../problems.js';
+import { createLookups } from './lookups.js';
+import { migrate, requireKnownSchema } from './migrate.js';
+import { openPostgres } from './postgres.js';
+import { readScope, writeScope } from './scope.js';
+import { openSqlite } from './sqlite.js';
+
+const JOB_RETRY_MS = 1000;
+
+async function openEngine({ databaseUrl, dataDir }, create, log) {
+  let engine;
+  try {
+    engine = databaseUrl ? openPostgres({ databaseUrl, log }) : openSqlite({ dataDir, create });
+    await (create ? migrate(engine) : requireKnownSchema(engine));
+    return engine;
+  } catch (error) {
+    await engine?.close();
+    if (error instanceof OperatorError) throw error;
+    const setting = databaseUrl ? 'DATABASE_URL' : `DATA_DIR ${dataDir}`;
+    throw new OperatorError(`${setting} cannot be opened: ${error.message || error.code}`);
+  }
+}
+
+/** Runs the tasks of one key in turn. */
+function createTurns() {
+  const lastOf = new Map();
+  function take(key, task) {
+    const result = (lastOf.get(key) ?? Promise.resolve()).then(task);
+    const forget = () => lastOf.get(key) === settled && lastOf.delete(key);
+    const settled = result.then(forget, forget);
+    lastOf.set(key, settled);
+    return result;
+  }
+  return { take, finished: () => Promise.all(lastOf.values()) };
+}
+
+/** `create` also migrates; without it the database must exist. `onCommit` gets announcements. */
+export async function openDatabase(settings, { create, clock, log, onCommit = () => {} }) {
+  const engine = await openEngine(settings, create, log);
+  // Waiting here rather than on the row lock keeps one busy organisation from filling the pool.
+  const turns = createTurns();
+  const stopping = new AbortController();
+  const jobs = [];
+
+  async function commit(orgId, work, prepare) {
+    const { result, announcements } = await engine.transaction(async (trx) => {
+      await prepare?.(trx);
+      const organisation = await engine
+        .lockRow(trx.selectFrom('organisations').selectAll().where('id', '=', orgId))
+        .executeTakeFirstOrThrow();
+      const { tx, finish } = writeScope(trx, organisation, Math.floor(clock()));
+      return { result: await work(tx), announcements: await finish() };
+    });
+    if (announcements.length > 0) onCommit(orgId, announcements);
+    return result;
+  }
+
+  async function keepLeading(name, job) {
+    const { signal } = stopping;
+    while (!signal.aborted) {
+      try {
+        await engine.whileLeader(name, job, signal);
+      } catch (err) {
+        if (!signal.aborted) log.warn({ err }, `The ${name} job stopped and will start again`);
+      }
+      await delay(JOB_RETRY_MS, null, { signal }).catch(() => {});
+    }
+  }
+
+  async function stopJobs() {
+    stopping.abort();
+    await Promise.all(jobs);
+  }
+
+  return {
+    location: engine.location,
+    lookups: createLookups(engine.kysely),
+    read: (orgId) => readScope(engine.kysely, orgId),
+
+    /** Runs `work(tx)` under the organisation's lock, and resolves once it is on disk. */
+    write: (orgId, work) => turns.take(orgId, () => commit(orgId, work)),
+
+    createOrganisation: (row, work) =>
+      commit(row.id, work, (trx) => trx.insertInto('organisations').values(row).execute()),
+
+    /** Keeps `job(signal)` running in exactly one process. It must end when `signal` aborts. */
+    lead: (name, job) => void jobs.push(keepLeading(name, job)),
+
+    stopJobs,
+    isUnavailable: engine.isUnavailable,
+    isMissingParent: engine.isMissingParent,
+    linkProcesses: engine.linkProcesses,
+    backup: engine.backup,
+
+    async close() {
+      await stopJobs();
+      await turns.finished();
+      await engine.close();
+    },
+  };
+}

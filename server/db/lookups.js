@@ -1,0 +1,38 @@
+/** The look-ups that cross organisations, because they are how the organisation is found. */
+export function createLookups(kysely) {
+  const rowWhere = (table, column) => (value) =>
+    kysely.selectFrom(table).selectAll().where(column, '=', value).executeTakeFirst();
+
+  return {
+    organisationById: rowWhere('organisations', 'id'),
+    memberByEmail: rowWhere('members', 'email'),
+    inviteByCodeHash: rowWhere('invites', 'codeHash'),
+    resetByCodeHash: rowWhere('reset_codes', 'codeHash'),
+    surveyByIntakeKey: rowWhere('surveys', 'intakeKey'),
+
+    /** The member's columns, with the session's and what reads need of the organisation. */
+    sessionByTokenHash: (tokenHash) =>
+      kysely
+        .selectFrom('sessions')
+        .innerJoin('members', (join) =>
+          join
+            .onRef('members.orgId', '=', 'sessions.orgId')
+            .onRef('members.id', '=', 'sessions.memberId'),
+        )
+        .innerJoin('organisations', 'organisations.id', 'sessions.orgId')
+        .selectAll('members')
+        .select(['lastUsedAt', 'timeZone', 'countsGeneration', 'lastResponseSeq'])
+        .where('tokenHash', '=', tokenHash)
+        .executeTakeFirst(),
+
+    enabledRulesOfTypes: (types) =>
+      kysely
+        .selectFrom('alert_rules')
+        .select(['orgId', 'id'])
+        .where('enabled', '=', 1)
+        .where('type', 'in', types)
+        .orderBy('orgId')
+        .orderBy('number')
+        .execute(),
+  };
+}

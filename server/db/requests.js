@@ -1,0 +1,39 @@
+// What makes a write with a requestId safe to repeat.
+import { digest } from '../digest.js';
+import { conflict } from '../problems.js';
+
+const withSortedKeys = (_key, value) =>
+  value?.constructor === Object
+    ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)))
+    : value;
+
+/** `ownerId` is the survey or member whose ids must not clash. */
+export const describeRequest = (ownerId, requestId, content) => ({
+  requestKey: `${ownerId}:${requestId}`,
+  fingerprint: digest(JSON.stringify(content, withSortedKeys)).slice(0, 22),
+});
+
+/** Loads what is known of these requests. Call `save` before the transaction ends. */
+export async function openRequestLog(tx, requests) {
+  const keys = requests.map((request) => request.requestKey);
+  const rows =
+    keys.length > 0
+      ? await tx.select('requests').selectAll().where('requestKey', 'in', keys).execute()
+      : [];
+  const known = new Map(rows.map((row) => [row.requestKey, row]));
+  const added = [];
+
+  return {
+    /** The id of the record that this request wrote before, if it is a repeat. */
+    earlierRecordId({ requestKey, fingerprint }) {
+      const earlier = known.get(requestKey);
+      if (!earlier || earlier.fingerprint === fingerprint) return earlier?.recordId;
+      throw conflict('This requestId was already used with different content');
+    },
+    remember(request, recordId) {
+      added.push({ ...request, recordId });
+      known.set(request.requestKey, added.at(-1));
+    },
+    save: () => tx.insert('requests', added),
+  };
+}

@@ -1,0 +1,101 @@
+import { existsSync, mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import Database from 'better-sqlite3';
+import { Kysely, SqliteDialect } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import { OperatorError } from '../problems.js';
+
+/** Writes that queue up during one turn of the event loop share a commit, and so one disk sync. */
+function groupCommits(kysely, sqlite) {
+  let waiting = [];
+
+  async function attempt(work, connection) {
+    sqlite.exec('savepoint work');
+    try {
+      const result = await work(connection);
+      sqlite.exec('release work');
+      return { result };
+    } catch (error) {
+      // After a full disk SQLite has already rolled everything back.
+      if (!sqlite.inTransaction) throw error;
+      sqlite.exec('rollback to work; release work');
+      return { error };
+    }
+  }
+
+  async function commit(group, connection) {
+    sqlite.exec('begin immediate');
+    try {
+      for (const entry of group) entry.outcome = await attempt(entry.work, connection);
+      sqlite.exec('commit');
+    } finally {
+      if (sqlite.inTransaction) sqlite.exec('rollback');
+    }
+  }
+
+  async function flush() {
+    const group = waiting;
+    waiting = [];
+    try {
+      await kysely.connection().execute((connection) => commit(group, connection));
+    } catch (error) {
+      for (const entry of group) entry.outcome = { error };
+    }
+    for (const { outcome, resolve, reject } of group) {
+      if (outcome.error) reject(outcome.error);
+      else resolve(outcome.result);
+    }
+  }
+
+  return (work) =>
+    new Promise((resolve, reject) => {
+      if (waiting.push({ work, resolve, reject }) === 1) setImmediate(flush);
+    });
+}
+
+export function openSqlite({ dataDir, create }) {
+  const file = join(dataDir, 'survey-feedback.db');
+  if (create) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  else if (!existsSync(file)) throw new OperatorError(`There is no database at ${file}`);
+
+  const sqlite = new Database(file);
+  sqlite.pragma('journal_mode = WAL');
+  sqlite.pragma('synchronous = FULL'); // WAL's default does not sync each commit.
+  sqlite.pragma('foreign_keys = ON');
+  sqlite.pragma('secure_delete = FAST');
+  sqlite.pragma('cache_size = -32000');
+
+  const statements = new LRUCache({
+    maxSize: 500_000,
+    sizeCalculation: (_statement, text) => text.length,
+    memoMethod: (text) => sqlite.prepare(text),
+  });
+  const database = { prepare: (text) => statements.memo(text), close: () => sqlite.close() };
+  const kysely = new Kysely({ dialect: new SqliteDialect({ database }) });
+
+  return {
+    kysely,
+    location: file,
+    transaction: groupCommits(kysely, sqlite),
+    // One writer runs at a time, so there is nothing more to lock.
+    lockRow: (query) => query,
+    lockSchema: async () => {},
+    schema: {
+      text: 'text',
+      compact: 'without rowid',
+      appendOnly: (table) =>
+        ['update', 'delete'].map(
+          (action) => `create trigger ${table}_no_${action} before ${action} on ${table}
+            begin select raise(abort, '${table} is append-only'); end`,
+        ),
+      extras: [],
+    },
+    isUnavailable: (error) => /^SQLITE_(FULL|IOERR|BUSY|CANTOPEN|READONLY)/.test(error.code),
+    isMissingParent: (error) => error.code === 'SQLITE_CONSTRAINT_FOREIGNKEY',
+    whileLeader: (_name, job, signal) => job(signal),
+    linkProcesses: async () => null,
+    // One step, so that the running server's writes cannot keep restarting the copy.
+    backup: (target) => sqlite.backup(target, { progress: ({ totalPages }) => totalPages }),
+    close: () => kysely.destroy().finally(database.close),
+  };
+}

@@ -1,0 +1,1 @@
+export const isoTime = (ms) => (ms === null ? null : new Date(ms).toISOString());
