@@ -1,0 +1,30 @@
+import { kpiQuery, siteKpiQuery, trendQuery } from '../../domain/inputs/queries.js';
+import { kpis, pageOf, siteKpi, trend } from '../http/replies.js';
+import { listSiteKpis, readKpis, readTrend } from './figures.js';
+
+export const kpiRoutes = [
+  {
+    route: 'GET /kpis',
+    summary: 'NPS, CSAT and eNPS for a period, against the period before',
+    access: 'monitor',
+    query: kpiQuery,
+    reply: { 200: kpis },
+    handler: ({ db, organisation, query, now }) => readKpis(db, organisation, query, now),
+  },
+  {
+    route: 'GET /kpis/trend',
+    summary: 'One KPI by day or week, and its distribution of scores',
+    access: 'monitor',
+    query: trendQuery,
+    reply: { 200: trend },
+    handler: ({ db, organisation, query, now }) => readTrend(db, organisation, query, now),
+  },
+  {
+    route: 'GET /kpis/sites',
+    summary: 'One KPI by site, lowest first',
+    access: 'monitor',
+    query: siteKpiQuery,
+    reply: { 200: pageOf(siteKpi) },
+    handler: ({ db, organisation, query, now }) => listSiteKpis(db, organisation, query, now),
+  },
+];

@@ -1,0 +1,47 @@
+import { archivableQuery } from '../../domain/inputs/queries.js';
+import { surveyChanges, surveyInput } from '../../domain/inputs/surveys.js';
+import { pageOf, survey, surveyWithSites } from '../http/replies.js';
+import { createSurvey, getSurvey, listSurveys, rotateIntakeKey, updateSurvey } from './surveys.js';
+
+export const surveyRoutes = [
+  {
+    route: 'GET /surveys',
+    summary: 'List surveys by name',
+    access: 'monitor',
+    query: archivableQuery,
+    reply: { 200: pageOf(survey) },
+    handler: ({ db, query, member }) => listSurveys(db, query, member),
+  },
+  {
+    route: 'GET /surveys/:id',
+    summary: 'One survey, with the names of its sites',
+    access: 'monitor',
+    reply: { 200: surveyWithSites },
+    handler: ({ db, params, member }) => getSurvey(db, params.id, member),
+  },
+  {
+    route: 'POST /surveys',
+    summary: 'Create a survey and its intake key',
+    access: 'administer',
+    body: surveyInput,
+    reply: { 201: surveyWithSites, 200: surveyWithSites },
+    handler: ({ writeOnce, body, member }) =>
+      writeOnce((tx) => createSurvey(tx, body, member), getSurvey),
+  },
+  {
+    route: 'PATCH /surveys/:id',
+    summary: 'Edit, archive or restore a survey',
+    access: 'administer',
+    body: surveyChanges,
+    reply: { 200: surveyWithSites },
+    handler: ({ writeOnce, params, body, member }) =>
+      writeOnce((tx) => updateSurvey(tx, params.id, body, member), getSurvey),
+  },
+  {
+    route: 'POST /surveys/:id/rotate-key',
+    summary: 'Replace the intake key; the old one stops working',
+    access: 'administer',
+    reply: { 200: surveyWithSites },
+    handler: ({ write, params, member }) => write((tx) => rotateIntakeKey(tx, params.id, member)),
+  },
+];

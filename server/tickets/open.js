@@ -1,0 +1,87 @@
+import { referencedName, rowById } from '../db/names.js';
+import { newRisingId } from '../ids.js';
+import { unknownId } from '../problems.js';
+import { changeableColumns } from './columns.js';
+import { recordEvents } from './events.js';
+import { toTicket } from './queries.js';
+
+export const newTicketId = (tx) => newRisingId('t', tx.now);
+
+const UNSET = {
+  assigneeId: null,
+  siteId: null,
+  siteName: null,
+  surveyId: null,
+  responseId: null,
+  alertId: null,
+  resolvedAt: null,
+};
+
+const toRow = (ticket) => ({
+  ...changeableColumns(ticket),
+  id: ticket.id,
+  number: ticket.number,
+  surveyId: ticket.surveyId,
+  responseId: ticket.responseId,
+  alertId: ticket.alertId,
+  createdBy: ticket.createdBy,
+  createdAt: ticket.createdAt,
+});
+
+/** Drafts have an id, and carry the names of their site and assignee. */
+export async function openTickets(tx, drafts, author) {
+  if (drafts.length === 0) return [];
+  const tickets = drafts.map((draft) => ({
+    ...UNSET,
+    ...draft,
+    orgId: tx.orgId,
+    number: tx.next('lastTicketNumber'),
+    status: 'open',
+    version: 1,
+    createdBy: author.userId ?? null,
+    createdAt: tx.now,
+    updatedAt: tx.now,
+  }));
+  await tx.insert('tickets', tickets.map(toRow));
+  const records = tickets.map(toTicket);
+  for (const record of records) tx.announce('ticket:updated', record, [record.assigneeId]);
+  const entries = tickets.flatMap((ticket) => [
+    { ticket, kind: 'created' },
+    ...(ticket.assigneeId ? [{ ticket, kind: 'assign', to: ticket.assigneeId }] : []),
+  ]);
+  await recordEvents(tx, entries, author);
+  return records;
+}
+
+/** A response and its alerts lead to the first ticket that is made about it. */
+async function linkResponse(tx, { id: ticketId, responseId, assigneeId }) {
+  await tx.update('responses').set({ ticketId }).where('id', '=', responseId).execute();
+  await tx
+    .update('alerts')
+    .set({ ticketId, assigneeId })
+    .where('responseId', '=', responseId)
+    .where('ticketId', 'is', null)
+    .execute();
+}
+
+export async function createTicket(tx, input, member) {
+  const response = input.responseId ? await rowById(tx, 'responses', input.responseId) : null;
+  if (response === undefined) throw unknownId('responseId', 'Response');
+  const { siteId = response?.siteId ?? null, assigneeId = null, priority = 'medium' } = input;
+  const draft = {
+    id: newTicketId(tx),
+    title: input.title,
+    description: input.description ?? '',
+    priority,
+    assigneeId,
+    assigneeName: await referencedName(tx, 'assigneeId', assigneeId),
+    siteId,
+    siteName: await referencedName(tx, 'siteId', siteId),
+    surveyId: response?.surveyId ?? null,
+    responseId: response?.id ?? null,
+  };
+  const author = { userId: member.userId, requestId: input.requestId };
+  const [ticket] = await openTickets(tx, [draft], author);
+  if (response?.ticketId === null) await linkResponse(tx, ticket);
+  return ticket;
+}

@@ -1,0 +1,60 @@
+import { FORMER_MEMBER, may, maySeeTicket } from '../../domain/roles.js';
+import { priorityPositions } from '../../domain/tickets.js';
+import { nameOf } from '../db/names.js';
+import { keysetPage, NUMBER, withEqual, withKeywords } from '../db/paging.js';
+import { notFound } from '../problems.js';
+import { isoTime } from '../time.js';
+
+const IN_LIST_ORDER = { keys: { position: NUMBER }, direction: 'asc' };
+
+export const toTicket = (row) => ({
+  id: row.id,
+  orgId: row.orgId,
+  number: row.number,
+  title: row.title,
+  description: row.description,
+  priority: row.priority,
+  status: row.status,
+  assigneeId: row.assigneeId,
+  assigneeName: row.assigneeId && (row.assigneeName ?? FORMER_MEMBER),
+  siteId: row.siteId,
+  siteName: row.siteName,
+  responseId: row.responseId,
+  alertId: row.alertId,
+  createdBy: row.createdBy,
+  createdAt: isoTime(row.createdAt),
+  updatedAt: isoTime(row.updatedAt),
+  resolvedAt: isoTime(row.resolvedAt),
+  version: row.version,
+});
+
+export const selectTickets = (db) =>
+  db
+    .select('tickets')
+    .selectAll()
+    .select([
+      nameOf(db, 'members', 'tickets.assigneeId').as('assigneeName'),
+      nameOf(db, 'sites', 'tickets.siteId').as('siteName'),
+    ]);
+
+/** A ticket that the viewer may not see is no different from one that does not exist. */
+export async function getTicketRow(db, id, viewer) {
+  const row = await selectTickets(db).where('id', '=', id).executeTakeFirst();
+  if (!row || !maySeeTicket(viewer, row)) throw notFound('Ticket');
+  return row;
+}
+
+export const getTicket = async (db, id, viewer) => toTicket(await getTicketRow(db, id, viewer));
+
+export function listTickets(db, { segment, siteId, priority, assigneeId, q, ...page }, viewer) {
+  const done = Number(segment === 'resolved');
+  let query = withEqual(selectTickets(db), { done, siteId, assigneeId });
+  if (segment === 'mine' || !may(viewer, 'manageTickets')) {
+    query = query.where('assigneeId', '=', viewer.userId);
+  }
+  if (priority) {
+    const { first, last } = priorityPositions(priority);
+    query = query.where('position', '>=', first).where('position', '<=', last);
+  }
+  return keysetPage(withKeywords(query, 'searchText', q), IN_LIST_ORDER, page, toTicket);
+}
