@@ -1,0 +1,19 @@
+import { nameColumns, rowById } from '../db/names.js';
+import { conflict, notFound } from '../problems.js';
+
+const EMAIL_TAKEN = 'This email already has an account';
+
+export async function getMemberRow(db, userId) {
+  const row = await rowById(db, 'members', userId);
+  if (!row) throw notFound('Member');
+  return row;
+}
+
+export async function addMember(tx, { id, name, email, passwordHash, role }) {
+  const row = { id, ...nameColumns(name), email, passwordHash, role };
+  Object.assign(row, { orgId: tx.orgId, pushEnabled: 1, joinedAt: tx.now });
+  await tx.insert('member_ids', [{ id }]);
+  const added = await tx.insert('members', [row], (clash) => clash.column('email').doNothing());
+  if (!added) throw conflict(EMAIL_TAKEN, { email: EMAIL_TAKEN });
+  return row;
+}

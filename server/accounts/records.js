@@ -1,0 +1,19 @@
+import { isoTime } from '../time.js';
+
+export const toMember = (row) => ({
+  userId: row.id,
+  orgId: row.orgId,
+  name: row.name,
+  email: row.email,
+  role: row.role,
+  pushEnabled: row.pushEnabled === 1,
+  joinedAt: isoTime(row.joinedAt),
+});
+
+export const toOrganisation = (row) => ({
+  id: row.id,
+  name: row.name,
+  timeZone: row.timeZone,
+  ownerId: row.ownerId,
+  createdAt: isoTime(row.createdAt),
+});

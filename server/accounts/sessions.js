@@ -1,0 +1,75 @@
+import { randomBytes } from 'node:crypto';
+import { DAY_MS } from '../../domain/calendar.js';
+import { digest } from '../digest.js';
+import { notSignedIn } from '../problems.js';
+import { toMember, toOrganisation } from './records.js';
+
+const IDLE_LIMIT_MS = 90 * DAY_MS;
+const NOTE_USE_AFTER_MS = 600_000;
+
+/** Announced when a member's role or tokens change, so that their sockets are checked again. */
+export const ACCESS_CHANGED = 'access:changed';
+
+export const announceAccessChange = (tx, userId) => tx.announce(ACCESS_CHANGED, { userId });
+
+export const bearerToken = (headers) => /^bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1];
+
+/** Who holds this token, and the state of their organisation that reads depend on. */
+export async function identify(database, token, now) {
+  if (typeof token !== 'string') throw notSignedIn();
+  const tokenHash = digest(token);
+  const row = await database.lookups.sessionByTokenHash(tokenHash);
+  if (!row || now - row.lastUsedAt >= IDLE_LIMIT_MS) throw notSignedIn();
+  if (now - row.lastUsedAt > NOTE_USE_AFTER_MS) await noteUse(database, row.orgId, tokenHash);
+  const { timeZone, countsGeneration, lastResponseSeq } = row;
+  return {
+    tokenHash,
+    member: toMember(row),
+    organisation: { timeZone, countsGeneration, lastResponseSeq },
+  };
+}
+
+async function noteUse(database, orgId, tokenHash) {
+  try {
+    await database.write(orgId, (tx) =>
+      tx
+        .update('sessions')
+        .set({ lastUsedAt: tx.now })
+        .where('tokenHash', '=', tokenHash)
+        .execute(),
+    );
+  } catch (error) {
+    // A full disk must not stop people from reading.
+    if (!database.isUnavailable(error)) throw error;
+  }
+}
+
+export async function startSession(tx, memberRow) {
+  const token = randomBytes(32).toString('base64url');
+  await tx
+    .remove('sessions')
+    .where('memberId', '=', memberRow.id)
+    .where('lastUsedAt', '<=', tx.now - IDLE_LIMIT_MS)
+    .execute();
+  await tx.insert('sessions', [
+    { tokenHash: digest(token), memberId: memberRow.id, lastUsedAt: tx.now },
+  ]);
+  return { token, member: toMember(memberRow), organisation: toOrganisation(tx.organisation) };
+}
+
+export async function endSession(tx, { member, tokenHash }) {
+  await tx.remove('sessions').where('tokenHash', '=', tokenHash).execute();
+  announceAccessChange(tx, member.userId);
+}
+
+/** Whoever knew the old password, or held a reset code, loses their way in. */
+export async function replacePassword(tx, userId, passwordHash, keptTokenHash = '') {
+  await tx.update('members').set({ passwordHash }).where('id', '=', userId).execute();
+  await tx.remove('reset_codes').where('memberId', '=', userId).execute();
+  await tx
+    .remove('sessions')
+    .where('memberId', '=', userId)
+    .where('tokenHash', '!=', keptTokenHash)
+    .execute();
+  announceAccessChange(tx, userId);
+}

@@ -1,0 +1,65 @@
+import { open, rm } from 'node:fs/promises';
+import { resolve } from 'node:path';
+import { email as emailField } from '../domain/inputs/accounts.js';
+import { issueResetCode } from './accounts/codes.js';
+import { openDatabase } from './db/database.js';
+import { OperatorError } from './problems.js';
+import { readSettings } from './settings.js';
+
+const STOP_LIMIT_MS = 20_000;
+
+export async function serve() {
+  const settings = readSettings(process.env);
+  const { startServer } = await import('./start.js');
+  const server = await startServer(settings);
+  for (const signal of ['SIGTERM', 'SIGINT']) {
+    process.on(signal, async () => {
+      // A client that never finishes its request must not keep the server up.
+      setTimeout(() => server.app.server.closeAllConnections(), STOP_LIMIT_MS);
+      await server.stop();
+      process.exit(0);
+    });
+  }
+  console.log(`Database: ${server.database.location}`);
+  console.log(`Listening on ${server.url}/app/`);
+}
+
+async function withDatabase(use) {
+  const database = await openDatabase(readSettings(process.env), { clock: Date.now });
+  try {
+    console.log(`Database: ${database.location}`);
+    await use(database);
+  } finally {
+    await database.close();
+  }
+}
+
+export const printResetCode = (typedEmail) =>
+  withDatabase(async (database) => {
+    const email = emailField.safeParse(typedEmail).data;
+    const member = email && (await database.lookups.memberByEmail(email));
+    if (!member) throw new OperatorError(`No member has the email ${typedEmail}`);
+    const { code } = await database.write(member.orgId, (tx) =>
+      issueResetCode(tx, member.id, null),
+    );
+    console.log(`Reset code: ${code}`);
+    console.log('It works once, for 24 hours, from the Sign in screen.');
+  });
+
+export const backUp = (file) =>
+  withDatabase(async (database) => {
+    const target = resolve(file);
+    const refuse = ({ code, message }) => {
+      const cause = code === 'EEXIST' ? 'it already exists' : message;
+      throw new OperatorError(`Cannot back up to ${target}: ${cause}`);
+    };
+    const handle = await open(target, 'wx', 0o600).catch(refuse);
+    await handle.close();
+    try {
+      await database.backup(target);
+    } catch (error) {
+      await rm(target);
+      refuse(error);
+    }
+    console.log(`Backup: ${target}`);
+  });

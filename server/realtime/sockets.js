@@ -1,0 +1,128 @@
+import { Server } from 'socket.io';
+import { ABILITIES, may } from '../../domain/roles.js';
+import { ACCESS_CHANGED, bearerToken, identify } from '../accounts/sessions.js';
+import { Problem, unavailable } from '../problems.js';
+
+/** Who hears each event, besides the members that its announcement names. */
+const AUDIENCES = {
+  'response:new': 'monitor',
+  'ticket:updated': 'manageTickets',
+  'event:new': 'manageTickets',
+  'alert:new': 'manageTickets',
+  'session:changed': 'work',
+};
+const RECHECK_MS = 60_000;
+const BACKLOG_CHECK_MS = 1000;
+const MAX_BACKLOG = 10_000;
+
+const abilityRoom = (orgId, ability) => `${orgId}:${ability}`;
+const memberRoom = (userId) => `member:${userId}`;
+
+function seat(socket, member) {
+  socket.data.member = member;
+  socket.join(memberRoom(member.userId));
+  for (const ability of ABILITIES) {
+    const room = abilityRoom(member.orgId, ability);
+    if (may(member, ability)) socket.join(room);
+    else socket.leave(room);
+  }
+}
+
+function unseat(socket) {
+  for (const room of [...socket.rooms]) if (room !== socket.id) socket.leave(room);
+}
+
+export async function startSockets(httpServer, { database, bus, clock, log }) {
+  const link = await database.linkProcesses();
+  const io = new Server(httpServer, {
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: 4096, // Clients send nothing but their token.
+    ...(link && { adapter: link.adapter }),
+  });
+  if (link) bus.joinOthers(io);
+  const everySocket = () => [...io.sockets.sockets.values()];
+  let accessChanges = 0;
+
+  /** Asks again if anyone's access changed meanwhile, as the answer could be from before it. */
+  async function currentMember({ handshake }) {
+    const token = handshake.auth.token ?? bearerToken(handshake.headers);
+    for (;;) {
+      const before = accessChanges;
+      const { member } = await identify(database, token, clock());
+      if (before === accessChanges) return member;
+    }
+  }
+
+  async function recheck(socket, { tell }) {
+    try {
+      const member = await currentMember(socket);
+      if (!socket.connected) return;
+      const roleChanged = member.role !== socket.data.member.role;
+      seat(socket, member);
+      if (tell || roleChanged) socket.emit('session:changed');
+    } catch (error) {
+      // Closing only the transport lets the client reconnect when the database is back.
+      if (error instanceof Problem) socket.disconnect(true);
+      else socket.conn.close(true);
+    }
+  }
+
+  io.use(async (socket, next) => {
+    try {
+      socket.data.member = await currentMember(socket);
+      next();
+    } catch (error) {
+      const { message, status } = error instanceof Problem ? error : unavailable();
+      if (status !== 401) log.warn({ err: error }, 'Could not check a socket');
+      next(Object.assign(new Error(message), { data: { status } }));
+    }
+  });
+  io.on('connection', (socket) => seat(socket, socket.data.member));
+
+  function changeAccess(userId) {
+    accessChanges += 1;
+    for (const socket of everySocket()) {
+      if (socket.data.member.userId !== userId) continue;
+      unseat(socket);
+      recheck(socket, { tell: true });
+    }
+  }
+
+  bus.subscribe((orgId, announcements) => {
+    for (const { name, payload, alsoTo } of announcements) {
+      if (name === ACCESS_CHANGED) changeAccess(payload.userId);
+      if (!(name in AUDIENCES)) continue;
+      const rooms = [abilityRoom(orgId, AUDIENCES[name]), ...alsoTo.map(memberRoom)];
+      if (rooms.some((room) => io.sockets.adapter.rooms.has(room))) {
+        io.local.to(rooms).emit(name, payload);
+      }
+    }
+  });
+
+  // Covers an announcement that was lost between processes, and keeps a token in use alive.
+  const rechecking = setInterval(async () => {
+    for (const socket of everySocket()) await recheck(socket, { tell: false });
+  }, RECHECK_MS);
+
+  // A client that stops reading would otherwise hold every event in memory.
+  const shedding = setInterval(() => {
+    for (const { conn } of everySocket()) {
+      if (conn.writeBuffer.length > MAX_BACKLOG) conn.close(true);
+    }
+  }, BACKLOG_CHECK_MS);
+
+  return {
+    /** Clients see a lost connection, so they reconnect by themselves. */
+    disconnectAll() {
+      clearInterval(rechecking);
+      clearInterval(shedding);
+      for (const { transport } of Object.values(io.engine.clients)) transport.socket.terminate();
+      io.engine.close();
+    },
+    async close() {
+      await io.sockets.adapter.close();
+      await link?.close();
+    },
+  };
+}

@@ -1,0 +1,71 @@
+import { fileURLToPath } from 'node:url';
+import { keepSweeping, sweepRules } from './alerts/sweep.js';
+import { openDatabase } from './db/database.js';
+import { buildApp } from './http/app.js';
+import { createRateLimits } from './http/rate-limits.js';
+import { createLog } from './log.js';
+import { OperatorError } from './problems.js';
+import { createBus } from './realtime/bus.js';
+import { startSockets } from './realtime/sockets.js';
+
+const WEB_BUILD = fileURLToPath(new URL('../mobile/dist', import.meta.url));
+const IDLE_CHECK_MS = 50;
+
+async function listen(app, { host, port }) {
+  await app.ready();
+  try {
+    await app.listen({ host, port, listenTextResolver: () => 'Ready' });
+  } catch (error) {
+    const setting = ['EADDRINUSE', 'EACCES'].includes(error.code) ? `PORT ${port}` : `HOST ${host}`;
+    throw new OperatorError(`${setting} cannot be listened on: ${error.message}`);
+  }
+  const reachable = ['0.0.0.0', '::'].includes(host) ? '127.0.0.1' : host;
+  const authority = reachable.includes(':') ? `[${reachable}]` : reachable;
+  return `http://${authority}:${app.server.address().port}`;
+}
+
+/** Finishes the requests under way, closing each kept-alive connection as it falls idle. */
+async function drain(app) {
+  const closingIdle = setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_MS);
+  await app.close().finally(() => clearInterval(closingIdle));
+}
+
+export async function startServer(settings, options = {}) {
+  const { clock = () => Date.now(), webRoot = WEB_BUILD } = options;
+  const log = createLog(settings.logLevel);
+  const bus = createBus(log);
+  const database = await openDatabase(settings, {
+    create: true,
+    clock,
+    log,
+    onCommit: bus.publish,
+  });
+  const limits = createRateLimits(settings.rateLimits);
+  const services = { settings, clock, log, bus, database, limits };
+  const app = await buildApp(services, webRoot);
+  const sockets = await startSockets(app.server, services);
+
+  let stopped;
+  async function stop() {
+    const drained = drain(app);
+    sockets.disconnectAll();
+    await drained;
+    await database.stopJobs();
+    await sockets.close();
+    await database.close();
+  }
+
+  const url = await listen(app, settings).catch(async (error) => {
+    await stop();
+    throw error;
+  });
+  database.lead('rule sweep', (signal) => keepSweeping(services, signal));
+
+  return {
+    url,
+    app,
+    database,
+    sweepRules: () => sweepRules(services),
+    stop: () => (stopped ??= stop()),
+  };
+}
