@@ -1,0 +1,83 @@
+import { View } from 'react-native';
+import { responseQuery } from '@domain/inputs/queries';
+import { scoresOf } from '@domain/kpi';
+import { FilterSheet } from '@/components/lists/filter-controls';
+import { SitePicker, SurveyPicker } from '@/components/pickers/record-pickers';
+import { DateField, Field, Picker, SearchField, SegmentedControl } from '@/components/ui';
+import { NO_FEED_FILTER, useFeedFilter } from '@/stores/filters';
+
+const SCORES = scoresOf('nps').map((score) => ({ value: score, label: String(score) }));
+const COMMENTS = [
+  { value: null, label: 'Any' },
+  { value: true, label: 'Has comment' },
+  { value: false, label: 'No comment' },
+];
+
+const isReversed = (low, high) => low !== null && high !== null && low > high;
+const dayProblem = (name, day) =>
+  responseQuery.shape[name].safeParse(day ?? undefined).error?.issues[0].message;
+
+const problemsOf = ({ minScore, maxScore, from, to }) => ({
+  maxScore: isReversed(minScore, maxScore) && 'Must not be below the lowest score',
+  from: dayProblem('from', from),
+  to: dayProblem('to', to) ?? (isReversed(from, to) && 'Must not be before the first day'),
+});
+
+export function FeedFilterSheet({ visible, onClose }) {
+  const { filter, change } = useFeedFilter();
+  return (
+    <FilterSheet
+      visible={visible}
+      filter={filter}
+      blank={NO_FEED_FILTER}
+      problemsOf={problemsOf}
+      onApply={(draft) => change({ ...draft, q: draft.q.trim() })}
+      onClose={onClose}
+    >
+      {(draft, set, problems) => {
+        const bind = (name) => ({
+          value: draft[name],
+          error: problems[name],
+          onChange: (value) => set({ [name]: value }),
+        });
+        return (
+          <>
+            <Field label="Keyword">
+              <SearchField
+                label="Keyword"
+                placeholder="Words in the comment"
+                value={draft.q}
+                onChangeText={(q) => set({ q })}
+              />
+            </Field>
+            <View className="flex-row gap-3">
+              <SurveyPicker label="Survey" noneLabel="Any" className="flex-1" {...bind('survey')} />
+              <SitePicker label="Site" noneLabel="Any" className="flex-1" {...bind('site')} />
+            </View>
+            <View className="flex-row gap-3">
+              <Picker
+                label="Lowest score"
+                noneLabel="Any"
+                options={SCORES}
+                className="flex-1"
+                {...bind('minScore')}
+              />
+              <Picker
+                label="Highest score"
+                noneLabel="Any"
+                options={SCORES}
+                className="flex-1"
+                {...bind('maxScore')}
+              />
+            </View>
+            <Field label="Comment">
+              <SegmentedControl label="Comment" options={COMMENTS} {...bind('hasComment')} />
+            </Field>
+            <DateField label="From" max={draft.to} {...bind('from')} />
+            <DateField label="To" min={draft.from} {...bind('to')} />
+          </>
+        );
+      }}
+    </FilterSheet>
+  );
+}

@@ -1,0 +1,127 @@
+import { FlashList } from '@shopify/flash-list';
+import { useRef, useState } from 'react';
+import { RefreshControl, View } from 'react-native';
+import { NewPill } from '@/components/lists/new-pill';
+import { Button, ErrorState, Skeleton, Spinner, Text } from '@/components/ui';
+import { keyOfRow } from '@/data/queries/pages';
+import { MAX_WAITING } from '@/hooks/use-live-list';
+import { useColours } from '@/theme';
+
+/** Scrolled less than this, a list still counts as being at its top. */
+const TOP_PX = 40;
+const SCREENS_AHEAD = 2;
+const DRAW_AHEAD_PX = 300;
+
+function ListEnd({ list, endRoom }) {
+  return (
+    <View className={endRoom ? 'items-center pb-24' : 'items-center pb-4'}>
+      {list.hasMore && !list.error && <Spinner className="py-4" label="Loading more" />}
+      {list.hasMore && list.error && (
+        <>
+          <Text variant="detail" tone="quiet" className="pt-3 text-center">
+            {list.error.message}
+          </Text>
+          <Button compact variant="plain" label="Load more" onPress={list.loadMore} />
+        </>
+      )}
+    </View>
+  );
+}
+
+function NoRows({ list, empty }) {
+  if (list.isPending) return <Skeleton />;
+  return list.hasData ? empty : <ErrorState error={list.error} onRetry={list.refresh} />;
+}
+
+function usePullToRefresh(list) {
+  const { accent } = useColours();
+  const [refreshing, setRefreshing] = useState(false);
+
+  async function refresh() {
+    setRefreshing(true);
+    await list.refresh();
+    setRefreshing(false);
+  }
+
+  return (
+    <RefreshControl
+      refreshing={refreshing}
+      onRefresh={refresh}
+      tintColor={accent}
+      colors={[accent]}
+    />
+  );
+}
+
+/**
+ * A screen's scrolling list, for what `usePagedList` or `useLiveList` gives. Rows are recycled, so
+ * they must keep no state. `endRoom` leaves space for a floating button.
+ */
+export function PagedList({
+  list,
+  label,
+  renderRow,
+  header,
+  empty,
+  endRoom = false,
+  describeWaiting = (count) => `${count} new`,
+}) {
+  const scroller = useRef(null);
+  const [isScrolledDown, setScrolledDown] = useState(false);
+  const [shownId, setShownId] = useState(list.id);
+  if (shownId !== list.id) {
+    setShownId(list.id);
+    setScrolledDown(false);
+  }
+
+  function moveTo(scrolledDown) {
+    setScrolledDown(scrolledDown);
+    list.setScrolledDown?.(scrolledDown);
+  }
+
+  function goToTop() {
+    list.rewind();
+    moveTo(false);
+    scroller.current.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  const refreshControl = usePullToRefresh(list);
+  const waiting = list.waiting >= MAX_WAITING ? `${MAX_WAITING - 1}+` : list.waiting;
+
+  return (
+    <View className="flex-1">
+      <FlashList
+        // Another filter starts at the top. With a header the list is one part of a longer page.
+        key={header ? 'page' : list.id}
+        ref={scroller}
+        role="region"
+        aria-label={label}
+        tabIndex={0}
+        data={list.items}
+        keyExtractor={keyOfRow}
+        renderItem={({ item }) => <View className="px-4 pb-2">{renderRow(item)}</View>}
+        ListHeaderComponent={<View className="px-4 pt-1">{header}</View>}
+        ListEmptyComponent={
+          <View className="px-4">
+            <NoRows list={list} empty={empty} />
+          </View>
+        }
+        ListFooterComponent={<ListEnd list={list} endRoom={endRoom} />}
+        refreshControl={refreshControl}
+        drawDistance={DRAW_AHEAD_PX}
+        // At the top new rows should push in; further down nothing may move.
+        maintainVisibleContentPosition={{ disabled: !isScrolledDown }}
+        onScroll={({ nativeEvent }) =>
+          moveTo(nativeEvent.contentOffset.y > TOP_PX || list.hasAbove)
+        }
+        onEndReached={list.hasMore && !list.error ? list.loadMore : undefined}
+        onEndReachedThreshold={SCREENS_AHEAD}
+        onStartReached={list.hasAbove && !list.error ? list.loadAbove : undefined}
+        onStartReachedThreshold={SCREENS_AHEAD}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+      />
+      {list.waiting > 0 && <NewPill label={describeWaiting(waiting)} onPress={goToTop} />}
+    </View>
+  );
+}

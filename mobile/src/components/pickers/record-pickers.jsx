@@ -1,0 +1,55 @@
+// Each takes and gives `{ id, name }` or null, and searches on the server, however long the list.
+import { keepPreviousData } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
+import { SURVEY_KINDS } from '@domain/kpi';
+import { ROLE_LABELS } from '@domain/roles';
+import { Picker } from '@/components/ui';
+import { useDebounced } from '@/hooks/use-debounced';
+import { useMembers } from '@/hooks/use-members';
+import { useSites } from '@/hooks/use-sites';
+import { useSurveys } from '@/hooks/use-surveys';
+
+const PAGE = 30;
+
+const recordPicker = (useRecords, optionOf) =>
+  function RecordPicker({ value, onChange, surveyId, ...props }) {
+    const [hasOpened, setOpened] = useState(false);
+    const [search, setSearch] = useState('');
+    const list = useRecords(
+      { q: useDebounced(search.trim()), surveyId, limit: PAGE },
+      // A dropdown cannot keep its place when pages are dropped, so it holds all that it loads.
+      { enabled: hasOpened, maxPages: 0, placeholderData: keepPreviousData },
+    );
+    const options = useMemo(() => list.items.map(optionOf), [list.items]);
+
+    return (
+      <Picker
+        {...props}
+        value={value?.id ?? null}
+        valueLabel={value?.name}
+        onChange={(id, option) => onChange(id && { id, name: option.label, ...option.facts })}
+        options={options}
+        search={search}
+        onSearch={setSearch}
+        onOpen={() => (hasOpened ? list.refresh() : setOpened(true))}
+        onEndReached={list.hasMore ? list.loadMore : undefined}
+        loading={!list.error && (list.isPending || list.hasMore)}
+        loadError={list.error}
+      />
+    );
+  };
+
+export const SitePicker = recordPicker(useSites, ({ id, name }) => ({ value: id, label: name }));
+
+export const SurveyPicker = recordPicker(useSurveys, ({ id, name, kind }) => ({
+  value: id,
+  label: name,
+  hint: SURVEY_KINDS[kind].label,
+  facts: { kind },
+}));
+
+export const MemberPicker = recordPicker(useMembers, ({ userId, name, role, email }) => ({
+  value: userId,
+  label: name,
+  hint: `${ROLE_LABELS[role]} · ${email}`,
+}));

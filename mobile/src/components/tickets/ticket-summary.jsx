@@ -1,0 +1,78 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { MemberPicker } from '@/components/pickers/record-pickers';
+import { StatusButtons } from '@/components/tickets/status-buttons';
+import {
+  PRIORITY_LOOKS,
+  PRIORITY_OPTIONS,
+  PriorityBadge,
+  StatusBadge,
+} from '@/components/tickets/ticket-badges';
+import { chosen } from '@/components/tickets/ticket-form';
+import { Badge, Card, Chip, Failure, Picker, Text } from '@/components/ui';
+import { usePendingStatus } from '@/hooks/use-queue';
+import { useSaveTicket } from '@/hooks/use-tickets';
+import { useMay } from '@/stores/session';
+import { responseLink } from '@/utils/links';
+
+function ManagerControls({ ticket: { id, priority, assigneeId, assigneeName, responseId } }) {
+  const save = useSaveTicket();
+  return (
+    <>
+      <View className="-my-1 flex-row flex-wrap gap-x-2">
+        <Picker
+          chip
+          label="Priority"
+          icon={PRIORITY_LOOKS[priority].icon}
+          options={PRIORITY_OPTIONS}
+          value={priority}
+          onChange={(value) => save.mutate({ id, priority: value })}
+        />
+        <MemberPicker
+          chip
+          label="Assignee"
+          icon="account-outline"
+          noneLabel="Unassigned"
+          className="max-w-full"
+          value={chosen(assigneeId, assigneeName)}
+          onChange={(member) => save.mutate({ id, assigneeId: member?.id ?? null })}
+        />
+        {responseId && (
+          <Chip
+            label="Response"
+            aria-label="View response"
+            icon="message-text-outline"
+            onPress={() => router.push(responseLink(responseId))}
+          />
+        )}
+      </View>
+      <Failure of={save} />
+    </>
+  );
+}
+
+export function TicketSummary({ ticket }) {
+  const manages = useMay('manageTickets');
+  const pending = usePendingStatus(ticket.id);
+  return (
+    <Card className="gap-3">
+      <View className="flex-row flex-wrap gap-2">
+        <StatusBadge status={ticket.status} pending={pending} />
+        {!manages && <PriorityBadge priority={ticket.priority} />}
+        {Boolean(ticket.siteName) && <Badge icon="map-marker-outline" label={ticket.siteName} />}
+      </View>
+      <View className="gap-1.5">
+        <Text variant="heading" role="heading" aria-level={2} selectable>
+          {ticket.title}
+        </Text>
+        {Boolean(ticket.description) && (
+          <Text tone="quiet" selectable>
+            {ticket.description}
+          </Text>
+        )}
+      </View>
+      {manages && <ManagerControls ticket={ticket} />}
+      <StatusButtons ticket={ticket} status={pending ?? ticket.status} />
+    </Card>
+  );
+}

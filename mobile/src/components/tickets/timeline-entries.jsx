@@ -1,0 +1,107 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { authorOf, describeEvent, PLATFORM_NAMES } from '@domain/ticket-events';
+import { STATUS_LABELS } from '@domain/tickets';
+import { Button, Icon, Text } from '@/components/ui';
+import { discardUnsent, retryUnsent } from '@/hooks/use-queue';
+import { classes } from '@/theme';
+import { formatTime } from '@/utils/dates';
+
+const BUBBLES = {
+  theirs: { box: 'self-start rounded-bl-md border-line bg-card', ink: 'ink', quiet: 'quiet' },
+  mine: { box: 'self-end rounded-br-md border-primary bg-primary', ink: 'white', quiet: 'white' },
+  pending: {
+    box: 'self-end rounded-br-md border-dashed border-accent bg-accent-tint',
+    ink: 'ink',
+    quiet: 'accent',
+  },
+  refused: { box: 'self-end rounded-br-md border-bad bg-bad-tint', ink: 'ink', quiet: 'bad' },
+};
+
+const ACTION_ICONS = {
+  created: 'flag-outline',
+  status: 'swap-horizontal',
+  priority: 'swap-vertical',
+  assign: 'account-arrow-right-outline',
+  edit: 'pencil-outline',
+};
+
+function Bubble({ look, author, text, icon, note, children }) {
+  const { box, ink, quiet } = BUBBLES[look];
+  return (
+    <View className={classes('max-w-[86%] gap-0.5 rounded-[18px] border px-3.5 py-2', box)}>
+      {Boolean(author) && (
+        <Text variant="label" tone="accent">
+          {author}
+        </Text>
+      )}
+      <Text tone={ink} selectable>
+        {text}
+      </Text>
+      <View className="max-w-full flex-row items-center gap-1 self-end">
+        {icon && <Icon name={icon} size={14} tone={quiet} />}
+        <Text variant="caption" tone={quiet} className="shrink">
+          {note}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+export function DatePill({ label }) {
+  return (
+    <View className="my-1 self-center rounded-full bg-quiet-tint px-3 py-1">
+      <Text variant="caption" tone="quiet">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export const EventEntry = memo(function EventEntry({ event, isMine, timeZone }) {
+  const time = formatTime(event.at, timeZone);
+  const platform = PLATFORM_NAMES[event.source];
+  if (event.kind === 'comment') {
+    return (
+      <Bubble
+        look={isMine ? 'mine' : 'theirs'}
+        author={!isMine && authorOf(event)}
+        text={event.text}
+        icon={platform && 'forum-outline'}
+        note={platform ? `via ${platform} · ${time}` : time}
+      />
+    );
+  }
+  return (
+    <View className="flex-row gap-2 px-1 py-0.5">
+      <Icon name={ACTION_ICONS[event.kind]} size={16} />
+      <Text variant="detail" tone="quiet" className="flex-1">
+        {describeEvent(event)}
+      </Text>
+      <Text variant="detail" tone="quiet">
+        {time}
+      </Text>
+    </View>
+  );
+});
+
+/** A comment or status change that is still on this device: waiting, or refused with a reason. */
+export function UnsentEntry({ item }) {
+  const text = item.text ?? `Change the status to ${STATUS_LABELS[item.status]}`;
+  if (!item.refusal)
+    return <Bubble look="pending" text={text} icon="clock-outline" note="Pending" />;
+  return (
+    <Bubble
+      look="refused"
+      text={text}
+      icon="alert-circle-outline"
+      note={`Not sent: ${item.refusal}`}
+    >
+      <View className="-mb-1 -mr-2 flex-row flex-wrap justify-end">
+        <Button compact variant="danger" label="Discard" onPress={() => discardUnsent(item)} />
+        <Button compact variant="plain" label="Try again" onPress={() => retryUnsent(item)} />
+      </View>
+    </Bubble>
+  );
+}

@@ -1,0 +1,18 @@
+export class ApiError extends Error {
+  /** A `status` of 0 means that our server gave no answer. */
+  constructor(status, { message, fields = {} }) {
+    super(message);
+    this.name = 'ApiError';
+    this.status = status;
+    this.fields = fields;
+  }
+
+  get isOutage() {
+    return this.status === 0 || this.status === 503;
+  }
+
+  /** The server understood and said no, so sending the same thing again cannot help. */
+  get isRefusal() {
+    return this.status >= 400 && this.status < 500 && ![401, 408, 429].includes(this.status);
+  }
+}

@@ -1,0 +1,9 @@
+import { http, path } from '@/data/api/http';
+
+export const membersApi = {
+  list: (query) => http.get('/members', query),
+  invite: (invite) => http.post('/invites', invite),
+  changeRole: ({ userId, role }) => http.patch(path`/members/${userId}`, { role }),
+  remove: (userId) => http.delete(path`/members/${userId}`),
+  issueResetCode: (userId) => http.post(path`/members/${userId}/reset-code`),
+};

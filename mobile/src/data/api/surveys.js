@@ -1,0 +1,7 @@
+import { collection } from '@/data/api/collection';
+import { http, path } from '@/data/api/http';
+
+export const surveysApi = {
+  ...collection('surveys'),
+  rotateKey: (id) => http.post(path`/surveys/${id}/rotate-key`),
+};

@@ -1,0 +1,77 @@
+import * as Linking from 'expo-linking';
+// The package's index registers for remote push, which throws in Expo Go on Android.
+import { dismissAllNotificationsAsync } from 'expo-notifications/build/dismissAllNotificationsAsync';
+import { AndroidImportance } from 'expo-notifications/build/NotificationChannelManager.types';
+import {
+  getPermissionsAsync,
+  requestPermissionsAsync,
+} from 'expo-notifications/build/NotificationPermissions';
+import {
+  addNotificationResponseReceivedListener,
+  clearLastNotificationResponse,
+  getLastNotificationResponse,
+} from 'expo-notifications/build/NotificationsEmitter';
+import { setNotificationHandler } from 'expo-notifications/build/NotificationsHandler';
+import { scheduleNotificationAsync } from 'expo-notifications/build/scheduleNotificationAsync';
+import { setNotificationChannelAsync } from 'expo-notifications/build/setNotificationChannelAsync';
+import { Platform } from 'react-native';
+
+const CHANNEL = 'alerts';
+
+async function createChannel() {
+  if (Platform.OS !== 'android') return;
+  await setNotificationChannelAsync(CHANNEL, {
+    name: 'Alerts and tickets',
+    importance: AndroidImportance.HIGH,
+  });
+}
+
+// Android reports "denied" before it has ever asked.
+const statusOf = ({ granted, canAskAgain }) =>
+  granted ? 'granted' : canAskAgain ? 'undetermined' : 'denied';
+
+export const deviceNotifications = {
+  getPermission: async () => statusOf(await getPermissionsAsync()),
+
+  async requestPermission() {
+    // Android 13 shows no prompt until a channel exists.
+    await createChannel();
+    return statusOf(await requestPermissionsAsync());
+  },
+
+  openSettings: () => Linking.openSettings(),
+
+  async prepare() {
+    await createChannel();
+    setNotificationHandler({
+      handleNotification: async () => ({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: true,
+        shouldSetBadge: false,
+      }),
+    });
+  },
+
+  /** A notice replaces an earlier one with the same id. */
+  show: (notice) =>
+    scheduleNotificationAsync({
+      identifier: notice.id,
+      content: { title: notice.title, body: notice.body, data: notice, sound: true },
+      trigger: Platform.OS === 'android' ? { channelId: CHANNEL } : null,
+    }),
+
+  dismissAll: () => dismissAllNotificationsAsync(),
+
+  /** Also reports the tap that launched the app. */
+  onTap(listener) {
+    function report(response) {
+      if (!response) return;
+      clearLastNotificationResponse();
+      listener(response.notification.request.content.data);
+    }
+    report(getLastNotificationResponse());
+    const subscription = addNotificationResponseReceivedListener(report);
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,80 @@
+import { queryClient } from '@/data/queries/client';
+
+/** A list holds this many pages; scrolling on drops the furthest, and scrolling back refetches it. */
+export const MAX_PAGES = 8;
+
+// Cursors only lead forwards, so each page's position also holds the position of the one above.
+export const FIRST_PAGE = { cursor: null, above: null };
+
+export const asPages = (page) => ({ pages: [page], pageParams: [FIRST_PAGE] });
+
+export const firstPageOf = (data) =>
+  data?.pageParams[0].cursor === null ? data.pages[0] : undefined;
+
+/**
+ * A newest-first list's first page moves on as rows arrive, and would no longer join its second.
+ * With `keepsFirstPage` it is kept as it was, for scrolling back up.
+ */
+export const pagedQuery = ({ queryKey, fetchPage, keepsFirstPage = false }) => ({
+  queryKey,
+  queryFn: ({ pageParam }) => pageParam.kept ?? fetchPage({ cursor: pageParam.cursor }),
+  initialPageParam: FIRST_PAGE,
+  maxPages: MAX_PAGES,
+  getPreviousPageParam: (page, pages, position) => position.above,
+  getNextPageParam: (page, pages, position) =>
+    page.nextCursor && {
+      cursor: page.nextCursor,
+      above: keepsFirstPage && position.cursor === null ? { ...position, kept: page } : position,
+    },
+});
+
+/** Cuts a list back to its first page, so that the next fetch starts from the top. */
+export function rewind(queryKey) {
+  const state = queryClient.getQueryState(queryKey);
+  if (!state?.data) return;
+  const { pages, pageParams } = state.data;
+  if (pages.length === 1 && pageParams[0].cursor === null && !pageParams[0].kept) return;
+  queryClient.setQueryData(queryKey, asPages(pages[0]), { updatedAt: state.dataUpdatedAt });
+}
+
+export const keyOfRow = (row) => row.id ?? row.userId ?? row.siteId ?? 'none';
+
+/** A row whose sort key changed between two fetches can be on two pages; the first counts. */
+export function rowsOf(data) {
+  const seen = new Set();
+  return (data?.pages ?? [])
+    .flatMap((page) => page.items)
+    .filter((row) => !seen.has(keyOfRow(row)) && seen.add(keyOfRow(row)));
+}
+
+/** Edits the loaded rows of every list under a key, without claiming that they are any fresher. */
+export function editRows(queryKey, edit) {
+  for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
+    const { data, dataUpdatedAt } = query.state;
+    if (!data) continue;
+    const pages = data.pages.map((page, index) => ({
+      ...page,
+      items: edit(page.items, {
+        filter: query.queryKey.at(-1),
+        isFirstPage: data.pageParams[index].cursor === null,
+      }),
+    }));
+    queryClient.setQueryData(query.queryKey, { ...data, pages }, { updatedAt: dataUpdatedAt });
+  }
+}
+
+/** A record's query that starts from its row in a loaded list, so it opens at once and offline. */
+export function startingFromRow(options, listKey, id) {
+  const holdsRow = ({ state }) => rowsOf(state.data).some((row) => row.id === id);
+  const listed = () =>
+    queryClient
+      .getQueryCache()
+      .findAll({ queryKey: listKey, predicate: holdsRow })
+      .map(({ state }) => state)
+      .sort((a, b) => b.dataUpdatedAt - a.dataUpdatedAt)[0];
+  return {
+    ...options,
+    initialData: () => rowsOf(listed()?.data).find((row) => row.id === id) ?? options.initialData(),
+    initialDataUpdatedAt: () => listed()?.dataUpdatedAt ?? options.initialDataUpdatedAt(),
+  };
+}

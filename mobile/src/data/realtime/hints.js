@@ -1,0 +1,35 @@
+import mitt from 'mitt';
+
+const BATCH_MS = 100;
+
+const emitter = mitt();
+let waiting = new Map();
+let timer = null;
+
+function deliver() {
+  const batches = waiting;
+  dropHints();
+  for (const [name, records] of batches) emitter.emit(name, records);
+}
+
+/** Hints are handed on in batches, so that a burst of answers costs one render and not hundreds. */
+export function hint(name, record) {
+  if (!waiting.has(name)) waiting.set(name, []);
+  waiting.get(name).push(record);
+  timer ??= setTimeout(deliver, BATCH_MS);
+}
+
+export function dropHints() {
+  clearTimeout(timer);
+  timer = null;
+  waiting = new Map();
+}
+
+/**
+ * `name` is a socket event, whose listener gets a list of records, or 'resync', which says that
+ * events may have been missed.
+ */
+export function onHint(name, listener) {
+  emitter.on(name, listener);
+  return () => emitter.off(name, listener);
+}

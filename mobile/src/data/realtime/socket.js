@@ -1,0 +1,35 @@
+import { io } from 'socket.io-client';
+
+import { dropHints, hint } from '@/data/realtime/hints';
+
+const RECORD_EVENTS = ['response:new', 'ticket:updated', 'event:new', 'alert:new'];
+
+/** `onDrop` is called whenever the socket closes or fails to open, for whatever reason. */
+export function openSocket({ serverUrl, token }, { onDrop }) {
+  const [, origin, basePath] = serverUrl.match(/^(\w+:\/\/[^/]+)(.*)$/);
+  const socket = io(origin, {
+    path: `${basePath}/socket.io`,
+    auth: { token },
+    transports: ['websocket'],
+    forceNew: true,
+    reconnectionDelay: 500,
+    reconnectionDelayMax: 15_000,
+  });
+  for (const name of RECORD_EVENTS) socket.on(name, (record) => hint(name, record));
+  socket.on('session:changed', () => hint('resync'));
+  socket.on('connect', () => hint('resync'));
+  socket.on('disconnect', onDrop);
+  socket.on('connect_error', onDrop);
+
+  return {
+    /** Socket.IO backs off and retries by itself, except after the server has turned it away. */
+    hasGivenUp: () => !socket.active,
+    reconnectNow() {
+      if (!socket.connected) socket.disconnect().connect();
+    },
+    close() {
+      socket.off().disconnect();
+      dropHints();
+    },
+  };
+}

@@ -1,0 +1,57 @@
+// Keeps a signed-in app in touch with its server, and catches up after each break.
+import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
+
+import { accountApi } from '@/data/api/account';
+import { saveQueriesOffline } from '@/data/queries/offline';
+import { sendQueue } from '@/data/queue/send-queue';
+import { hint, onHint } from '@/data/realtime/hints';
+import { keepQueriesLive } from '@/data/realtime/live-queries';
+import { openSocket } from '@/data/realtime/socket';
+import { updateAccount } from '@/data/session';
+import { flushCache } from '@/data/storage/cache';
+import { useConnection } from '@/stores/connection';
+import { currentOwner, useSession } from '@/stores/session';
+import { throttle } from '@/utils/throttle';
+
+const RETRY_MS = 5_000;
+
+// NetInfo would otherwise call a third party to decide whether the phone is online.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+/** Asking who we are also tells whether the server is there and still takes the token. */
+const checkSession = throttle(async () => {
+  if (currentOwner()) await accountApi.get().then(updateAccount, () => {});
+}, 0);
+
+export function startSync() {
+  const socket = openSocket(useSession.getState(), { onDrop: checkSession });
+
+  function catchUp() {
+    hint('resync');
+    socket.reconnectNow();
+  }
+
+  const retries = setInterval(() => {
+    if (!useConnection.getState().online) checkSession();
+    else sendQueue();
+    if (socket.hasGivenUp()) socket.reconnectNow();
+  }, RETRY_MS);
+
+  const appState = AppState.addEventListener('change', (state) =>
+    state === 'active' ? catchUp() : flushCache(),
+  );
+
+  const stops = [
+    saveQueriesOffline(),
+    keepQueriesLive(),
+    onHint('resync', checkSession),
+    onHint('resync', sendQueue),
+    NetInfo.addEventListener(checkSession),
+    useConnection.subscribe((now, before) => now.online && !before.online && catchUp()),
+    () => appState.remove(),
+    () => clearInterval(retries),
+    socket.close,
+  ];
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,0 +1,87 @@
+// Begins and ends sessions, with everything on the device that belongs to one.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { queryClient, startQueriesAfresh } from '@/data/queries/client';
+import { openCache } from '@/data/storage/cache';
+import { queueStorage } from '@/data/storage/queue-storage';
+import { parseRecord } from '@/data/storage/records';
+import { tokenStorage } from '@/data/storage/token-storage';
+import { useConnection } from '@/stores/connection';
+import { clearFilters } from '@/stores/filters';
+import { useQueue } from '@/stores/queue';
+import { currentOwner, ownerOf, useSession } from '@/stores/session';
+
+const ACCOUNT_KEY = 'account';
+
+const storeAccount = (account) => AsyncStorage.setItem(ACCOUNT_KEY, JSON.stringify(account));
+
+async function enter(session) {
+  await openCache(ownerOf(session));
+  useQueue.setState({ items: await queueStorage.read(ownerOf(session)) });
+  queryClient.clear();
+  useSession.setState({ ...session, status: 'signedIn', expired: false });
+}
+
+async function leave({ expired }) {
+  useSession.setState({ status: 'signedOut', token: null, expired });
+  useQueue.setState({ items: [] });
+  useConnection.setState({ online: true, shownAt: null });
+  clearFilters();
+  queryClient.clear();
+  await openCache(null);
+}
+
+async function forgetAccount({ expired }) {
+  const { serverUrl } = useSession.getState();
+  await leave({ expired });
+  await tokenStorage.remove();
+  await storeAccount({ serverUrl });
+}
+
+/** Takes up whatever session is stored: at launch, and when another tab signs in or out. */
+export async function restoreSession() {
+  // A keychain that cannot be read, as after restoring a backup to a new phone, holds no session.
+  const token = await tokenStorage.read().catch(() => null);
+  const account = parseRecord(await AsyncStorage.getItem(ACCOUNT_KEY));
+  const current = useSession.getState();
+  if (token && token === current.token) return;
+  if (current.token) await leave({ expired: false });
+  if (token && account?.member) await enter({ ...account, token });
+  else
+    useSession.setState({
+      status: 'signedOut',
+      serverUrl: account?.serverUrl ?? current.serverUrl,
+    });
+}
+
+export async function beginSession({ serverUrl, token, member, organisation }) {
+  await storeAccount({ serverUrl, member, organisation });
+  await tokenStorage.write(token);
+  await enter({ serverUrl, token, member, organisation });
+}
+
+export async function endSession(owner) {
+  await forgetAccount({ expired: false });
+  await queueStorage.wipe(owner);
+}
+
+/** The server refused the token. Unsent work waits for the same member's next sign-in. */
+export const expireSession = () => forgetAccount({ expired: true });
+
+export async function updateAccount(changes) {
+  const before = useSession.getState();
+  const { serverUrl, member, organisation } = { ...before, ...changes };
+  if (
+    JSON.stringify([member, organisation]) === JSON.stringify([before.member, before.organisation])
+  )
+    return;
+  useSession.setState({ member, organisation });
+  await storeAccount({ serverUrl, member, organisation });
+  if (member.role === before.member.role) return;
+
+  // The old role's data may be more than the new role is allowed to read.
+  clearFilters();
+  await openCache(null);
+  await openCache(currentOwner());
+  startQueriesAfresh();
+}

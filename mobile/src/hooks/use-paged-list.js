@@ -1,0 +1,65 @@
+import { hashKey, useInfiniteQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useMemo } from 'react';
+
+import { compact, settled } from '@/data/queries/client';
+import { pagedQuery, rewind, rowsOf } from '@/data/queries/pages';
+import { useShownAt } from '@/hooks/use-read';
+
+/** Takes the options of `pagedQuery`, and gives what `PagedList` shows. */
+export function usePagedList(options) {
+  const isFocused = useIsFocused();
+  const result = useInfiniteQuery({ ...options, subscribed: isFocused });
+  const { data, error, refetch, fetchNextPage, fetchPreviousPage } = result;
+  const id = hashKey(options.queryKey);
+  const queryKey = useMemo(() => JSON.parse(id), [id]);
+  useShownAt(options, result, isFocused);
+
+  // Whoever comes to this list next starts at its top.
+  useEffect(() => () => rewind(queryKey), [queryKey]);
+
+  const items = useMemo(() => rowsOf(data), [data]);
+
+  return {
+    id,
+    queryKey,
+    items,
+    error,
+    isPending: result.isPending,
+    hasData: Boolean(data),
+    isFocused,
+    hasMore: result.hasNextPage,
+    hasAbove: result.hasPreviousPage,
+    refetch,
+    rewind: () => rewind(queryKey),
+
+    async loadMore() {
+      await settled(queryKey);
+      await fetchNextPage({ cancelRefetch: false });
+    },
+
+    async loadAbove() {
+      await settled(queryKey);
+      const loaded = (await fetchPreviousPage({ cancelRefetch: false })).data;
+      // Rows added since that page was dropped leave a gap between it and the next.
+      const joins = loaded.pages[0].nextCursor === loaded.pageParams[1]?.cursor;
+      if (loaded.pages.length > 1 && !joins) await refetch();
+    },
+
+    async refresh() {
+      await settled(queryKey);
+      rewind(queryKey);
+      return refetch({ cancelRefetch: false });
+    },
+  };
+}
+
+/** The list of a collection's records that match `query`. */
+export function useCollection(name, api, query, options) {
+  const filter = compact(query);
+  const fetchPage = (page) => api.list({ ...filter, ...page });
+  return usePagedList({
+    ...pagedQuery({ queryKey: [name, 'list', filter], fetchPage }),
+    ...options,
+  });
+}

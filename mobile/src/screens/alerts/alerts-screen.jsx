@@ -1,0 +1,104 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { LIMITS } from '@domain/limits';
+import { AlertRow } from '@/components/alerts/alert-row';
+import { PagedList } from '@/components/lists/paged-list';
+import { Button, EmptyState, Failure, Notice, Screen } from '@/components/ui';
+import { useNeedsFirstRule } from '@/hooks/use-alert-rules';
+import { useAlerts, useMarkAllRead, useMarkRead, useUnreadCount } from '@/hooks/use-alerts';
+import { useNotificationPermission } from '@/hooks/use-notification-permission';
+import { useMay, useMember, useTimeZone } from '@/stores/session';
+
+function NoAlerts() {
+  const seesAllAlerts = useMay('manageTickets');
+  if (useNeedsFirstRule()) {
+    return (
+      <EmptyState
+        icon="bell-plus-outline"
+        title="No alert rules yet"
+        message="Add a rule to be told about a low score, a falling KPI or an overdue ticket."
+        action={
+          <Button
+            icon="plus"
+            label="Add an alert rule"
+            onPress={() => router.push('/settings/rules/new')}
+          />
+        }
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="bell-check-outline"
+      title="No alerts"
+      message={
+        seesAllAlerts
+          ? 'When an answer or a ticket sets off an alert rule, it appears here.'
+          : 'Alerts about the tickets assigned to you appear here.'
+      }
+    />
+  );
+}
+
+/** Some browsers ask for permission only in answer to a tap. */
+function PermissionOffer() {
+  const { status, request } = useNotificationPermission();
+  if (!useMember().pushEnabled || status !== 'undetermined') return null;
+  return (
+    <Notice
+      icon="bell-ring-outline"
+      className="mb-2"
+      action={<Button compact label="Allow notifications" onPress={request} />}
+    >
+      Hear about new alerts while you are looking at something else.
+    </Notice>
+  );
+}
+
+function Alerts() {
+  const timeZone = useTimeZone();
+  const { mutate: markRead } = useMarkRead();
+  return (
+    <PagedList
+      list={useAlerts()}
+      label="Alerts"
+      header={<PermissionOffer />}
+      renderRow={(alert) => <AlertRow alert={alert} timeZone={timeZone} onRead={markRead} />}
+      empty={<NoAlerts />}
+    />
+  );
+}
+
+export default function AlertsScreen() {
+  const unread = useUnreadCount();
+  const markAllRead = useMarkAllRead();
+  const count = unread >= LIMITS.unreadCount ? `${LIMITS.unreadCount - 1}+` : unread;
+  return (
+    <Screen
+      tab
+      title="Alerts"
+      subtitle={unread > 0 && `${count} unread`}
+      scroll={false}
+      actions={
+        unread > 0 && (
+          <Button
+            compact
+            className="mr-2"
+            variant="secondary"
+            icon="check-all"
+            label="Mark all read"
+            busy={markAllRead.isPending}
+            onPress={() => markAllRead.mutate()}
+          />
+        )
+      }
+    >
+      {markAllRead.error && (
+        <View className="px-4 pb-2">
+          <Failure of={markAllRead} />
+        </View>
+      )}
+      <Alerts />
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import { may } from '@domain/roles';
+import { create } from 'zustand';
+
+import { DEFAULT_SERVER_URL } from '@/data/constants/server';
+
+export const useSession = create(() => ({
+  /** 'restoring', 'signedOut' or 'signedIn'. */
+  status: 'restoring',
+  serverUrl: DEFAULT_SERVER_URL,
+  token: null,
+  // These outlast the token, because screens render once more on their way out.
+  member: null,
+  organisation: null,
+  /** Whether the server, rather than the member, ended the last session. */
+  expired: false,
+}));
+
+export const useMember = () => useSession((session) => session.member);
+
+export const useOrganisation = () => useSession((session) => session.organisation);
+
+export const useTimeZone = () => useSession((session) => session.organisation?.timeZone);
+
+export const useMay = (ability) =>
+  useSession(({ member }) => member !== null && may(member, ability));
+
+/** Stored data belongs to one member on one server. Null while nobody is signed in. */
+export const ownerOf = ({ token, serverUrl, member }) =>
+  token ? `${encodeURIComponent(serverUrl)}/${member.userId}` : null;
+
+export const currentOwner = () => ownerOf(useSession.getState());

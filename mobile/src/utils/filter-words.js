@@ -1,0 +1,36 @@
+// Active filters as chips: what each says, and the change that removes it.
+import { PRIORITY_LABELS } from '@domain/tickets';
+import { formatDay } from '@/utils/dates';
+
+const chip = (label, without) => label && { label, without };
+
+function scoreWords({ minScore: min, maxScore: max }) {
+  if (min === null) return max === null ? null : `Score up to ${max}`;
+  if (max === null) return `Score ${min} or more`;
+  return min === max ? `Score ${min}` : `Score ${min}–${max}`;
+}
+
+function dateWords({ from, to }) {
+  if (!from) return to && `Until ${formatDay(to)}`;
+  if (!to) return `From ${formatDay(from)}`;
+  return from === to ? formatDay(from) : `${formatDay(from)} – ${formatDay(to)}`;
+}
+
+const COMMENT_WORDS = { true: 'Has comment', false: 'No comment' };
+
+export const feedChips = (filter) =>
+  [
+    chip(filter.survey?.name, { survey: null }),
+    chip(filter.site?.name, { site: null }),
+    chip(scoreWords(filter), { minScore: null, maxScore: null }),
+    chip(dateWords(filter), { from: null, to: null }),
+    chip(COMMENT_WORDS[filter.hasComment], { hasComment: null }),
+    chip(filter.q && `“${filter.q}”`, { q: '' }),
+  ].filter(Boolean);
+
+export const ticketChips = (filter) =>
+  [
+    chip(filter.site?.name, { site: null }),
+    chip(filter.priority && `${PRIORITY_LABELS[filter.priority]} priority`, { priority: null }),
+    chip(filter.assignee?.name, { assignee: null }),
+  ].filter(Boolean);
