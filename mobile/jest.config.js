@@ -8,6 +8,8 @@ const TRANSFORMED = [
   'nativewind',
   'victory-native',
   '@hookform',
+  '@shopify/flash-list',
+  'nanoid',
 ];
 
 const project = (platform) => ({
