@@ -12,8 +12,8 @@ async function parseJson(_request, bytes) {
   const text = textOf(bytes);
   try {
     return text === '' ? undefined : JSON.parse(text);
-  } catch {
-    throw malformed('The body is not valid JSON');
+  } catch (error) {
+    throw malformed(`The body is not valid JSON: ${error.message}`);
   }
 }
 
@@ -35,7 +35,8 @@ function fromFormFields(entries) {
 
 async function parseUrlEncoded(_request, bytes) {
   textOf(unescapeBuffer(bytes.toString('latin1')));
-  return fromFormFields(new URLSearchParams(textOf(bytes)));
+  // Typed white space arrives encoded, so any at the end came from the file that was posted.
+  return fromFormFields(new URLSearchParams(textOf(bytes).trimEnd()));
 }
 
 async function parseMultipart({ headers }, bytes) {
