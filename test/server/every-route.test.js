@@ -1,0 +1,134 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { expectRefusal, expectStatus } from '../support/http.js';
+import { PUBLIC, ROUTES } from '../support/route-catalogue.js';
+import { call, createWorld, nameOf, requestFor } from '../support/route-requests.js';
+import { startTestServer } from '../support/server.js';
+
+const server = await startTestServer({ after }, { now: '2026-03-10T12:00:00Z' });
+const [ours, theirs] = [
+  await createWorld(server, 'Ours'),
+  await createWorld(server, 'Their secret'),
+];
+const served = new Map(server.app.routeTable.map((route) => [nameOf(route), route]));
+const unknownIds = Object.fromEntries(
+  Object.entries(theirs.ids).map(([kind, id]) => [kind, [...id].reverse().join('')]),
+);
+
+async function theirRows() {
+  const rows = Object.values(await server.storage.dump())
+    .flat()
+    .map((row) => JSON.stringify(row));
+  return rows.filter((row) => row.includes(theirs.admin.organisation.id)).sort();
+}
+const theirRowsAtFirst = await theirRows();
+
+function expectNothingOfTheirs({ body }) {
+  for (const secret of [
+    'Their secret',
+    theirs.admin.organisation.id,
+    theirs.intakeKey,
+    ...Object.values(theirs.ids),
+  ]) {
+    assert.ok(!JSON.stringify(body).includes(secret), `The reply holds ${secret}`);
+  }
+}
+
+function expectDescribed(name, { status, body }) {
+  if (status === 204) return assert.equal(body, '');
+  if (status >= 300) return;
+  const schema = served.get(name).schema?.response?.[status];
+  assert.ok(schema, `${name} does not describe its ${status}`);
+  // Parsing drops unknown fields, so this also fails for a field that the description lacks.
+  assert.deepEqual(schema.parse(body), body);
+}
+
+const withoutMatches = (body) => !/"count":[1-9]|"items":\[\{/.test(JSON.stringify(body));
+
+test('the catalogue has an entry for every route of the server, and no others', () => {
+  assert.deepEqual([...served.keys()].sort(), Object.keys(ROUTES).sort());
+});
+
+test('the public OpenAPI description lists the same routes', async () => {
+  const { paths } = await server.read('/openapi.json');
+  const described = Object.entries(paths).flatMap(([path, operations]) =>
+    Object.keys(operations).map((method) =>
+      nameOf({ method: method.toUpperCase(), url: path.replace(/\{(\w+)\}/, ':$1') }),
+    ),
+  );
+  assert.deepEqual(described.sort(), Object.keys(ROUTES).sort());
+});
+
+test('the catalogue names every field that a route takes', async () => {
+  for (const [name, { schema }] of served) {
+    const { fields = {} } = await requestFor(name, ours);
+    const taken = Object.keys((schema?.body ?? schema?.querystring)?.shape ?? {});
+    assert.deepEqual(
+      taken.filter((field) => !(field in fields)),
+      [],
+      name,
+    );
+  }
+});
+
+for (const [name, { roles, status = 200, id, endsSession }] of Object.entries(ROUTES)) {
+  async function expectServed(client) {
+    const reply = await call(client, await requestFor(name, ours));
+    expectStatus(reply, status, client.member?.role);
+    expectDescribed(name, reply);
+    expectNothingOfTheirs(reply);
+  }
+
+  test(`${name} is for ${roles === PUBLIC ? 'anybody' : roles.join(', ')}`, async () => {
+    if (roles === PUBLIC) return expectServed(server);
+    for (const stranger of [server, server.as({ token: 'not-a-token' })]) {
+      expectRefusal(await call(stranger, await requestFor(name, ours)), 401);
+    }
+    for (const role of ['staff', 'manager', 'admin']) {
+      const client = endsSession ? await ours.admin.invite(role) : ours[role];
+      if (roles.includes(role)) await expectServed(client);
+      else expectRefusal(await call(client, await requestFor(name, ours)), 403, undefined, role);
+    }
+  });
+
+  const request = await requestFor(name, ours);
+  if (!id && request.references(theirs.ids).length === 0) continue;
+
+  test(`${name} treats another organisation’s ids like ids that do not exist`, async () => {
+    const variants = (ids) => [
+      ...(id ? [{ ...request, path: request.pathWith(ids[id]), refusal: 404 }] : []),
+      ...request.references(ids).map((field) => ({
+        ...request,
+        fields: { ...request.fields, ...field },
+        refusal: request.method === 'GET' ? null : 422,
+      })),
+    ];
+    for (const role of roles === PUBLIC ? ['admin'] : roles) {
+      for (const [index, variant] of variants(theirs.ids).entries()) {
+        const reply = await call(ours[role], variant);
+        const context = `${role} ${variant.path} ${JSON.stringify(variant.fields)}`;
+        if (variant.refusal) expectRefusal(reply, variant.refusal, undefined, context);
+        else assert.ok(withoutMatches(expectStatus(reply, 200, context)), context);
+        assert.deepEqual(
+          reply.body,
+          (await call(ours[role], variants(unknownIds)[index])).body,
+          context,
+        );
+      }
+    }
+  });
+}
+
+test('with no filters, lists and figures hold only the caller’s organisation', async () => {
+  const newcomer = await server.signUp();
+  for (const [name, { query, id }] of Object.entries(ROUTES)) {
+    if (!query || id || name === 'GET /members') continue;
+    assert.ok(withoutMatches(await newcomer.read(name.split(' ')[1], { kind: query.kind })), name);
+  }
+  assert.deepEqual(await newcomer.all('/members'), [newcomer.member]);
+});
+
+test('after all that, no row of the other organisation has changed', async () => {
+  assert.ok(theirRowsAtFirst.length > 15);
+  assert.deepEqual(await theirRows(), theirRowsAtFirst);
+});

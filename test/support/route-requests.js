@@ -1,0 +1,78 @@
+import {
+  addRule,
+  addSite,
+  addSurvey,
+  addTicket,
+  answerAll,
+  createTeam,
+  repeat,
+} from './fixtures.js';
+import { Reference, ROUTES } from './route-catalogue.js';
+
+/** An organisation with one of everything, each carrying `mark` in its text. */
+export async function createWorld(server, mark) {
+  const team = await createTeam(server, { name: mark, organisationName: mark });
+  const { admin, staff } = team;
+  const site = await addSite(admin, mark);
+  const survey = await addSurvey(admin, { name: mark, siteIds: [site.id] });
+  const rule = await addRule(admin);
+  const [responseId] = await answerAll(server, survey, [2, ...repeat(9, 4)], {
+    siteId: site.id,
+    comment: mark,
+  });
+  const ticket = await addTicket(admin, {
+    title: mark,
+    assigneeId: staff.userId,
+    siteId: site.id,
+    responseId,
+  });
+  const [alert] = await admin.all('/alerts');
+  const ids = {
+    site: site.id,
+    survey: survey.id,
+    rule: rule.id,
+    response: responseId,
+    ticket: ticket.id,
+    alert: alert.id,
+    member: staff.userId,
+  };
+  return { ...team, ids, intakeKey: survey.intakeKey };
+}
+
+/** The catalogue's name for an entry of the server's route table. */
+export const nameOf = ({ method, url }) => `${method} ${url.replace(/:\w*[iI]d\b/, ':id')}`;
+
+const isReference = (value) => [value].flat()[0] instanceof Reference;
+
+function resolve(value, ids) {
+  if (Array.isArray(value)) return value.map((item) => resolve(item, ids));
+  return value instanceof Reference ? ids[value.kind] : value;
+}
+
+/**
+ * The route's working request in this world. `references` gives, for each field of the query or
+ * body that holds an id, the same field with another world's id.
+ */
+export async function requestFor(name, world) {
+  const route = ROUTES[name];
+  const [method, pattern] = name.split(' ');
+  const given = Object.entries(route.query ?? (await route.body?.(world)) ?? {});
+  const fields = Object.fromEntries(
+    given.map(([field, value]) => [field, resolve(value, world.ids)]),
+  );
+  const pathWith = (id) => pattern.replace(/:platform|:id/, () => id);
+  return {
+    method,
+    pathWith,
+    path: pathWith(route.id ? ((await route.fresh?.(world)) ?? world.ids[route.id]) : 'chatA'),
+    fields: given.length > 0 ? fields : undefined,
+    references: (ids) =>
+      given
+        .filter(([, value]) => isReference(value))
+        .map(([field, value]) => ({ [field]: resolve(value, ids) })),
+  };
+}
+
+/** Sends the fields as the query of a GET, and as the body of anything else. */
+export const call = (client, { method, path, fields }) =>
+  method === 'GET' ? client.get(path, fields) : client.request(method, path, { body: fields });
