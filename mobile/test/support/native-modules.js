@@ -23,3 +23,6 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 
 // A dropdown opens only once it knows where it is.
 View.prototype.measureInWindow = (report) => report(16, 120, 358, 48);
+
+// Nothing is laid out under Jest, so lists take the sizes that their library gives for tests.
+require('@shopify/flash-list/jestSetup');

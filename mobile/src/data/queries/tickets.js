@@ -67,19 +67,3 @@ export function showEvent(event) {
       : rows,
   );
 }
-
-/** Staff work where there is no signal, so their tickets are fetched before they are opened. */
-export async function keepOwnTicketsOffline() {
-  const { pages } = await queryClient.fetchInfiniteQuery(ticketListQuery({ segment: 'mine' }));
-  for (const ticket of pages[0].items) {
-    const detail = ticketQuery(ticket.id);
-    const timeline = timelineQuery(ticket.id);
-    const newestKept = timeline.initialData()?.pages[0].items[0];
-    if (!newestKept || newestKept.at < ticket.updatedAt) {
-      await queryClient.fetchInfiniteQuery(timeline);
-    }
-    if (detail.initialData()?.version !== ticket.version) {
-      await queryClient.fetchQuery({ ...detail, queryFn: () => ticket });
-    }
-  }
-}

@@ -2,9 +2,9 @@
 import { maySeeTicket } from '@domain/roles';
 
 import { queryClient, refresh } from '@/data/queries/client';
-import { keepOwnTicketsOffline, showEvent, showTickets } from '@/data/queries/tickets';
+import { showEvent, showTickets } from '@/data/queries/tickets';
 import { onHint } from '@/data/realtime/hints';
-import { currentOwner, useSession } from '@/stores/session';
+import { useSession } from '@/stores/session';
 import { throttle } from '@/utils/throttle';
 
 export const REFETCH_REST_MS = 500;
@@ -15,16 +15,10 @@ export function keepQueriesLive() {
   const refreshKpis = refresher(['kpis']);
   const refreshUnread = refresher(['unread']);
   const refreshTimelines = refresher(['timeline']);
-  const keepOwnTickets = throttle(
-    // A failed fetch has already marked the app offline, and coming back online runs this again.
-    () => currentOwner() && keepOwnTicketsOffline().catch(() => {}),
-    REFETCH_REST_MS,
-  );
 
   function onTickets(tickets) {
     const { member } = useSession.getState();
     showTickets(tickets);
-    if (tickets.some(({ assigneeId }) => assigneeId === member.userId)) keepOwnTickets();
     // Staff gain and lose a ticket's alerts with the ticket.
     refreshUnread();
     for (const ticket of tickets) {
@@ -49,7 +43,6 @@ export function keepQueriesLive() {
     onHint('ticket:updated', onTickets),
     onHint('event:new', onEvents),
     onHint('resync', refresher([])),
-    onHint('resync', keepOwnTickets),
   ];
   return () => stops.forEach((stop) => stop());
 }

@@ -7,6 +7,7 @@ import { saveQueriesOffline } from '@/data/queries/offline';
 import { sendQueue } from '@/data/queue/send-queue';
 import { hint, onHint } from '@/data/realtime/hints';
 import { keepQueriesLive } from '@/data/realtime/live-queries';
+import { keepOwnTicketsOffline } from '@/data/realtime/own-tickets';
 import { openSocket } from '@/data/realtime/socket';
 import { updateAccount } from '@/data/session';
 import { flushCache } from '@/data/storage/cache';
@@ -45,6 +46,7 @@ export function startSync() {
   const stops = [
     saveQueriesOffline(),
     keepQueriesLive(),
+    keepOwnTicketsOffline(),
     onHint('resync', checkSession),
     onHint('resync', sendQueue),
     NetInfo.addEventListener(checkSession),

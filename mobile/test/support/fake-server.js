@@ -1,0 +1,101 @@
+// Stands in for the server's HTTP and socket, so that the app's own data layer runs unchanged.
+// It shows how the app handles answers; the browser tests show that the calls are right.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act } from '@testing-library/react-native';
+import mockEmitter from 'mitt';
+import { queryClient } from '@/data/queries/client';
+import { beginSession, endSession } from '@/data/session';
+import { currentOwner } from '@/stores/session';
+
+const mockSocketEvents = mockEmitter();
+
+jest.mock('socket.io-client', () => ({
+  io() {
+    const socket = {
+      connected: true,
+      active: true,
+      on: mockSocketEvents.on,
+      off() {
+        mockSocketEvents.all.clear();
+        return socket;
+      },
+      disconnect: () => socket,
+    };
+    return socket;
+  },
+}));
+
+jest.mock('expo-secure-store', () => {
+  const values = new Map();
+  return {
+    getItemAsync: async (key) => values.get(key) ?? null,
+    setItemAsync: async (key, value) => void values.set(key, value),
+    deleteItemAsync: async (key) => void values.delete(key),
+  };
+});
+
+export const SERVER_URL = 'https://feedback.test';
+
+export const pageOf = (items, nextCursor = null) => ({ items, nextCursor });
+
+export const refusal = (status, message, fields) => ({ refusal: { status, message, fields } });
+
+export const server = {
+  /** 'GET /tickets' to a body, a `refusal`, or a function of `{ query, body }` that gives one. */
+  routes: {},
+  requests: [],
+  reachable: true,
+  answer: (routes) => Object.assign(server.routes, routes),
+  bodiesOf: (route) =>
+    server.requests.filter((sent) => sent.route === route).map(({ body }) => body),
+  emit: (name, record) => act(() => mockSocketEvents.emit(name, record)),
+};
+
+async function answerRequest(address, options) {
+  if (!server.reachable) throw new TypeError('Network request failed');
+  const [path, search] = address.replace(/^https?:\/\/[^/]+/, '').split('?');
+  const request = {
+    route: `${options.method} ${path}`,
+    query: Object.fromEntries(new URLSearchParams(search)),
+    body: options.body && JSON.parse(options.body),
+  };
+  server.requests.push(request);
+  const unset = options.method === 'GET' ? pageOf([]) : refusal(404, 'Not found');
+  const route = request.route in server.routes ? server.routes[request.route] : unset;
+  const body = typeof route === 'function' ? await route(request) : route;
+  const status = body === null ? 204 : (body.refusal?.status ?? 200);
+  return { status, ok: status < 300, json: async () => body.refusal ?? body };
+}
+
+export async function signInAs(role, details) {
+  const account = {
+    member: {
+      userId: `u_${role}`,
+      name: 'Robin Reed',
+      email: 'robin@example.org',
+      role,
+      pushEnabled: true,
+      ...details,
+    },
+    organisation: { id: 'o_1', name: 'Harbour Hotel', timeZone: 'Asia/Tokyo' },
+  };
+  server.answer({ 'GET /me': account });
+  await beginSession({ serverUrl: SERVER_URL, token: `token-${role}`, ...account });
+  return account.member;
+}
+
+beforeEach(() => {
+  Object.assign(server, { routes: {}, requests: [], reachable: true });
+  global.fetch = answerRequest;
+  // Timers that collect unused queries would keep Jest from exiting.
+  const defaults = queryClient.getDefaultOptions();
+  queryClient.setDefaultOptions({
+    ...defaults,
+    queries: { ...defaults.queries, gcTime: Infinity },
+  });
+});
+
+afterEach(async () => {
+  await act(() => endSession(currentOwner()));
+  await AsyncStorage.clear();
+});

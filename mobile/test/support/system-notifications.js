@@ -1,0 +1,38 @@
+// Stands in for the phone's notification centre, under the parts of expo-notifications in use.
+const mockSystem = {};
+
+jest.mock('expo-notifications/build/NotificationPermissions', () => ({
+  getPermissionsAsync: async () => mockSystem.permission,
+  async requestPermissionsAsync() {
+    mockSystem.steps.push('prompt');
+    mockSystem.permission = { granted: mockSystem.allows, canAskAgain: false };
+    return mockSystem.permission;
+  },
+}));
+jest.mock('expo-notifications/build/setNotificationChannelAsync', () => ({
+  setNotificationChannelAsync: async () => mockSystem.steps.push('channel'),
+}));
+jest.mock('expo-notifications/build/scheduleNotificationAsync', () => ({
+  scheduleNotificationAsync: async (request) => mockSystem.shown.push(request),
+}));
+jest.mock('expo-notifications/build/dismissAllNotificationsAsync', () => ({
+  dismissAllNotificationsAsync: async () => mockSystem.shown.splice(0),
+}));
+jest.mock('expo-notifications/build/NotificationsHandler', () => ({
+  setNotificationHandler: (handler) => Object.assign(mockSystem, { handler }),
+}));
+jest.mock('expo-notifications/build/NotificationsEmitter', () => ({
+  getLastNotificationResponse: () => mockSystem.launchTap,
+  clearLastNotificationResponse: () => Object.assign(mockSystem, { launchTap: null }),
+  addNotificationResponseReceivedListener(listener) {
+    mockSystem.tap = (request) => listener({ notification: { request } });
+    return { remove() {} };
+  },
+}));
+
+beforeEach(() => {
+  const permission = { granted: false, canAskAgain: true };
+  Object.assign(mockSystem, { permission, allows: true, steps: [], shown: [], launchTap: null });
+});
+
+export const system = mockSystem;

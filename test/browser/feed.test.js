@@ -1,0 +1,178 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { eventually } from '../support/eventually.js';
+import { addSite, addSurvey, answer, answerAll, together } from '../support/fixtures.js';
+import { startApp } from './support/app.js';
+import { button, openTab, pick } from './support/controls.js';
+import { applyFilters, expectRows, listOn, rowsOf, scrollBy } from './support/lists.js';
+import { networkOf } from './support/network.js';
+
+const SCORE = /score (\d+)\//;
+const COMMENT = /\d\d:\d\d, (.*)$/;
+
+async function openFeed(t, { now, timeZone, device } = {}) {
+  const { server, open } = await startApp(t, { now, env: { RATE_LIMITS: 'off' } });
+  const admin = await server.signUp({ timeZone });
+  const survey = await addSurvey(admin);
+  const page = await open({ as: admin, ...device });
+  await openTab(page, 'Feed');
+  await page.getByText('No responses yet').waitFor();
+  const say = (comment, score = 8, details) =>
+    answer(server, survey, score, { comment, ...details });
+  return { server, admin, survey, page, say, feed: listOn(page, 'Responses') };
+}
+
+const search = (page, words) => applyFilters(page, () => page.getByLabel('Keyword').fill(words));
+
+test('check 2: five answers appear in the feed without a refresh, and NPS shows 20', async (t) => {
+  const { server, survey, page, feed } = await openFeed(t);
+  await answerAll(server, survey, [10, 10, 9, 5, 3]);
+  await expectRows(feed, SCORE, ['3', '5', '9', '10', '10']);
+  await openTab(page, 'Dashboard');
+  await button(page, /^NPS/).getByText('20', { exact: true }).waitFor();
+});
+
+test('check 6: site, score range and has comment leave only matching rows', async (t) => {
+  const { admin, page, feed, say } = await openFeed(t);
+  const lobby = { siteId: (await addSite(admin, 'Lobby')).id };
+  const pool = { siteId: (await addSite(admin, 'Pool')).id };
+  await say('Zero', 0, lobby);
+  await say('Six', 6, lobby);
+  await say('Too high', 7, lobby);
+  await say(null, 2, lobby);
+  await say('Elsewhere', 2, pool);
+  await expectRows(feed, SCORE, ['2', '2', '7', '6', '0']);
+
+  await applyFilters(page, async () => {
+    await pick(page, 'Site', 'Lobby');
+    await pick(page, 'Lowest score', '0');
+    await pick(page, 'Highest score', '6');
+    await page.getByRole('radio', { name: 'Has comment' }).click();
+  });
+  await expectRows(feed, COMMENT, ['Six', 'Zero']);
+
+  await say('Live but elsewhere', 1, pool);
+  await say('Live', 1, lobby);
+  await expectRows(feed, COMMENT, ['Live', 'Six', 'Zero']);
+
+  await button(page, 'Remove filter: Score 0–6').click();
+  await expectRows(feed, COMMENT, ['Live', 'Too high', 'Six', 'Zero']);
+  await search(page, 'nothing says this');
+  await page.getByText('None has all of: Lobby · Has comment · “nothing says this”').waitFor();
+  await button(page, 'Clear all').click();
+  await expectRows(feed, SCORE, ['1', '1', '2', '2', '7', '6', '0']);
+});
+
+test('a picker finds a site beyond its first page by asking the server', async (t) => {
+  const { admin, page, feed, say } = await openFeed(t);
+  await together(80, (index) => addSite(admin, `Branch ${index}`));
+  await say('Far away', 3, { siteId: (await addSite(admin, 'Zürich')).id });
+  await say('Nowhere');
+  await applyFilters(page, async () => {
+    await button(page, /^Site:/).click();
+    await page.getByLabel('Search', { exact: true }).fill('zurich');
+    await page.getByRole('radio', { name: 'Zürich' }).click();
+  });
+  await expectRows(feed, COMMENT, ['Far away']);
+});
+
+test('a slow reply for an old filter never replaces a newer one', async (t) => {
+  const { page, feed, say } = await openFeed(t);
+  await say('soap');
+  await say('towels');
+  const held = [];
+  await page.route(/\/responses\?.*q=soap/, (route) => held.push(route));
+  await search(page, 'soap');
+  await search(page, 'towels');
+  await expectRows(feed, COMMENT, ['towels']);
+
+  const late = page.waitForResponse(/q=soap/);
+  await held[0].continue();
+  await (await late).finished();
+  await say('more towels');
+  await expectRows(feed, COMMENT, ['more towels', 'towels']);
+});
+
+test('whose midnight: the feed uses the organisation’s day, whatever the phone’s', async (t) => {
+  const { server, page, feed, say } = await openFeed(t, {
+    now: '2025-05-31T14:30:00Z',
+    timeZone: 'Asia/Tokyo',
+    device: { timezoneId: 'America/Los_Angeles' },
+  });
+  await say('Before');
+  server.clock.set('2025-05-31T15:30:00Z');
+  await say('After');
+  await expectRows(feed, /stay, (.*),/, ['1 Jun 2025 00:30', '31 May 2025 23:30']);
+  await applyFilters(page, () => page.getByLabel('From', { exact: true }).fill('2025-06-01'));
+  await expectRows(feed, COMMENT, ['After']);
+});
+
+test('scrolled down, new answers wait behind a pill, also those missed while away', async (t) => {
+  const { page, feed, say } = await openFeed(t);
+  await together(60, (index) => say(`Old ${index}`));
+  const network = await networkOf(page);
+  await eventually(async () => (await rowsOf(feed)).length > 5);
+  await scrollBy(feed, 1500);
+  const reading = await eventually(async () => {
+    const rows = await rowsOf(feed);
+    return rows.length > 5 && rows;
+  });
+
+  await together(12, (index) => say(`New ${index}`));
+  await button(page, '12 new').waitFor();
+  await network.cut({ api: false });
+  await say('Missed');
+  network.mend();
+  await button(page, '13 new').waitFor();
+  assert.deepEqual(await rowsOf(feed), reading);
+
+  await button(page, reading[2]).click();
+  await button(page, 'Back').click();
+  await eventually(async () => assert.deepEqual(await rowsOf(feed), reading));
+
+  await button(page, '13 new').click();
+  await eventually(async () => assert.match((await rowsOf(feed))[0], /Missed$/));
+});
+
+test('2,000 rows scroll by while answers arrive, with none missing or repeated', async (t) => {
+  const { admin, page, feed, say } = await openFeed(t, {
+    device: { viewport: { width: 390, height: 2400 } },
+  });
+  for (let batch = 0; batch < 20; batch += 1) {
+    await together(100, (index) => say(`Row ${batch * 100 + index}`));
+  }
+  const expected = (await admin.all('/responses')).map(({ comment }) => comment);
+  const inView = async () =>
+    (await rowsOf(feed)).map((name) => name.match(COMMENT)?.[1]).filter(Boolean);
+  await eventually(async () => (await inView())[0] === expected[0]);
+
+  /** Each view must be an unbroken run of the rows, and overlap the view before it. */
+  async function scrollThrough(order, step, arrange) {
+    let reached = 0;
+    await eventually(
+      async () => {
+        const rows = arrange(await inView());
+        const start = order.indexOf(rows[0]);
+        if (rows.length === 0) return false;
+        assert.ok(start !== -1 && start <= reached, `Rows were skipped before ${rows[0]}`);
+        assert.deepEqual(rows, order.slice(start, start + rows.length));
+        reached = start + rows.length;
+        if (reached === order.length) return true;
+        await scrollBy(feed, step);
+        await say('Arrived meanwhile');
+        return false;
+      },
+      { timeout: 180_000, interval: 0 },
+    );
+  }
+
+  await scrollThrough(expected, 1800, (rows) => rows);
+  const rowsHeld = await feed.evaluate(({ scrollHeight }) => scrollHeight / 80);
+  assert.ok(rowsHeld < 700, `The list still holds about ${rowsHeld} rows`);
+  await button(page, /^\d+ new$/).waitFor();
+
+  // Dropped pages come back on the way up. The very top is left out, as it lets the new rows in.
+  const upwards = expected.slice(30).reverse();
+  const belowTop = new Set(upwards);
+  await scrollThrough(upwards, -1800, (rows) => rows.filter((row) => belowTop.has(row)).reverse());
+});

@@ -1,0 +1,214 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { eventually } from '../support/eventually.js';
+import {
+  addComment,
+  addRule,
+  addSite,
+  addSurvey,
+  addTicket,
+  answer,
+  createTeam,
+  timelineOf,
+} from '../support/fixtures.js';
+import { startApp } from './support/app.js';
+import { button, openTab, pick } from './support/controls.js';
+import { applyFilters, comment, expectRows, listOn, openTicket } from './support/lists.js';
+import { networkOf } from './support/network.js';
+
+const NUMBER = /^#(\d+)/;
+
+async function startTeam(t) {
+  const { server, open } = await startApp(t);
+  return { server, open, ...(await createTeam(server)) };
+}
+
+test('check 7: staff cannot reassign, and resolving adds to the timeline', async (t) => {
+  const { open, manager, staff } = await startTeam(t);
+  const ticket = await addTicket(manager, { assigneeId: staff.userId });
+  await addTicket(manager, { title: 'For somebody else' });
+  const page = await open({ as: staff });
+  await expectRows(listOn(page, 'Tickets'), NUMBER, ['1']);
+  assert.equal(await button(page, 'New ticket').count(), 0);
+
+  const timeline = await openTicket(page, ticket);
+  assert.equal(await button(page, /^(Assignee|Priority|Edit ticket)/).count(), 0);
+  await button(page, 'Resolve').click();
+  await timeline.getByText('Sam Staff changed the status from In progress to Resolved').waitFor();
+  await button(page, 'Reopen').waitFor();
+  assert.equal(await button(page, 'Close ticket').count(), 0);
+  assert.equal((await manager.read(`/tickets/${ticket.id}`)).status, 'resolved');
+
+  await button(page, 'Back').click();
+  await page.getByText('Nothing is assigned to you').waitFor();
+  await page.getByRole('radio', { name: 'Resolved' }).click();
+  await expectRows(listOn(page, 'Tickets'), NUMBER, ['1']);
+});
+
+test('a manager makes a ticket from a response, then assigns, edits and closes it', async (t) => {
+  const { server, open, admin, manager, staff } = await startTeam(t);
+  const siteId = (await addSite(admin)).id;
+  const responseId = await answer(server, await addSurvey(admin), 3, {
+    comment: 'No soap',
+    siteId,
+  });
+  const page = await open({ as: manager });
+  await openTab(page, 'Feed');
+  await button(page, /No soap$/).click();
+  await button(page, 'Create ticket').click();
+  assert.equal(await page.getByLabel('Title').inputValue(), 'NPS score 3/10 at Lobby: No soap');
+  await page.getByLabel('Title').fill(' ');
+  await button(page, 'Create ticket').click();
+  await page.getByText('Title is required').waitFor();
+  await page.getByLabel('Title').fill('Refill the soap');
+  await button(page, 'Create ticket').click();
+
+  const timeline = page.getByRole('log');
+  await pick(page, 'Assignee', 'Sam Staff');
+  await timeline.getByText('assigned the ticket to Sam Staff').waitFor();
+  await button(page, 'Edit ticket').click();
+  await page.getByLabel('Title').fill('Refill both dispensers');
+  const [{ id }] = await manager.all('/tickets');
+  await admin.change(`/tickets/${id}`, { priority: 'urgent' });
+  await button(page, 'Save').click();
+  await page.getByRole('heading', { name: 'Refill both dispensers' }).waitFor();
+  await button(page, 'Resolve').click();
+  await button(page, 'Close ticket').click();
+  await button(page, 'Close for good').click();
+  await timeline.getByText('from Resolved to Closed').waitFor();
+
+  const saved = await manager.read(`/tickets/${id}`);
+  assert.deepEqual(
+    [saved.responseId, saved.siteId, saved.assigneeId, saved.priority, saved.status],
+    [responseId, siteId, staff.userId, 'urgent', 'closed'],
+  );
+  await button(page, 'Back').click();
+  await button(page, 'View ticket').waitFor();
+});
+
+test('live order: a ticket raised on another device takes its place by age', async (t) => {
+  const { open, admin, manager } = await startTeam(t);
+  const first = await addTicket(admin, { priority: 'low' });
+  await addTicket(admin, { priority: 'high' });
+  await addTicket(admin, { priority: 'high' });
+  const page = await open({ as: manager });
+  await openTab(page, 'Tickets');
+  await expectRows(listOn(page, 'Tickets'), NUMBER, ['2', '3', '1']);
+  await admin.change(`/tickets/${first.id}`, { priority: 'high' });
+  await expectRows(listOn(page, 'Tickets'), NUMBER, ['1', '2', '3']);
+  await page.reload();
+  await expectRows(listOn(page, 'Tickets'), NUMBER, ['1', '2', '3']);
+});
+
+test('tickets filter by site, priority, assignee and text', async (t) => {
+  const { open, admin, manager, staff } = await startTeam(t);
+  const match = { siteId: (await addSite(admin)).id, priority: 'high', assigneeId: staff.userId };
+  await addTicket(admin, { ...match, title: 'Broken lift' });
+  await addTicket(admin, match);
+  for (const other of [{ siteId: null }, { priority: 'low' }, { assigneeId: manager.userId }]) {
+    await addTicket(admin, { ...match, ...other });
+  }
+  const page = await open({ as: manager });
+  const tickets = listOn(page, 'Tickets');
+  await openTab(page, 'Tickets');
+  await applyFilters(page, async () => {
+    await pick(page, 'Site', 'Lobby');
+    await pick(page, 'Priority', 'High');
+    await pick(page, 'Assignee', 'Sam Staff');
+  });
+  await expectRows(tickets, NUMBER, ['1', '2']);
+  await page.getByLabel('Search by title or number').fill('LIFT');
+  await expectRows(tickets, NUMBER, ['1']);
+  await button(page, 'Clear all').click();
+  await page.getByRole('radio', { name: 'Mine' }).click();
+  await expectRows(tickets, NUMBER, ['5']);
+});
+
+test('missed while away: a comment made while the socket was down appears once', async (t) => {
+  const { open, admin, manager } = await startTeam(t);
+  const ticket = await addTicket(admin);
+  const page = await open({ as: manager });
+  const network = await networkOf(page);
+  const timeline = await openTicket(page, ticket);
+  await network.cut({ api: false });
+  await addComment(admin, ticket, 'Said while away');
+  network.mend();
+  await timeline.getByText('Said while away').waitFor();
+  await addComment(admin, ticket, 'Said live');
+  await timeline.getByText('Said live').waitFor();
+  assert.equal(await timeline.getByText('Said while away').count(), 1);
+});
+
+test('a long timeline pages back, and says when more arrives out of sight', async (t) => {
+  const { open, admin, manager } = await startTeam(t);
+  const ticket = await addTicket(admin);
+  for (let index = 1; index <= 60; index += 1) await addComment(admin, ticket, `Note ${index}`);
+  const page = await open({ as: manager });
+  await openTab(page, 'Tickets');
+  await button(page, /^#1 /).click();
+  await button(page, 'Show earlier activity').click();
+  await page.getByText('opened the ticket').waitFor();
+  await addComment(admin, ticket, 'Note 61');
+  await button(page, '1 new').click();
+  await eventually(async () => (await page.getByText('Note 61').boundingBox()).y < 844);
+  const notes = await page.getByText(/^Note \d+$/).allTextContents();
+  assert.deepEqual(
+    notes,
+    Array.from({ length: 61 }, (_, index) => `Note ${index + 1}`),
+  );
+});
+
+test('leaving a ticket with an unsent comment asks first', async (t) => {
+  const { open, admin } = await startTeam(t);
+  const page = await open({ as: admin });
+  await openTicket(page, await addTicket(admin));
+  await page.getByLabel('Comment', { exact: true }).fill('Half a thought');
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+  assert.equal(await page.getByLabel('Comment', { exact: true }).inputValue(), 'Half a thought');
+});
+
+test('a demoted manager keeps nothing that staff may not read', async (t) => {
+  const { open, admin, manager } = await startTeam(t);
+  await addTicket(admin, { title: 'For managers only' });
+  const page = await open({ as: manager });
+  await openTab(page, 'Tickets');
+  await expectRows(listOn(page, 'Tickets'), NUMBER, ['1']);
+  await admin.change(`/members/${manager.userId}`, { role: 'staff' });
+  await page.getByText('Nothing is assigned to you').waitFor();
+  await eventually(() =>
+    page.evaluate(() => !JSON.stringify(localStorage).includes('managers only')),
+  );
+});
+
+test('markup in names and comments shows as text', async (t) => {
+  const markup = '<img src=x onerror=alert(1)><b>hi</b>';
+  const { server, open, admin } = await startTeam(t);
+  await admin.change('/me', { name: markup });
+  await addRule(admin, { autoTicket: true });
+  const details = {
+    comment: markup,
+    siteId: (await addSite(admin, markup)).id,
+    answers: { [markup]: markup },
+  };
+  await answer(server, await addSurvey(admin, { name: markup }), 0, details);
+  const page = await open({ as: admin });
+
+  async function assertShownAsText() {
+    await page.getByText(markup).filter({ visible: true }).first().waitFor();
+    assert.equal(await page.locator('img[src=x], b').count(), 0);
+  }
+
+  for (const tab of ['Feed', 'Alerts', 'Tickets']) {
+    await openTab(page, tab);
+    await assertShownAsText();
+  }
+  await openTicket(page, { number: 1 });
+  await comment(page, markup);
+  await assertShownAsText();
+  const [ticket] = await admin.all('/tickets');
+  await eventually(async () => assert.equal((await timelineOf(admin, ticket)).at(-1).text, markup));
+  await button(page, 'View response').click();
+  await page.getByRole('heading', { name: 'Answers' }).waitFor();
+  await assertShownAsText();
+});
