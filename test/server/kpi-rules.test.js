@@ -143,6 +143,15 @@ test('a rule on a site counts only that site’s answers', async () => {
   assert.match((await admin.all('/alerts'))[0].message, /Lobby/);
 });
 
+test('an archived survey raises no alert as its good answers leave the window', async () => {
+  const { admin, survey, firedAfterScores, firedAfterWaiting } = await watchedSurvey();
+  await firedAfterScores(repeat(10, 5));
+  await firedAfterWaiting(HOUR_MS);
+  await firedAfterScores(repeat(0, 5));
+  await admin.change(`/surveys/${survey.id}`, { archived: true });
+  assert.equal(await firedAfterWaiting(1.5 * HOUR_MS), 0);
+});
+
 test('a disabled rule is silent, and counts earlier answers once enabled', async () => {
   const { admin, rule, firedAfterScores, firedAfterWaiting } = await watchedSurvey({
     enabled: false,
