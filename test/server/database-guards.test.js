@@ -21,7 +21,13 @@ const REFERENCES = {
   responses: { surveyId: 'survey', siteId: 'site' },
   tickets: { assigneeId: 'member', siteId: 'site', surveyId: 'survey', responseId: 'response' },
   alert_rules: { surveyId: 'survey', siteId: 'site' },
-  alerts: { responseId: 'response', ticketId: 'ticket', surveyId: 'survey', siteId: 'site' },
+  alerts: {
+    assigneeId: 'member',
+    responseId: 'response',
+    ticketId: 'ticket',
+    surveyId: 'survey',
+    siteId: 'site',
+  },
   alert_reads: { memberId: 'member' },
 };
 

@@ -236,6 +236,7 @@ const alerts = ({ text, compact }) => [
     message ${text} not null,
     primary key ("orgId", id),
     unique ("orgId", seq),
+    ${belongsTo('assigneeId', 'member_ids')},
     ${belongsTo('responseId', 'responses')},
     ${belongsTo('ticketId', 'tickets')},
     ${belongsTo('surveyId', 'surveys')},
