@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { DAY_MS, HOUR_MS } from '../../domain/calendar.js';
+import { changeRole } from '../../server/accounts/members.js';
+import { storeResponses } from '../../server/responses/store.js';
 import {
   addComment,
   addRule,
@@ -159,6 +161,17 @@ test('a change of role reaches open sockets at once', async () => {
   await demoted.waitFor('session:changed');
   assert.deepEqual(await drain(promoted, staff, admin), ['session:changed', 'response:new']);
   assert.deepEqual(await drain(demoted, manager, admin), ['session:changed']);
+});
+
+test('a demoted manager does not even hear what was committed along with the demotion', async () => {
+  const { admin, manager } = await createTeam(server);
+  const [{ intakeKey }, socket] = [await addSurvey(admin), await manager.listen()];
+  await server.database.write(admin.organisation.id, async (tx) => {
+    await changeRole(tx, manager.userId, 'staff');
+    await storeResponses(tx, [{ intakeKey, score: 9 }]);
+  });
+  await socket.waitFor('session:changed');
+  assert.deepEqual(socket.heard('response:new'), []);
 });
 
 test('everyone is told when the organisation changes', async () => {
