@@ -1,0 +1,44 @@
+import assert from 'node:assert/strict';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { readdir } from 'node:fs/promises';
+import { test } from 'node:test';
+import { KINDS } from '../../domain/kpi.js';
+import { STATUSES } from '../../domain/tickets.js';
+import { ROOT } from '../../scripts/commands.js';
+import { onCleanup } from '../support/cleanup.js';
+import { createVisitor } from '../support/client.js';
+import { createStorage, ENGINE } from '../support/storage.js';
+
+test('the demo fills its own database, never the configured one', async (t) => {
+  const [storage, scratch] = [await createStorage(t), await createStorage(t)];
+  const env = { ...storage.env, PORT: '0', TMPDIR: scratch.dataDir };
+  const demo = spawn(process.execPath, ['scripts/demo/run.js'], { cwd: ROOT, env });
+  const ended = once(demo, 'exit');
+  onCleanup(t, () => demo.kill());
+  demo.stderr.pipe(process.stderr);
+  let printed = '';
+  for await (const chunk of demo.stdout.iterator({ destroyOnReturn: false })) {
+    printed += chunk;
+    if (printed.includes('Ctrl+C')) break;
+  }
+
+  const [url] = printed.match(/http:\S+(?=\/app\/)/);
+  const [email] = printed.match(/manager@\S+/);
+  const [, password] = printed.match(/password is (\S+)\./);
+  const manager = await createVisitor(t, () => url).signIn({ email, password });
+  assert.match(manager.organisation.name, /made up/);
+  const kpis = await manager.read('/kpis', { period: 90 });
+  for (const kind of KINDS) assert.notEqual(kpis[kind].change, null);
+  const tickets = [
+    ...(await manager.all('/tickets')),
+    ...(await manager.all('/tickets', { segment: 'resolved' })),
+  ];
+  assert.deepEqual(new Set(tickets.map(({ status }) => status)), new Set(STATUSES));
+  await (await manager.listen()).waitFor('response:new');
+
+  demo.kill('SIGINT');
+  await ended;
+  assert.deepEqual(await readdir(scratch.dataDir), []);
+  assert.deepEqual(await (ENGINE === 'sqlite' ? readdir(storage.dataDir) : storage.tables()), []);
+});
