@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { setTimeout as delay } from 'node:timers/promises';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { Kysely, PostgresDialect, sql } from 'kysely';
@@ -32,7 +33,9 @@ async function linkProcesses(options, log) {
   pool.on('connect', (client) => client.on('end', () => setImmediate(reclaim, client)));
   await pool.query('select 1');
   const errorHandler = (err) => log.warn({ err }, 'Could not reach the other server processes');
-  return { adapter: createAdapter(pool, { errorHandler }), close: () => pool.end() };
+  // Until it listens the adapter misses events, and closing it would never free its connection.
+  const listening = once(pool, 'acquire').then(([client]) => once(client, 'drain'));
+  return { adapter: createAdapter(pool, { errorHandler }), listening, close: () => pool.end() };
 }
 
 /** Runs the job while this process holds the named lock, which dies with its connection. */

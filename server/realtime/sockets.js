@@ -41,6 +41,7 @@ export async function startSockets(httpServer, { database, bus, clock, log }) {
     ...(link && { adapter: link.adapter }),
   });
   if (link) bus.joinOthers(io);
+  await link?.listening;
   const everySocket = () => [...io.sockets.sockets.values()];
   let accessChanges = 0;
 
