@@ -7,7 +7,11 @@ const PATIENCE = { timeout: 20_000 };
 
 const see = (words) => screen.findByText(words, {}, PATIENCE);
 const findButton = (name) => screen.findByRole('button', { name }, PATIENCE);
-const press = async (name) => fireEvent.press(await findButton(name));
+
+async function press(name) {
+  const button = await findButton(name);
+  await act(async () => fireEvent.press(button));
+}
 
 async function openAs(role, initialUrl, routes) {
   await signInAs(role);
@@ -76,7 +80,7 @@ test('staff open their ticket from the list, and get no manager’s controls', a
     'GET /tickets': pageOf([aTicket()]),
     ...ticketRoutes([fromChat]),
   });
-  await press(/^#1 Refill the soap/);
+  await press(/^#1 .*Refill the soap/);
   await see('via Matrix · 00:30');
   expect(screen.getByText('Kenji')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Resolve' })).toBeOnTheScreen();

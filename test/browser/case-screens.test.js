@@ -74,14 +74,14 @@ for (const { name, texts, ...device } of DEVICES) {
     await openTab(page, 'Alerts');
     await inspect(page, 'alerts', button(page, /^Unread/));
     await openTab(page, 'Feed');
-    await inspect(page, 'feed', button(page, /score 2\//));
+    await inspect(page, 'feed', button(page, /^Score 2,/));
     await applyFilters(page, async () => {
       await pick(page, 'Site', texts.site);
       await pick(page, 'Highest score', '6');
       await inspect(page, 'feed-filters', button(page, 'Show results'));
     });
-    await inspect(page, 'feed-filtered', button(page, /score 2\//));
-    await button(page, /score 2\//).click();
+    await inspect(page, 'feed-filtered', button(page, /^Score 2,/));
+    await button(page, /^Score 2,/).click();
     await inspect(page, 'response', page.getByText('Was it clean?'));
     await button(page, 'Create ticket').click();
     await inspect(page, 'new-ticket', page.getByLabel('Title'));

@@ -65,7 +65,7 @@ test('a restart with no network keeps what was read, and a queue that replays in
   await button(page, /^NPS/).getByText('20', { exact: true }).waitFor();
   await banner(page).waitFor();
   await openTab(page, 'Feed');
-  await expectRows(listOn(page, 'Responses'), /score (\d+)/, ['3', '5', '9', '10', '10']);
+  await expectRows(listOn(page, 'Responses'), /^Score (\d+)/, ['3', '5', '9', '10', '10']);
   const timeline = await openTicket(page, ticket);
   await timeline.getByText('Key is at reception').waitFor();
   await comment(page, 'First');
@@ -89,7 +89,7 @@ test('a server that hangs shows a spinner over the cache, and then the banner', 
   await page.reload();
   await page.getByText('Updating…').waitFor();
   await banner(page).waitFor();
-  await button(page, /^#1 Soap/).waitFor();
+  await button(page, /^#1 .*Soap/).waitFor();
 });
 
 test('a reply lost after the server committed makes one comment', async (t) => {

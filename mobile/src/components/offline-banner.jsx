@@ -1,11 +1,10 @@
 import { View } from 'react-native';
-import { dayAt } from '@domain/calendar';
 import { Icon, Spinner } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useConnection } from '@/stores/connection';
 import { useTimeZone } from '@/stores/session';
 import { classes, TONES } from '@/theme';
-import { formatTime, nameDay } from '@/utils/dates';
+import { formatMoment } from '@/utils/dates';
 
 function Banner({ tone, leading, children }) {
   return (
@@ -24,17 +23,12 @@ function Banner({ tone, leading, children }) {
   );
 }
 
-function lastUpdated(time, timeZone) {
-  const day = nameDay(dayAt(time, timeZone), timeZone);
-  return `last updated ${formatTime(time, timeZone)}${day === 'Today' ? '' : ` (${day})`}`;
-}
-
 function Offline() {
   const shownAt = useConnection((connection) => connection.shownAt);
   const timeZone = useTimeZone();
   return (
     <Banner tone="caution" leading={<Icon name="cloud-off-outline" size={16} tone="caution" />}>
-      {shownAt ? `Offline — ${lastUpdated(shownAt, timeZone)}` : 'Offline'}
+      {shownAt ? `Offline — last updated ${formatMoment(shownAt, timeZone)}` : 'Offline'}
     </Banner>
   );
 }

@@ -1,13 +1,16 @@
 import { hashKey, useInfiniteQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 
 import { compact, settled } from '@/data/queries/client';
-import { pagedQuery, rewind, rowsOf } from '@/data/queries/pages';
+import { pagedQuery, rewind, rowsOf, slicePages } from '@/data/queries/pages';
 import { useShownAt } from '@/hooks/use-read';
 
+/** A list holds this many pages; scrolling on drops the furthest, and scrolling back refetches it. */
+const PAGES_HELD = 8;
+
 /** Takes the options of `pagedQuery`, and gives what `PagedList` shows. */
-export function usePagedList(options) {
+export function usePagedList({ pagesHeld = PAGES_HELD, ...options }) {
   const isFocused = useIsFocused();
   const result = useInfiniteQuery({ ...options, subscribed: isFocused });
   const { data, error, refetch, fetchNextPage, fetchPreviousPage } = result;
@@ -17,6 +20,14 @@ export function usePagedList(options) {
 
   // Whoever comes to this list next starts at its top.
   useEffect(() => () => rewind(queryKey), [queryKey]);
+
+  // A render after the new page, not with it as maxPages would: FlashList keeps its place only
+  // when the number of rows changes.
+  const grewUpwards = useRef(false);
+  const isOverfull = data?.pages.length > pagesHeld;
+  useEffect(() => {
+    if (isOverfull) slicePages(queryKey, ...(grewUpwards.current ? [0, pagesHeld] : [-pagesHeld]));
+  }, [isOverfull, queryKey, pagesHeld]);
 
   const items = useMemo(() => rowsOf(data), [data]);
 
@@ -35,11 +46,13 @@ export function usePagedList(options) {
 
     async loadMore() {
       await settled(queryKey);
+      grewUpwards.current = false;
       await fetchNextPage({ cancelRefetch: false });
     },
 
     async loadAbove() {
       await settled(queryKey);
+      grewUpwards.current = true;
       const loaded = (await fetchPreviousPage({ cancelRefetch: false })).data;
       // Rows added since that page was dropped leave a gap between it and the next.
       const joins = loaded.pages[0].nextCursor === loaded.pageParams[1]?.cursor;

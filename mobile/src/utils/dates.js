@@ -23,8 +23,9 @@ export function nameDay(day, timeZone) {
   return day.slice(0, 4) === today.slice(0, 4) ? formatDay(day, 'D MMM') : formatDay(day);
 }
 
+/** "14:05" for today, and "Yesterday 14:05" or "3 Jan 14:05" before that. */
 export const formatMoment = (time, timeZone) =>
-  `${nameDay(dayAt(time, timeZone), timeZone)} ${formatTime(time, timeZone)}`;
+  `${nameDay(dayAt(time, timeZone), timeZone)} ${formatTime(time, timeZone)}`.replace('Today ', '');
 
 export const formatDateTime = (time, timeZone) =>
   `${formatDay(dayAt(time, timeZone))}, ${formatTime(time, timeZone)}`;

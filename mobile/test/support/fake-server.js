@@ -79,7 +79,7 @@ export async function signInAs(role, details) {
     },
     organisation: { id: 'o_1', name: 'Harbour Hotel', timeZone: 'Asia/Tokyo' },
   };
-  server.answer({ 'GET /me': account });
+  server.answer({ 'GET /me': account, 'GET /alerts': { ...pageOf([]), unreadCount: 0 } });
   await beginSession({ serverUrl: SERVER_URL, token: `token-${role}`, ...account });
   return account.member;
 }

@@ -1,5 +1,8 @@
 import { eventually } from '../../support/eventually.js';
 
+/** How Socket.IO's packet that accepts a connection begins. */
+const CONNECTED = '40';
+
 const isApi = ({ pathname }) => pathname !== '/' && !pathname.startsWith('/app');
 
 /**
@@ -12,7 +15,11 @@ export async function networkOf(page) {
   await page.route(isApi, (route) => (up.api ? route.fallback() : route.abort()));
   await page.routeWebSocket(/socket\.io/, (socket) => {
     if (!up.socket) return socket.close();
-    sockets.add(socket).add(socket.connectToServer());
+    const server = socket.connectToServer();
+    server.onMessage((message) => {
+      socket.send(message);
+      if (message.startsWith(CONNECTED)) sockets.add(socket).add(server);
+    });
   });
   await page.reload();
   await eventually(() => sockets.size > 0);

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { scoreTone, SURVEY_KINDS } from '@domain/kpi';
-import { describeScore } from '@domain/responses';
 import { oneLine, shorten } from '@domain/text';
 import { Card, IconTile, Text } from '@/components/ui';
 import { SCORE_TONES } from '@/theme';
@@ -16,11 +15,14 @@ export const ResponseRow = memo(function ResponseRow({ response, timeZone }) {
   const tone = SCORE_TONES[scoreTone(kind, score)];
   const moment = formatMoment(receivedAt, timeZone);
   const excerpt = comment && shorten(oneLine(comment), EXCERPT_LENGTH);
+  const place = siteName ?? surveyName;
+  const { label, maxScore } = SURVEY_KINDS[kind];
+  const source = `${label} ${score}/${maxScore} · ${siteName ? surveyName : 'No site'}`;
   return (
     <Card
       padded={false}
       className="flex-row gap-3 px-3.5 py-3"
-      aria-label={[describeScore(response), surveyName, moment, excerpt].filter(Boolean).join(', ')}
+      aria-label={[`Score ${score}`, place, moment, source, excerpt].filter(Boolean).join(', ')}
       onPress={() => router.push(responseLink(id))}
     >
       <IconTile tone={tone}>
@@ -31,14 +33,14 @@ export const ResponseRow = memo(function ResponseRow({ response, timeZone }) {
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-2">
           <Text variant="strong" numberOfLines={1} className="flex-1">
-            {siteName ?? surveyName}
+            {place}
           </Text>
           <Text variant="detail" tone="quiet">
             {moment}
           </Text>
         </View>
         <Text variant="detail" tone="quiet" numberOfLines={1}>
-          {`${SURVEY_KINDS[kind].label} · ${siteName ? surveyName : 'No site'}`}
+          {source}
         </Text>
         {Boolean(excerpt) && (
           <Text numberOfLines={2} className="pt-0.5">

@@ -1,7 +1,10 @@
+import './keep-place.css';
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useRef, useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { RefreshControl, View } from 'react-native';
 import { NewPill } from '@/components/lists/new-pill';
+import { useReadingOrder } from '@/components/lists/use-reading-order';
 import { Button, ErrorState, Skeleton, Spinner, Text } from '@/components/ui';
 import { keyOfRow } from '@/data/queries/pages';
 import { MAX_WAITING } from '@/hooks/use-live-list';
@@ -11,6 +14,7 @@ import { useColours } from '@/theme';
 const TOP_PX = 40;
 const SCREENS_AHEAD = 2;
 const DRAW_AHEAD_PX = 300;
+const ROW_MARK = { row: true };
 
 function ListEnd({ list, endRoom }) {
   return (
@@ -85,6 +89,12 @@ export function PagedList({
     scroller.current.scrollToOffset({ offset: 0, animated: false });
   }
 
+  // Tapping the tab that is already open goes back to the top.
+  const tabTarget = useRef(null);
+  useImperativeHandle(tabTarget, () => ({ scrollToTop: goToTop }));
+  useScrollToTop(tabTarget);
+
+  const restoreReadingOrder = useReadingOrder(scroller);
   const refreshControl = usePullToRefresh(list);
   const waiting = list.waiting >= MAX_WAITING ? `${MAX_WAITING - 1}+` : list.waiting;
 
@@ -99,7 +109,11 @@ export function PagedList({
         tabIndex={0}
         data={list.items}
         keyExtractor={keyOfRow}
-        renderItem={({ item }) => <View className="px-4 pb-2">{renderRow(item)}</View>}
+        renderItem={({ item }) => (
+          <View className="px-4 pb-2" dataSet={ROW_MARK}>
+            {renderRow(item)}
+          </View>
+        )}
         ListHeaderComponent={<View className="px-4 pt-1">{header}</View>}
         ListEmptyComponent={
           <View className="px-4">
@@ -118,6 +132,7 @@ export function PagedList({
         onEndReachedThreshold={SCREENS_AHEAD}
         onStartReached={list.hasAbove && !list.error ? list.loadAbove : undefined}
         onStartReachedThreshold={SCREENS_AHEAD}
+        onCommitLayoutEffect={restoreReadingOrder}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
       />

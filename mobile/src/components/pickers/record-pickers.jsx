@@ -18,7 +18,7 @@ const recordPicker = (useRecords, optionOf) =>
     const list = useRecords(
       { q: useDebounced(search.trim()), surveyId, limit: PAGE },
       // A dropdown cannot keep its place when pages are dropped, so it holds all that it loads.
-      { enabled: hasOpened, maxPages: 0, placeholderData: keepPreviousData },
+      { enabled: hasOpened, pagesHeld: Infinity, placeholderData: keepPreviousData },
     );
     const options = useMemo(() => list.items.map(optionOf), [list.items]);
 

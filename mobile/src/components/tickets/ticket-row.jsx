@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { PRIORITY_LABELS, searchableTitle } from '@domain/tickets';
+import { PRIORITY_LABELS } from '@domain/tickets';
 import { PRIORITY_LOOKS, StatusBadge, statusWords } from '@/components/tickets/ticket-badges';
 import { Card, IconTile, Text } from '@/components/ui';
 import { usePendingStatus } from '@/hooks/use-queue';
@@ -14,25 +14,19 @@ export const TicketRow = memo(function TicketRow({ ticket, timeZone }) {
   const { icon, tone } = PRIORITY_LOOKS[priority];
   const opened = formatMoment(createdAt, timeZone);
   const who = [assigneeName ?? 'Unassigned', siteName].filter(Boolean).join(' · ');
-  const spoken = [
-    searchableTitle(ticket),
-    `${PRIORITY_LABELS[priority]} priority`,
-    statusWords(status, pending),
-    who,
-    opened,
-  ];
+  const rank = `#${number} · ${PRIORITY_LABELS[priority]}`;
   return (
     <Card
       padded={false}
       className="flex-row gap-3 px-3.5 py-3"
-      aria-label={spoken.join(', ')}
+      aria-label={[rank, opened, title, who, statusWords(status, pending)].join(', ')}
       onPress={() => router.push(ticketLink(id))}
     >
       <IconTile name={icon} tone={tone} />
       <View className="flex-1 gap-1">
         <View className="flex-row items-center gap-2">
           <Text variant="label" tone={tone} numberOfLines={1} className="flex-1">
-            {`#${number} · ${PRIORITY_LABELS[priority]}`}
+            {rank}
           </Text>
           <Text variant="detail" tone="quiet">
             {opened}

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { View } from 'react-native';
 import { MemberPicker } from '@/components/pickers/record-pickers';
 import { StatusButtons } from '@/components/tickets/status-buttons';
@@ -9,13 +8,12 @@ import {
   StatusBadge,
 } from '@/components/tickets/ticket-badges';
 import { chosen } from '@/components/tickets/ticket-form';
-import { Badge, Card, Chip, Failure, Picker, Text } from '@/components/ui';
+import { Badge, Card, Failure, Picker, Text } from '@/components/ui';
 import { usePendingStatus } from '@/hooks/use-queue';
 import { useSaveTicket } from '@/hooks/use-tickets';
 import { useMay } from '@/stores/session';
-import { responseLink } from '@/utils/links';
 
-function ManagerControls({ ticket: { id, priority, assigneeId, assigneeName, responseId } }) {
+function ManagerControls({ ticket: { id, priority, assigneeId, assigneeName } }) {
   const save = useSaveTicket();
   return (
     <>
@@ -37,14 +35,6 @@ function ManagerControls({ ticket: { id, priority, assigneeId, assigneeName, res
           value={chosen(assigneeId, assigneeName)}
           onChange={(member) => save.mutate({ id, assigneeId: member?.id ?? null })}
         />
-        {responseId && (
-          <Chip
-            label="Response"
-            aria-label="View response"
-            icon="message-text-outline"
-            onPress={() => router.push(responseLink(responseId))}
-          />
-        )}
       </View>
       <Failure of={save} />
     </>
@@ -61,18 +51,16 @@ export function TicketSummary({ ticket }) {
         {!manages && <PriorityBadge priority={ticket.priority} />}
         {Boolean(ticket.siteName) && <Badge icon="map-marker-outline" label={ticket.siteName} />}
       </View>
-      <View className="gap-1.5">
-        <Text variant="heading" role="heading" aria-level={2} selectable>
-          {ticket.title}
-        </Text>
-        {Boolean(ticket.description) && (
-          <Text tone="quiet" selectable>
-            {ticket.description}
-          </Text>
-        )}
-      </View>
+      <Text variant="heading" role="heading" aria-level={2} selectable>
+        {ticket.title}
+      </Text>
       {manages && <ManagerControls ticket={ticket} />}
       <StatusButtons ticket={ticket} status={pending ?? ticket.status} />
+      {Boolean(ticket.description) && (
+        <View className="border-t border-line pt-3">
+          <Text selectable>{ticket.description}</Text>
+        </View>
+      )}
     </Card>
   );
 }

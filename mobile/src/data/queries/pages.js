@@ -1,8 +1,5 @@
 import { queryClient } from '@/data/queries/client';
 
-/** A list holds this many pages; scrolling on drops the furthest, and scrolling back refetches it. */
-export const MAX_PAGES = 8;
-
 // Cursors only lead forwards, so each page's position also holds the position of the one above.
 export const FIRST_PAGE = { cursor: null, above: null };
 
@@ -19,7 +16,6 @@ export const pagedQuery = ({ queryKey, fetchPage, keepsFirstPage = false }) => (
   queryKey,
   queryFn: ({ pageParam }) => pageParam.kept ?? fetchPage({ cursor: pageParam.cursor }),
   initialPageParam: FIRST_PAGE,
-  maxPages: MAX_PAGES,
   getPreviousPageParam: (page, pages, position) => position.above,
   getNextPageParam: (page, pages, position) =>
     page.nextCursor && {
@@ -27,6 +23,13 @@ export const pagedQuery = ({ queryKey, fetchPage, keepsFirstPage = false }) => (
       above: keepsFirstPage && position.cursor === null ? { ...position, kept: page } : position,
     },
 });
+
+/** Keeps the pages that `Array.slice` would. */
+export function slicePages(queryKey, ...range) {
+  const { data, dataUpdatedAt } = queryClient.getQueryState(queryKey);
+  const kept = { pages: data.pages.slice(...range), pageParams: data.pageParams.slice(...range) };
+  queryClient.setQueryData(queryKey, kept, { updatedAt: dataUpdatedAt });
+}
 
 /** Cuts a list back to its first page, so that the next fetch starts from the top. */
 export function rewind(queryKey) {

@@ -12,6 +12,7 @@ export function openSocket({ serverUrl, token }, { onDrop }) {
     auth: { token },
     transports: ['websocket'],
     forceNew: true,
+    timeout: 8_000,
     reconnectionDelay: 500,
     reconnectionDelayMax: 15_000,
   });

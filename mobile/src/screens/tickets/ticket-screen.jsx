@@ -11,18 +11,37 @@ import { useUnsentFor } from '@/hooks/use-queue';
 import { useTicket, useTimeline } from '@/hooks/use-tickets';
 import { useTimelineScroll } from '@/hooks/use-timeline-scroll';
 import { useMay, useMember } from '@/stores/session';
+import { responseLink } from '@/utils/links';
+
+function ManagerActions({ ticket: { id, responseId } }) {
+  return (
+    <>
+      {responseId && (
+        <IconButton
+          icon="message-text-outline"
+          label="View response"
+          onPress={() => router.push(responseLink(responseId))}
+        />
+      )}
+      <IconButton
+        icon="pencil-outline"
+        label="Edit ticket"
+        onPress={() => router.push({ pathname: '/ticket/edit', params: { id } })}
+      />
+    </>
+  );
+}
 
 function TicketAndTimeline({ ticket }) {
   const manages = useMay('manageTickets');
   const timeline = useTimeline(ticket.id);
   const unsent = useUnsentFor(ticket.id);
   const { unseen, showEnd, scrollProps } = useTimelineScroll(timeline.items, useMember().userId);
-  const edit = () => router.push({ pathname: '/ticket/edit', params: { id: ticket.id } });
   return (
     <Screen
       title={`Ticket #${ticket.number}`}
       scroll={false}
-      actions={manages && <IconButton icon="pencil-outline" label="Edit ticket" onPress={edit} />}
+      actions={manages && <ManagerActions ticket={ticket} />}
       footer={<Composer ticket={ticket} onSent={showEnd} />}
     >
       <ScrollView keyboardShouldPersistTaps="handled" {...scrollProps}>
