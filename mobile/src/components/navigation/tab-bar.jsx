@@ -1,0 +1,86 @@
+import { selectionAsync } from 'expo-haptics';
+import { View } from 'react-native';
+import { LIMITS } from '@domain/limits';
+import { Gradient, Icon, Text, Touchable } from '@/components/ui';
+import { useUnreadCount } from '@/hooks/use-alerts';
+import { classes, COLUMN } from '@/theme';
+
+const TABS = {
+  dashboard: { label: 'Dashboard', icon: 'view-dashboard' },
+  feed: { label: 'Feed', icon: 'message-text' },
+  tickets: { label: 'Tickets', icon: 'clipboard-check' },
+  alerts: { label: 'Alerts', icon: 'bell' },
+  settings: { label: 'Settings', icon: 'cog' },
+};
+
+function Tab({ label, icon, active, unread, onPress }) {
+  const count = unread < LIMITS.unreadCount ? unread : `${LIMITS.unreadCount - 1}+`;
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={active}
+      aria-label={unread > 0 ? `${label}, ${count} unread` : label}
+      onPress={onPress}
+      className="flex-1 items-center gap-0.5 py-2"
+    >
+      <View
+        className={classes(
+          'h-[38px] w-[38px] items-center justify-center rounded-full',
+          active && 'bg-card',
+        )}
+      >
+        <Icon
+          name={active ? icon : `${icon}-outline`}
+          size={22}
+          tone={active ? 'accent' : 'white'}
+        />
+      </View>
+      <Text variant="caption" tone="white" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        {label}
+      </Text>
+      {unread > 0 && (
+        <View className="absolute left-1/2 top-1 ml-1 min-w-5 items-center rounded-full border border-white bg-alarm px-1 py-px">
+          <Text
+            variant="caption"
+            tone="white"
+            maxFontSizeMultiplier={1.2}
+            className="web:whitespace-nowrap"
+          >
+            {count}
+          </Text>
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+export function TabBar({ state, navigation, insets }) {
+  const unread = useUnreadCount();
+
+  function open(route) {
+    selectionAsync();
+    // Lists listen for this to scroll back to their top.
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    navigation.navigate(route.name, route.params);
+  }
+
+  return (
+    <Gradient
+      role="navigation"
+      className={classes(COLUMN, 'rounded-t-[22px]')}
+      style={{ paddingBottom: insets.bottom }}
+    >
+      <View role="tablist" className="flex-row px-1">
+        {state.routes.map((route, index) => (
+          <Tab
+            key={route.key}
+            {...TABS[route.name]}
+            active={index === state.index}
+            unread={route.name === 'alerts' ? unread : 0}
+            onPress={() => open(route)}
+          />
+        ))}
+      </View>
+    </Gradient>
+  );
+}

@@ -1,0 +1,65 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { ROLE_LABELS } from '@domain/roles';
+import { AddButton } from '@/components/admin/add-button';
+import { MemberSheet } from '@/components/admin/member-sheet';
+import { PagedList } from '@/components/lists/paged-list';
+import { Avatar, Badge, EmptyState, ListRow, Screen, SearchField } from '@/components/ui';
+import { useDebounced } from '@/hooks/use-debounced';
+import { useMembers } from '@/hooks/use-members';
+import { useMember } from '@/stores/session';
+
+const ROLE_TONES = { admin: 'accent', manager: 'good', staff: 'quiet' };
+
+export default function MembersScreen() {
+  const me = useMember();
+  const [search, setSearch] = useState('');
+  const members = useMembers({ q: useDebounced(search).trim() });
+  // The member outlives `visible`, so that the sheet has something to show as it slides away.
+  const [sheet, setSheet] = useState(null);
+
+  return (
+    <Screen
+      title="Members"
+      scroll={false}
+      actions={<AddButton label="Invite" onPress={() => router.push('/settings/members/invite')} />}
+    >
+      <SearchField
+        label="Search members"
+        value={search}
+        onChangeText={setSearch}
+        className="px-4 pb-2 pt-1"
+      />
+      <PagedList
+        list={members}
+        label="Members"
+        renderRow={(member) => (
+          <ListRow
+            leading={<Avatar name={member.name} />}
+            title={member.userId === me.userId ? `${member.name} (you)` : member.name}
+            subtitle={member.email}
+            trailing={<Badge tone={ROLE_TONES[member.role]} label={ROLE_LABELS[member.role]} />}
+            onPress={() => setSheet({ member, visible: true })}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="magnify"
+            title="No members match"
+            message="Try fewer or different words."
+          />
+        }
+      />
+      {sheet && (
+        <MemberSheet
+          key={sheet.member.userId}
+          member={
+            members.items.find(({ userId }) => userId === sheet.member.userId) ?? sheet.member
+          }
+          visible={sheet.visible}
+          onClose={() => setSheet({ ...sheet, visible: false })}
+        />
+      )}
+    </Screen>
+  );
+}

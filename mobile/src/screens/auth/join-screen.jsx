@@ -1,0 +1,25 @@
+import { joinInput } from '@domain/inputs/accounts';
+import { AuthForm, FIELDS } from '@/components/auth/auth-form';
+import { AuthFrame } from '@/components/auth/auth-frame';
+import { useJoin } from '@/hooks/use-account';
+
+export default function JoinScreen() {
+  return (
+    <AuthFrame
+      title="Join your team"
+      lead="Enter the code from your admin, and set up your account."
+    >
+      <AuthForm
+        schema={joinInput}
+        fields={[
+          { ...FIELDS.code, label: 'Invite code' },
+          FIELDS.name,
+          FIELDS.email,
+          FIELDS.newPassword,
+        ]}
+        action="Join"
+        onSubmit={useJoin().mutateAsync}
+      />
+    </AuthFrame>
+  );
+}

@@ -1,0 +1,100 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { KINDS } from '@domain/kpi';
+import { KpiCard } from '@/components/dashboard/kpi-card';
+import { PeriodPicker } from '@/components/dashboard/period-picker';
+import { SitePicker, SurveyPicker } from '@/components/pickers/record-pickers';
+import { Button, EmptyState, HeroCard, Loaded, Screen, Text } from '@/components/ui';
+import { useKpis } from '@/hooks/use-kpis';
+import { useHasSurveys } from '@/hooks/use-surveys';
+import { idsOf, useDashboardFilter } from '@/stores/filters';
+import { useMay, useOrganisation } from '@/stores/session';
+import { Entrance } from '@/theme/animations/entrance';
+import { describePeriod } from '@/utils/kpi-words';
+
+function NoSurveys() {
+  const mayCreate = useMay('administer');
+  return (
+    <EmptyState
+      icon="clipboard-text-outline"
+      title="No surveys yet"
+      message={
+        mayCreate
+          ? 'Create one and connect it to your form. Your scores appear here as the answers arrive.'
+          : 'Your scores appear here once an admin has created a survey.'
+      }
+      action={
+        mayCreate && (
+          <Button
+            icon="plus"
+            label="Create survey"
+            onPress={() => router.push('/settings/surveys/new')}
+          />
+        )
+      }
+    />
+  );
+}
+
+export default function DashboardScreen() {
+  const organisation = useOrganisation();
+  const { filter, change } = useDashboardFilter();
+  const kpis = useKpis(idsOf(filter));
+  const empty = useHasSurveys() === false;
+  // One survey has one KPI; the other two cards could only ever be blank.
+  const kinds = filter.survey ? [filter.survey.kind] : KINDS;
+
+  return (
+    <Screen tab title="Dashboard" onRefresh={kpis.refetch}>
+      <HeroCard className="gap-3">
+        <View className="gap-0.5 px-1">
+          <Text variant="title" tone="white" numberOfLines={2}>
+            {organisation.name}
+          </Text>
+          <Text variant="detail" tone="white">
+            {empty ? 'Welcome to Survey Feedback' : kpis.data ? describePeriod(kpis.data) : ' '}
+          </Text>
+        </View>
+        {!empty && <PeriodPicker value={filter.period} onChange={(period) => change({ period })} />}
+      </HeroCard>
+      {empty ? (
+        <NoSurveys />
+      ) : (
+        <>
+          <View className="-my-1.5 flex-row gap-2">
+            <SurveyPicker
+              chip
+              label="Survey"
+              noneLabel="All surveys"
+              className="flex-1"
+              value={filter.survey}
+              onChange={(survey) => change({ survey })}
+            />
+            <SitePicker
+              chip
+              label="Site"
+              noneLabel="All sites"
+              className="flex-1"
+              value={filter.site}
+              onChange={(site) => change({ site })}
+            />
+          </View>
+          <Loaded query={kpis}>
+            {(figures) => (
+              <View
+                aria-busy={kpis.isPlaceholderData}
+                className={kpis.isPlaceholderData ? 'gap-2.5 opacity-60' : 'gap-2.5'}
+              >
+                {kinds.map((kind, order) => (
+                  <Entrance key={kind} order={order}>
+                    <KpiCard kind={kind} kpi={figures[kind]} filter={filter} />
+                  </Entrance>
+                ))}
+              </View>
+            )}
+          </Loaded>
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,18 @@
+import { formatKpi, MIN_RESPONSES } from '@domain/kpi';
+import { plural } from '@domain/text';
+import { KIND_LOOKS } from '@/data/constants/kinds';
+import { formatDay } from './dates';
+
+export const kpiText = (kind, value) =>
+  formatKpi(value) + (value === null ? '' : KIND_LOOKS[kind].unit);
+
+export const describePeriod = ({ from, to }) => `${formatDay(from, 'D MMM')} – ${formatDay(to)}`;
+
+/** How a KPI moved against the period before, or why that can't be said. */
+export function describeChange({ value, change, count }, period) {
+  const before = `the previous ${period} days`;
+  if (value === null) return `Needs ${plural(MIN_RESPONSES - count, 'more response')} to show`;
+  if (change === null) return `Too few responses in ${before} to compare`;
+  if (change === 0) return `Same as ${before}`;
+  return `${change > 0 ? 'Up' : 'Down'} ${plural(Math.abs(change), 'point')} on ${before}`;
+}
