@@ -22,7 +22,7 @@ export const SITES = {
 /** `liking` gives the chance of a good score, by days before today. */
 export const SURVEYS = {
   nps: {
-    name: 'Would you recommend us?',
+    name: 'After your visit',
     perDay: 14,
     liking: (daysAgo) => 0.66 - daysAgo / 900,
     question: ['Main reason for your visit', ['Swimming', 'Gym', 'A class', 'Children’s lesson']],
