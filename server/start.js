@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { keepSweeping, sweepRules } from './alerts/sweep.js';
+import { startChatSync } from './chat/sync.js';
 import { openDatabase } from './db/database.js';
 import { buildApp } from './http/app.js';
 import { createRateLimits } from './http/rate-limits.js';
@@ -60,6 +61,7 @@ export async function startServer(settings, options = {}) {
     throw error;
   });
   database.lead('rule sweep', (signal) => keepSweeping(services, signal));
+  startChatSync(services);
 
   return {
     url,

@@ -1,5 +1,6 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { OperatorError } from '../problems.js';
+import { createChatLookups } from './chat-lookups.js';
 import { createLookups } from './lookups.js';
 import { migrate, requireKnownSchema } from './migrate.js';
 import { openPostgres } from './postgres.js';
@@ -75,7 +76,7 @@ export async function openDatabase(settings, { create, clock, log, onCommit = ()
 
   return {
     location: engine.location,
-    lookups: createLookups(engine.kysely),
+    lookups: { ...createLookups(engine.kysely), ...createChatLookups(engine.kysely) },
     read: (orgId) => readScope(engine.kysely, orgId),
 
     /** Runs `work(tx)` under the organisation's lock, and resolves once it is on disk. */

@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
 import { OperatorError } from '../problems.js';
 import { core } from './migrations/001-core.js';
+import { chat } from './migrations/002-chat.js';
 
 /** Each gives SQL statements for an engine's `schema` words. A released one never changes. */
-const MIGRATIONS = [core];
+const MIGRATIONS = [core, chat];
 
 async function appliedCount(kysely, location) {
   const { length } = await kysely.selectFrom('migrations').select('number').execute();

@@ -5,6 +5,7 @@ import Fastify, { LogController } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { accountRoutes } from '../accounts/routes.js';
 import { alertRoutes } from '../alerts/routes.js';
+import { integrationRoutes } from '../chat/routes.js';
 import { kpiRoutes } from '../kpis/routes.js';
 import { notFound } from '../problems.js';
 import { intakeRoutes, responseRoutes } from '../responses/routes.js';
@@ -80,6 +81,7 @@ export async function buildApp(services, webRoot) {
       ...kpiRoutes,
       ...alertRoutes,
       ...ticketRoutes,
+      ...integrationRoutes(services),
     ]);
   });
 

@@ -139,3 +139,14 @@ export const event = z.strictObject({
   requestId: maybeText,
   at: time,
 });
+export const integration = z.strictObject({
+  platform: z.enum(PLATFORMS),
+  name: text,
+  available: flag,
+  missingSettings: z.array(text),
+  channelRef: maybeText,
+  connected: flag,
+  connectCode: maybeText,
+  pending: count,
+  lastError: maybeText,
+});

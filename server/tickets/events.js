@@ -1,3 +1,4 @@
+import { queueForChat } from '../chat/outbox.js';
 import { newRisingId } from '../ids.js';
 import { selectEvents, toEvent } from './timeline.js';
 
@@ -22,6 +23,7 @@ export async function recordEvents(tx, entries, author) {
     at: tx.now,
   }));
   await tx.insert('ticket_events', rows);
+  await queueForChat(tx, rows);
 
   const events = (await withNames(tx, rows)).map(toEvent);
   for (const [index, event] of events.entries()) {

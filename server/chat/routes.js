@@ -1,0 +1,40 @@
+import { channelInput } from '../../domain/inputs/integrations.js';
+import { pageQuery } from '../../domain/inputs/queries.js';
+import { integration, nothing, pageOf } from '../http/replies.js';
+import { createIntegrations } from './integrations.js';
+
+export function integrationRoutes(services) {
+  const integrations = createIntegrations(services);
+  return [
+    {
+      route: 'GET /integrations',
+      summary: "Each chat platform and the organisation's channel on it",
+      access: 'administer',
+      query: pageQuery,
+      reply: { 200: pageOf(integration) },
+      handler: ({ db, query }) => integrations.list(db, query),
+    },
+    {
+      route: 'PUT /integrations/:platform',
+      summary: 'Save a channel and get the code to post there',
+      access: 'administer',
+      body: channelInput,
+      reply: { 200: integration },
+      handler: ({ db, params, body }) => integrations.save(db, params.platform, body.channelRef),
+    },
+    {
+      route: 'DELETE /integrations/:platform',
+      summary: 'Disconnect the channel, dropping any messages that wait for it',
+      access: 'administer',
+      reply: nothing,
+      handler: ({ db, params }) => integrations.disconnect(db, params.platform),
+    },
+    {
+      route: 'POST /integrations/:platform/test',
+      summary: 'Post a test message in the connected channel',
+      access: 'administer',
+      reply: { 200: integration },
+      handler: ({ db, params }) => integrations.sendTest(db, params.platform),
+    },
+  ];
+}
