@@ -17,7 +17,10 @@ const ROUTES = {
   regex: '[/-]routes\\.js$',
   message: 'Imports point one way: routes, operations, queries, db.',
 };
-const OPERATIONS = { ...ROUTES, regex: '[/-]operations\\.js$' };
+const OPERATIONS = {
+  ...ROUTES,
+  regex: '^\\.(?!.*(/domain/|/db/|/(queries|columns|problems|time)\\.js$))',
+};
 const UNSCOPED_QUERIES = [
   ...['selectFrom', 'insertInto', 'updateTable', 'deleteFrom', 'mergeInto', 'replaceInto'],
   ...['innerJoin', 'leftJoin', 'rightJoin', 'fullJoin', 'crossJoin'],
