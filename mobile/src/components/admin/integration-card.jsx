@@ -135,6 +135,8 @@ export function IntegrationCard({ integration }) {
         <Badge {...stateOf(integration)} />
       </View>
       {Boolean(lastError) && <Notice tone="caution">{`Last error: ${lastError}`}</Notice>}
+      {/* Saving a channel again keeps the waiting messages, which disconnecting would drop. */}
+      {Boolean(available && connected && lastError) && <ChannelForm {...integration} />}
       {available ? (
         <Channel {...integration} />
       ) : (

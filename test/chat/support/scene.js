@@ -1,0 +1,93 @@
+import assert from 'node:assert/strict';
+import { eventually } from '../../support/eventually.js';
+import { addTicket, timelineOf } from '../../support/fixtures.js';
+import { expectStatus } from '../../support/http.js';
+import { startTestServer } from '../../support/server.js';
+import { startPlatform } from './platforms.js';
+
+export const integrationOf = async (admin, platform) =>
+  (await admin.all('/integrations')).find((each) => each.platform === platform.id);
+
+export const saveChannel = (admin, platform, channelRef) =>
+  admin.put(`/integrations/${platform.id}`, { channelRef });
+
+export const untilIntegration = (admin, platform, matches) =>
+  eventually(async () => {
+    const integration = await integrationOf(admin, platform);
+    assert.ok(matches(integration), `${matches} never held of ${JSON.stringify(integration)}`);
+    return integration;
+  });
+
+/** Resolves once nothing waits to be sent. */
+export const drained = (admin, platform) =>
+  untilIntegration(admin, platform, ({ pending }) => pending === 0);
+
+/** Connects a channel as an admin does: saves it, then posts the code there. */
+export async function connect(admin, platform, existing) {
+  const channel = existing ?? (await platform.person.createChannel());
+  const { connectCode } = expectStatus(await saveChannel(admin, platform, channel.ref), 200);
+  await channel.say(connectCode);
+  await untilIntegration(admin, platform, ({ connected }) => connected);
+  return channel;
+}
+
+export const botMessages = async (channel) =>
+  (await channel.messages()).filter(({ fromBot }) => fromBot);
+
+export const textsOf = (records) => records.map(({ text }) => text);
+
+/** The bot's messages, once it has written `count`. Fails if it has written more. */
+export async function untilPosted(channel, count) {
+  const messages = await eventually(async () => {
+    const posted = await botMessages(channel);
+    assert.ok(posted.length >= count, `Expected ${count} posts: ${textsOf(posted).join(' | ')}`);
+    return posted;
+  });
+  assert.equal(messages.length, count, textsOf(messages).join(' | '));
+  return messages;
+}
+
+export const commentsFromChat = async (member, ticket) =>
+  (await timelineOf(member, ticket)).filter(({ source }) => source !== 'app');
+
+/**
+ * Waits for the last of `texts`, then asserts that they are all that came from chat. Replies are
+ * handled in order, so a last reply shows that whatever came before it was dealt with.
+ */
+export async function untilReplies(member, ticket, texts) {
+  const comments = await eventually(async () => {
+    const received = await commentsFromChat(member, ticket);
+    assert.equal(received.at(-1)?.text, texts.at(-1));
+    assert.ok(received.length >= texts.length, `Only ${textsOf(received).join(' | ')}`);
+    return received;
+  });
+  assert.deepEqual(textsOf(comments), texts);
+  return comments;
+}
+
+/** A new ticket and the id of the message that starts its thread. */
+export async function openThread(admin, channel, details) {
+  const ticket = await addTicket(admin, details);
+  const opens = ({ text }) => text.startsWith(`Ticket #${ticket.number}:`);
+  const root = await eventually(async () => (await botMessages(channel)).find(opens) ?? false);
+  return { ticket, rootId: root.id };
+}
+
+/** A platform, our server and an organisation that has connected nothing yet. */
+export async function unconnected(t, kind, start = startTestServer) {
+  const platform = await startPlatform(t, kind);
+  const server = await start(t, { env: platform.serverEnv });
+  return { platform, network: platform.network, server, admin: await server.signUp() };
+}
+
+export async function connected(t, kind, start) {
+  const scene = await unconnected(t, kind, start);
+  return { ...scene, channel: await connect(scene.admin, scene.platform) };
+}
+
+export async function withThread(t, kind, start) {
+  const scene = await connected(t, kind, start);
+  const thread = await openThread(scene.admin, scene.channel);
+  await drained(scene.admin, scene.platform);
+  return { ...scene, ...thread };
+}
