@@ -10,6 +10,12 @@ const [ours, theirs] = [
   await createWorld(server, 'Ours'),
   await createWorld(server, 'Their secret'),
 ];
+// Saving a channel takes a chat platform, so theirs is put straight into the database.
+await server.storage.query(
+  `insert into integrations ("orgId", platform, "channelRef", "channelId", connected, cursor)
+   values (?, 'chatA', 'Their secret', 'theirs', 0, '')`,
+  [theirs.admin.organisation.id],
+);
 const served = new Map(server.app.routeTable.map((route) => [nameOf(route), route]));
 const unknownIds = Object.fromEntries(
   Object.entries(theirs.ids).map(([kind, id]) => [kind, [...id].reverse().join('')]),
@@ -122,7 +128,7 @@ for (const [name, { roles, status = 200, id, endsSession }] of Object.entries(RO
 test('with no filters, lists and figures hold only the caller’s organisation', async () => {
   const newcomer = await server.signUp();
   for (const [name, { query, id }] of Object.entries(ROUTES)) {
-    if (!query || id || name === 'GET /members') continue;
+    if (!query || id || ['GET /members', 'GET /integrations'].includes(name)) continue;
     assert.ok(withoutMatches(await newcomer.read(name.split(' ')[1], { kind: query.kind })), name);
   }
   assert.deepEqual(await newcomer.all('/members'), [newcomer.member]);
