@@ -12,7 +12,7 @@ export const describePeriod = ({ from, to }) => `${formatDay(from, 'D MMM')} –
 export function describeChange({ value, change, count }, period) {
   const before = `the previous ${period} days`;
   if (value === null) return `Needs ${plural(MIN_RESPONSES - count, 'more response')} to show`;
-  if (change === null) return `Too few responses in ${before} to compare`;
+  if (change === null) return `No figure for ${before}`;
   if (change === 0) return `Same as ${before}`;
   return `${change > 0 ? 'Up' : 'Down'} ${plural(Math.abs(change), 'point')} on ${before}`;
 }

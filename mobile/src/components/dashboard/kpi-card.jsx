@@ -35,7 +35,7 @@ export function KpiCard({ kind, kpi, filter }) {
     });
 
   return (
-    <Card onPress={openTrend} className="gap-1.5">
+    <Card onPress={openTrend} padded={false} className="gap-1 px-4 py-3">
       <View className="flex-row items-center gap-3">
         <IconTile square name={icon} />
         <View className="flex-1">

@@ -1,6 +1,15 @@
 import { useId } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, Defs, G, LinearGradient, Polygon, Polyline, Stop } from 'react-native-svg';
+import Svg, {
+  Circle,
+  Defs,
+  G,
+  Line,
+  LinearGradient,
+  Polygon,
+  Polyline,
+  Stop,
+} from 'react-native-svg';
 import { useWidth } from '@/components/ui/use-width';
 import { useColours } from '@/theme';
 import { rangeOf, runsOf } from '@/utils/chart-runs';
@@ -23,7 +32,7 @@ function place(runs, count, width) {
 
 /** The shape of a trend. Points with too few answers are gaps, and with none it draws nothing. */
 export function Sparkline({ points, className }) {
-  const { accent } = useColours();
+  const { accent, line } = useColours();
   const fade = useId();
   const [width, onLayout] = useWidth();
   const runs = place(runsOf(points), points.length, width);
@@ -35,7 +44,7 @@ export function Sparkline({ points, className }) {
       className={className}
       style={{ height: HEIGHT }}
     >
-      {width > 0 && (
+      {width > 0 && runs.length > 0 && (
         <Svg width={width} height={HEIGHT}>
           <Defs>
             <LinearGradient
@@ -50,6 +59,14 @@ export function Sparkline({ points, className }) {
               <Stop offset={1} stopColor={accent} stopOpacity={0} />
             </LinearGradient>
           </Defs>
+          <Line
+            x1={INSET}
+            x2={width - INSET}
+            y1={HEIGHT - 1}
+            y2={HEIGHT - 1}
+            stroke={line}
+            strokeDasharray="2 4"
+          />
           {runs.map((run, index) => {
             const [[left], [right, top]] = [run[0], run.at(-1)];
             const latest = index === runs.length - 1;

@@ -45,7 +45,10 @@ export function DistributionCard({ kind, distribution }) {
           <VictoryChart
             {...frame}
             padding={{ top: 22, right: 0, bottom: 28, left: 0 }}
-            domain={{ x: [scores[0] - 0.5, scores.at(-1) + 0.5] }}
+            domain={{
+              x: [scores[0] - 0.5, scores.at(-1) + 0.5],
+              y: [0, Math.max(...distribution.map(({ count }) => count))],
+            }}
           >
             <VictoryAxis
               crossAxis={false}
@@ -54,12 +57,12 @@ export function DistributionCard({ kind, distribution }) {
               style={axes.bottom}
             />
             <VictoryBar
-              data={distribution}
+              data={distribution.filter(({ count }) => count > 0)}
               x="score"
               y="count"
               barWidth={Math.min(44, (0.7 * frame.width) / scores.length)}
               cornerRadius={{ top: 4 }}
-              labels={({ datum }) => (datum.count > 0 ? shortCount(datum.count) : null)}
+              labels={({ datum }) => shortCount(datum.count)}
               style={{
                 data: {
                   fill: ({ datum }) => colours[`${SCORE_TONES[scoreTone(kind, datum.score)]}-bar`],

@@ -43,7 +43,7 @@ export function Ripples() {
 
 export function HeroCard({ className, children }) {
   return (
-    <Gradient className={classes('rounded-hero p-5', className)}>
+    <Gradient className={classes('rounded-hero p-4', className)}>
       <Ripples />
       {children}
     </Gradient>

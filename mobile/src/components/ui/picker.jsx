@@ -7,6 +7,7 @@ import { IconButton } from './button';
 import { Chip } from './chip';
 import { Field } from './field';
 import { Icon, Spinner } from './icon';
+import { nameDialog } from './name-dialog';
 import { SelectBox } from './select-box';
 import { Text } from './text';
 import { SearchField } from './text-field';
@@ -15,12 +16,12 @@ import { SearchField } from './text-field';
 function usePanelStyle() {
   const colours = useColours();
   const window = useWindowDimensions();
-  const width = Math.min(window.width - 32, 440);
   return {
-    position: 'absolute',
-    top: useSafeAreaInsets().top + 48,
-    left: (window.width - width) / 2,
-    width,
+    left: 0,
+    alignSelf: 'center',
+    marginTop: useSafeAreaInsets().top + 28,
+    marginBottom: 'auto',
+    width: Math.min(window.width - 32, 440),
     maxHeight: window.height * 0.6,
     overflow: 'hidden',
     borderRadius: 20,
@@ -118,7 +119,7 @@ export function Picker({
       <Dropdown
         ref={dropdown}
         mode="modal"
-        dropdownPosition="bottom"
+        inverted={false}
         data={rows}
         labelField="label"
         valueField="value"
@@ -133,7 +134,7 @@ export function Picker({
         onChange={(row) => onChange(row.value, row)}
         search
         renderInputSearch={() => (
-          <ThemeScope className="pb-2 pt-1.5">
+          <ThemeScope ref={nameDialog(label)} className="pb-2 pt-1.5">
             <View className="flex-row items-center pl-5 pr-1.5">
               <Text variant="heading" role="heading" aria-level={2} className="flex-1">
                 {label}

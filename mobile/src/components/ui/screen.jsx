@@ -65,7 +65,7 @@ function ScrollingBody({ onRefresh, children }) {
         )
       }
     >
-      <View className={classes(COLUMN, 'gap-3 px-4 pb-6 pt-1')}>{children}</View>
+      <View className={classes(COLUMN, 'gap-3 px-4 pb-4 pt-1')}>{children}</View>
     </KeyboardAwareScrollView>
   );
 }

@@ -1,23 +1,7 @@
-import { Switch, View } from 'react-native';
-import { useColours } from '@/theme';
+import { View } from 'react-native';
 import { IconTile } from './icon';
 import { Text } from './text';
-
-export function Toggle({ label, value, onChange, disabled }) {
-  const colours = useColours();
-  return (
-    <Switch
-      aria-label={label}
-      value={value}
-      onValueChange={onChange}
-      disabled={disabled}
-      trackColor={{ false: colours['field-line'], true: colours.primary }}
-      thumbColor="white"
-      activeThumbColor="white"
-      className="web:h-6 web:w-11"
-    />
-  );
-}
+import { Toggle } from './toggle';
 
 /** A row of a Card or CardGroup. */
 export function SwitchRow({ icon, label, hint, ...toggle }) {

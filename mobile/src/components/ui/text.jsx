@@ -12,7 +12,7 @@ const VARIANTS = {
   label: 'font-strong text-[13px] leading-[18px]',
   detail: 'font-regular text-[13px] leading-[18px]',
   caption: 'font-strong text-[11px] leading-[15px]',
-  code: `${MONOSPACE} text-[13px] leading-[20px]`,
+  code: `${MONOSPACE} text-[12px] leading-[19px]`,
   'code-large': `${MONOSPACE} text-[22px] leading-[30px] tracking-[2px]`,
 };
 

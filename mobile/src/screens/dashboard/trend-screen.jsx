@@ -54,7 +54,7 @@ export default function TrendScreen() {
   const sites = useSiteKpis({ kind, period, surveyId });
 
   const header = (
-    <View className="gap-3">
+    <View className="gap-3 pb-3">
       <Summary
         kind={kind}
         kpi={kpis.data?.[kind]}
