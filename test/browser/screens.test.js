@@ -1,0 +1,162 @@
+// Walks the account, dashboard and admin screens with awkward names, as each role and at each width.
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { DAY_MS } from '../../domain/calendar.js';
+import { addRule, addSite, addSurvey, answerAll } from '../support/fixtures.js';
+import { signIn, startApp } from './support/app.js';
+import {
+  button,
+  choose,
+  openRow,
+  openSetting,
+  openTab,
+  pick,
+  see,
+  tap,
+} from './support/controls.js';
+import { assertAccessible, screenshot } from './support/inspect.js';
+
+const MARKUP = '<img src=x onerror=alert(1)> <b>Bar</b>';
+const JAPANESE = '福井県立恐竜博物館 新館二階の化石研究体験室とミュージアムショップ';
+const LONG = 'The Grand Metropolitan Riverside Hospitality and Conference Group International';
+const UNBROKEN = 'Wolfeschlegelsteinhausenbergerdorff-Featherstonehaugh';
+
+const DEVICES = [
+  { width: 390, height: 844, colorScheme: 'light' },
+  { width: 390, height: 844, colorScheme: 'dark' },
+  { width: 320, height: 640, colorScheme: 'light' },
+  { width: 1280, height: 800, colorScheme: 'dark' },
+];
+
+async function awkwardOrganisation(server) {
+  const admin = await server.signUp({ name: UNBROKEN, organisationName: LONG });
+  const manager = await admin.invite('manager', '佐藤 花子');
+  const staff = await admin.invite('staff', MARKUP);
+  const sites = [];
+  for (const name of [MARKUP, JAPANESE, UNBROKEN]) sites.push(await addSite(admin, name));
+  const survey = await addSurvey(admin, {
+    name: `${MARKUP} ${JAPANESE}`,
+    siteIds: sites.map(({ id }) => id),
+  });
+  for (const [day, low] of [2, 9, 5, 7, 8, 3].entries()) {
+    await answerAll(server, survey, [low, low, 10, 9, day], { siteId: sites[day % 3].id });
+    server.clock.advance(DAY_MS);
+  }
+  await addRule(admin, { surveyId: survey.id, siteId: sites[1].id, autoTicket: true });
+  await addRule(admin, { type: 'kpi_below', threshold: -100, enabled: false });
+  return { admin, manager, staff };
+}
+
+async function walkSignedOut(page, inspect) {
+  await inspect('sign-in', 'Welcome back');
+  for (const [link, name, words] of [
+    ['Create an organisation', 'sign-up', 'Sign up'],
+    ['Join with an invite code', 'join', 'Invite code'],
+    ['Forgot your password?', 'reset', 'Reset code'],
+  ]) {
+    await tap(page, link);
+    await inspect(name, words);
+    await tap(page, 'Back');
+  }
+}
+
+async function walkDashboard(page, inspect) {
+  await inspect('dashboard', '30 responses');
+  await tap(page, 'Site: All sites');
+  await inspect('picker', MARKUP);
+  await choose(page, JAPANESE);
+  await pick(page, 'Survey', MARKUP);
+  await inspect('dashboard-filtered', '10 responses');
+  await page.getByRole('button', { name: /^NPS/ }).click();
+  await inspect('trend', 'Scores given');
+  await page.mouse.move(160, 400);
+  await page.mouse.wheel(0, 3000);
+  await inspect('trend-sites', UNBROKEN);
+  await tap(page, 'Back');
+}
+
+async function walkSettings(page, inspect) {
+  async function visit(title, words, further = () => {}) {
+    await openSetting(page, title);
+    await inspect(title.toLowerCase().replaceAll(' ', '-'), words);
+    await further();
+    await tap(page, 'Back');
+  }
+  async function enter(opening, name, words, leave = 'Back') {
+    await opening;
+    await inspect(name, words);
+    await tap(page, leave);
+  }
+
+  await openTab(page, 'Settings');
+  await inspect('settings', UNBROKEN);
+  await visit('Profile', 'You sign in as');
+  await visit('Password', 'Change password');
+  await visit('Delete my data', 'What stays', () =>
+    enter(tap(page, 'Delete my data'), 'confirm', 'Delete for good', 'Cancel'),
+  );
+  await visit('Organisation', 'Time zone');
+  await visit('Integrations', 'Mattermost');
+  await visit('Sites', MARKUP, () => enter(openRow(page, MARKUP), 'site', 'Archive site'));
+  await visit('Surveys', 'NPS · 3 sites', async () => {
+    await enter(tap(page, 'New'), 'survey-new', 'Kind');
+    await openRow(page, 'NPS · 3 sites');
+    await inspect('survey', /siteId/);
+    await enter(tap(page, 'Edit'), 'survey-edit', MARKUP);
+    await tap(page, 'Back');
+  });
+  await visit('Alert rules', 'Opens a ticket', () =>
+    enter(openRow(page, `Alert when an NPS score at ${JAPANESE} is below 4`), 'rule', 'Save rule'),
+  );
+  await visit('Members', MARKUP, async () => {
+    await enter(openRow(page, MARKUP), 'member', 'Remove member', 'Close');
+    await tap(page, 'Invite');
+    await inspect('invite', 'Their role');
+    await enter(tap(page, 'Create invite code'), 'invite-code', 'Copy invite code');
+  });
+}
+
+/** Text that reaches past the side of the window, unless it ends in an ellipsis on purpose. */
+const clippedText = (page) =>
+  page.evaluate(() =>
+    [...document.querySelectorAll('[dir="auto"]')]
+      .filter(
+        (node) =>
+          node.checkVisibility() && node.getBoundingClientRect().right > window.innerWidth + 1,
+      )
+      .map((node) => node.textContent),
+  );
+
+for (const { colorScheme, ...viewport } of DEVICES) {
+  test(`screens are accessible, fit, and show markup as text: ${viewport.width} px, ${colorScheme}`, async (t) => {
+    const { server, open } = await startApp(t, { now: Date.now() - 6 * DAY_MS });
+    const { admin, manager, staff } = await awkwardOrganisation(server);
+    const page = await open({ colorScheme, viewport, notifications: 'denied' });
+
+    async function inspect(name, words) {
+      await see(page, words);
+      await page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
+      await page.evaluate(() =>
+        Promise.all(document.getAnimations().map(({ finished }) => finished)),
+      );
+      await assertAccessible(page);
+      await screenshot(page, `${viewport.width}-${colorScheme}-${name}`);
+      assert.deepEqual(await clippedText(page), [], name);
+      assert.equal(await page.locator('img[src="x"], b').count(), 0, name);
+    }
+
+    await walkSignedOut(page, inspect);
+    await signIn(page, admin);
+    await walkDashboard(page, inspect);
+    await walkSettings(page, inspect);
+
+    for (const person of [manager, staff]) {
+      await openRow(page, 'Sign out');
+      await button(page, 'Sign in').waitFor();
+      await signIn(page, person);
+      await openTab(page, 'Settings');
+      await inspect(`settings-${person.member.role}`, person.member.name);
+      assert.equal(await page.getByText('Your organisation').count(), 0);
+    }
+  });
+}
