@@ -133,3 +133,12 @@ test('tapping a notification opens its ticket', async () => {
   act(() => system.tap(system.shown[0]));
   expect(await see('Ticket #1')).toBeOnTheScreen();
 });
+
+test('a tap that launches the app opens its ticket over the first screen', async () => {
+  const data = { link: { pathname: '/ticket/[id]', params: { id: 't_1' } } };
+  system.launchTap = { notification: { request: { content: { data } } } };
+  await openAs('staff', '/', ticketRoutes());
+  await see('Ticket #1');
+  await press('Back');
+  expect(await see('Nothing is assigned to you')).toBeOnTheScreen();
+});

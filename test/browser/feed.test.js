@@ -4,6 +4,7 @@ import { eventually } from '../support/eventually.js';
 import { addSite, addSurvey, answer, answerAll, together } from '../support/fixtures.js';
 import { startApp } from './support/app.js';
 import { button, openTab, pick } from './support/controls.js';
+import { screenshot } from './support/inspect.js';
 import { applyFilters, expectRows, listOn, rowsOf, scrollBy } from './support/lists.js';
 import { networkOf } from './support/network.js';
 
@@ -126,6 +127,7 @@ test('scrolled down, new answers wait behind a pill, also those missed while awa
   network.mend();
   await button(page, '13 new').waitFor();
   assert.deepEqual(await rowsOf(feed), reading);
+  await screenshot(page, 'feed-pill');
 
   await button(page, reading[2]).click();
   await button(page, 'Back').click();
@@ -141,6 +143,22 @@ test('scrolled down, new answers wait behind a pill, also those missed while awa
       .evaluateAll((rows) => rows.map((row) => row.ariaLabel));
     assert.deepEqual(inDocument.slice(0, drawn.length), drawn);
   });
+});
+
+test('from far down a list, its tab leads back to the newest rows, also offline', async (t) => {
+  const { admin, page, feed, say } = await openFeed(t);
+  for (let batch = 0; batch < 7; batch += 1)
+    await together(100, (index) => say(`Row ${batch * 100 + index}`));
+  const comments = (await admin.all('/responses')).map(({ comment }) => comment);
+  const position = async () => comments.indexOf((await rowsOf(feed))[0]?.match(COMMENT)[1]);
+  await eventually(async () => (await position()) === 0);
+  await eventually(async () => {
+    await scrollBy(feed, 3000);
+    return (await position()) > 550;
+  });
+  await page.context().setOffline(true);
+  await openTab(page, 'Feed');
+  await eventually(async () => assert.equal(await position(), 0));
 });
 
 test('2,000 rows scroll by while answers arrive, with none missing or repeated', async (t) => {

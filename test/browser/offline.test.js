@@ -11,6 +11,7 @@ import {
 } from '../support/fixtures.js';
 import { signIn, startApp } from './support/app.js';
 import { button, openTab } from './support/controls.js';
+import { assertAccessible, screenshot } from './support/inspect.js';
 import { comment, expectRows, listOn, openTicket } from './support/lists.js';
 import { networkOf, storageOf, untilStored } from './support/network.js';
 
@@ -123,6 +124,8 @@ test('a refused item keeps its text and reason, and does not hold up the rest', 
   await page.reload();
   await timeline.getByText('Change the status to In progress').waitFor();
   await timeline.getByText(/^Not sent: This ticket is closed/).waitFor();
+  await assertAccessible(page);
+  await screenshot(page, 'ticket-refused');
   await button(page, 'Discard').click();
   await timeline.getByText(/^Not sent/).waitFor({ state: 'hidden' });
 });
@@ -139,6 +142,7 @@ test('a comment for a ticket that was taken away can still be read', async (t) =
   await button(page, 'Review ticket #1').click();
   await page.getByText('This ticket isn’t available').waitFor();
   await page.getByText('A long report').waitFor();
+  await screenshot(page, 'ticket-lost');
 });
 
 test('shared phone: the next member sees and sends nothing of the last one’s', async (t) => {

@@ -1,7 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
-
 import { PushGateway } from '@/data/push/push-gateway';
 import { queryClient } from '@/data/queries/client';
 import { reloadQueue } from '@/data/queue/queue';
@@ -14,25 +13,28 @@ import { useMarkRead } from '@/hooks/use-alerts';
 import { requestNotificationPermission } from '@/hooks/use-notification-permission';
 import { useSession } from '@/stores/session';
 
-/** What runs for as long as somebody is signed in. */
-function SessionServices() {
+function useNotificationTaps() {
   const { mutate: markRead } = useMarkRead();
-
-  useEffect(startSync, []);
-
+  // A tap can launch the app, and has to wait until the first screen is there to open from.
+  const hasLanded = usePathname() !== '/';
   useEffect(() => {
-    PushGateway.register();
-    const stop = PushGateway.onReceive((notice, { tapped }) => {
+    if (!hasLanded) return;
+    return PushGateway.onReceive((notice, { tapped }) => {
       if (!tapped) return;
       if (notice.alertId) markRead(notice.alertId);
       router.navigate(notice.link);
     });
-    return () => {
-      stop();
-      PushGateway.unregister();
-    };
-  }, [markRead]);
+  }, [hasLanded, markRead]);
+}
 
+/** What runs for as long as somebody is signed in. */
+function SessionServices() {
+  useEffect(startSync, []);
+  useEffect(() => {
+    PushGateway.register();
+    return () => void PushGateway.unregister();
+  }, []);
+  useNotificationTaps();
   return null;
 }
 

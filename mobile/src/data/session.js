@@ -1,6 +1,5 @@
 // Begins and ends sessions, with everything on the device that belongs to one.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-
 import { queryClient, startQueriesAfresh } from '@/data/queries/client';
 import { openCache } from '@/data/storage/cache';
 import { queueStorage } from '@/data/storage/queue-storage';

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-
 import { alertsApi } from '@/data/api/alerts';
+import { settled } from '@/data/queries/client';
 import { keptOffline } from '@/data/queries/offline';
 import { editRows, pagedQuery } from '@/data/queries/pages';
 import { useLiveList } from '@/hooks/use-live-list';
@@ -25,8 +25,11 @@ export const useUnreadCount = () =>
     ...keptOffline(UNREAD, { pinned: true }),
   }).data ?? 0;
 
-const showAsRead = (isMeant) =>
+async function showAsRead(isMeant) {
+  // A fetch under way may still say unread, so it has to land first.
+  await settled(ALERTS);
   editRows(ALERTS, (rows) => rows.map((row) => (isMeant(row) ? { ...row, read: true } : row)));
+}
 
 export const useMarkRead = () =>
   useWrite(alertsApi.markRead, {

@@ -1,6 +1,5 @@
 import { DEFAULT_PERIOD } from '@domain/calendar';
 import { keepPreviousData } from '@tanstack/react-query';
-
 import { kpisApi } from '@/data/api/kpis';
 import { compact } from '@/data/queries/client';
 import { keptOffline } from '@/data/queries/offline';

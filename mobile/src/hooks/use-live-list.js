@@ -1,5 +1,4 @@
 import { useEffect, useRef, useState } from 'react';
-
 import { queryClient } from '@/data/queries/client';
 import { FIRST_PAGE } from '@/data/queries/pages';
 import { onHint } from '@/data/realtime/hints';
@@ -24,7 +23,7 @@ export function useLiveList(options, { event, matches, onlyGrows = false }) {
   const list = usePagedList({ ...options, enabled: !isHeld });
 
   async function pullIn() {
-    if (isHeld || !list.isFocused) return;
+    if (isHeld || !list.isInFront) return;
     const brought = [...unseen.current];
     const { isSuccess } = await list.refresh();
     if (isSuccess) brought.forEach((id) => unseen.current.delete(id));
@@ -66,7 +65,8 @@ export function useLiveList(options, { event, matches, onlyGrows = false }) {
 
   function hold() {
     // A refetch that landed now would replace the rows being read.
-    queryClient.cancelQueries({ queryKey: list.queryKey, exact: true });
+    const isRefetch = ({ state }) => !state.fetchMeta?.fetchMore;
+    queryClient.cancelQueries({ queryKey: list.queryKey, exact: true, predicate: isRefetch });
     newestShown.current = list.items[0]?.id;
     if (onlyGrows) list.items.forEach(({ id }) => unseen.current.delete(id));
     setWaiting(unseen.current.size);

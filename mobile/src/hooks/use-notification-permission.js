@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-
 import { PushGateway } from '@/data/push/push-gateway';
 
 const usePermission = create(() => ({ status: null }));

@@ -1,9 +1,8 @@
 import { hashKey, useInfiniteQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo, useRef } from 'react';
-
 import { compact, settled } from '@/data/queries/client';
 import { pagedQuery, rewind, rowsOf, slicePages } from '@/data/queries/pages';
+import { useIsInFront } from '@/hooks/use-is-in-front';
 import { useShownAt } from '@/hooks/use-read';
 
 /** A list holds this many pages; scrolling on drops the furthest, and scrolling back refetches it. */
@@ -11,12 +10,12 @@ const PAGES_HELD = 8;
 
 /** Takes the options of `pagedQuery`, and gives what `PagedList` shows. */
 export function usePagedList({ pagesHeld = PAGES_HELD, ...options }) {
-  const isFocused = useIsFocused();
-  const result = useInfiniteQuery({ ...options, subscribed: isFocused });
+  const isInFront = useIsInFront();
+  const result = useInfiniteQuery({ ...options, subscribed: isInFront });
   const { data, error, refetch, fetchNextPage, fetchPreviousPage } = result;
   const id = hashKey(options.queryKey);
   const queryKey = useMemo(() => JSON.parse(id), [id]);
-  useShownAt(options, result, isFocused);
+  useShownAt(options, result, isInFront);
 
   // Whoever comes to this list next starts at its top.
   useEffect(() => () => rewind(queryKey), [queryKey]);
@@ -38,7 +37,7 @@ export function usePagedList({ pagesHeld = PAGES_HELD, ...options }) {
     error,
     isPending: result.isPending,
     hasData: Boolean(data),
-    isFocused,
+    isInFront,
     hasMore: result.hasNextPage,
     hasAbove: result.hasPreviousPage,
     refetch,
@@ -55,8 +54,8 @@ export function usePagedList({ pagesHeld = PAGES_HELD, ...options }) {
       grewUpwards.current = true;
       const loaded = (await fetchPreviousPage({ cancelRefetch: false })).data;
       // Rows added since that page was dropped leave a gap between it and the next.
-      const joins = loaded.pages[0].nextCursor === loaded.pageParams[1]?.cursor;
-      if (loaded.pages.length > 1 && !joins) await refetch();
+      const second = loaded?.pageParams[1];
+      if (second && loaded.pages[0].nextCursor !== second.cursor) await refetch();
     },
 
     async refresh() {

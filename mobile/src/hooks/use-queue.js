@@ -1,5 +1,4 @@
 import { useShallow } from 'zustand/react/shallow';
-
 import { addToQueue, markRefused, removeFromQueue } from '@/data/queue/queue';
 import { sendQueue } from '@/data/queue/send-queue';
 import { useWrite } from '@/hooks/use-write';

@@ -1,12 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
-
+import { useIsInFront } from '@/hooks/use-is-in-front';
 import { useConnection } from '@/stores/connection';
 
 /** Tells the offline banner how old the data in front of the member is. */
-export function useShownAt({ meta }, result, isFocused) {
-  const shownAt = isFocused && meta?.keptOffline ? result.dataUpdatedAt : 0;
+export function useShownAt({ meta }, result, isInFront) {
+  const shownAt = isInFront && meta?.keptOffline ? result.dataUpdatedAt : 0;
   useEffect(() => {
     if (shownAt) useConnection.setState({ shownAt });
   }, [shownAt]);
@@ -14,9 +13,9 @@ export function useShownAt({ meta }, result, isFocused) {
 
 /** A query that rests while its screen is hidden, and refetches when the screen returns. */
 export function useRead(options) {
-  const isFocused = useIsFocused();
-  const result = useQuery({ ...options, subscribed: isFocused });
-  useShownAt(options, result, isFocused);
+  const isInFront = useIsInFront();
+  const result = useQuery({ ...options, subscribed: isInFront });
+  useShownAt(options, result, isInFront);
   return result;
 }
 

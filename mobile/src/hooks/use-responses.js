@@ -1,5 +1,4 @@
 import { matchesResponseFilter } from '@domain/responses';
-
 import { responsesApi } from '@/data/api/responses';
 import { compact } from '@/data/queries/client';
 import { keptOffline } from '@/data/queries/offline';

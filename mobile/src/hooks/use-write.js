@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
-
 import { newRequestId } from '@/data/api/request-id';
 import { queryClient, refresh } from '@/data/queries/client';
 

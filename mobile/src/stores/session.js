@@ -1,6 +1,5 @@
 import { may } from '@domain/roles';
 import { create } from 'zustand';
-
 import { DEFAULT_SERVER_URL } from '@/data/constants/server';
 
 export const useSession = create(() => ({

@@ -85,6 +85,7 @@ export function PagedList({
 
   function goToTop() {
     list.rewind();
+    list.refresh();
     moveTo(false);
     scroller.current.scrollToOffset({ offset: 0, animated: false });
   }
@@ -128,9 +129,9 @@ export function PagedList({
         onScroll={({ nativeEvent }) =>
           moveTo(nativeEvent.contentOffset.y > TOP_PX || list.hasAbove)
         }
-        onEndReached={list.hasMore && !list.error ? list.loadMore : undefined}
+        onEndReached={list.hasMore ? list.loadMore : undefined}
         onEndReachedThreshold={SCREENS_AHEAD}
-        onStartReached={list.hasAbove && !list.error ? list.loadAbove : undefined}
+        onStartReached={list.hasAbove ? list.loadAbove : undefined}
         onStartReachedThreshold={SCREENS_AHEAD}
         onCommitLayoutEffect={restoreReadingOrder}
         keyboardShouldPersistTaps="handled"

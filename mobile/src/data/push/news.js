@@ -1,6 +1,5 @@
 // Finds what a member should be told, once each: as it happens, or on catching up after a break.
 import { LIMITS } from '@domain/limits';
-
 import { alertsApi } from '@/data/api/alerts';
 import { ticketsApi } from '@/data/api/tickets';
 import { alertNotice, assignmentNotice } from '@/data/push/notices';

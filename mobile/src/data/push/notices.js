@@ -1,7 +1,6 @@
 // What notifications say and where they lead.
 import { plural } from '@domain/text';
 import { searchableTitle } from '@domain/tickets';
-
 import { alertLink, ticketLink } from '@/utils/links';
 
 export const alertNotice = (alert) => ({

@@ -1,7 +1,6 @@
 // The only code that knows how notifications are delivered. With no push vendor they are made on
 // the device from socket events, so they arrive while the app is running.
 import mitt from 'mitt';
-
 import { gatherBursts } from '@/data/push/bursts';
 import { deviceNotifications } from '@/data/push/device-notifications';
 import { watchNews } from '@/data/push/news';

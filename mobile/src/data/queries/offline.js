@@ -1,6 +1,5 @@
 // Joins queries to the device's cache: marked ones start from it and are saved to it.
 import { hashKey } from '@tanstack/react-query';
-
 import { queryClient } from '@/data/queries/client';
 import { asPages, firstPageOf } from '@/data/queries/pages';
 import { CACHE_LIMITS, forgetCached, readCached, saveCached } from '@/data/storage/cache';

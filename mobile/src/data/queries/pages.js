@@ -33,11 +33,12 @@ export function slicePages(queryKey, ...range) {
 
 /** Cuts a list back to its first page, so that the next fetch starts from the top. */
 export function rewind(queryKey) {
-  const state = queryClient.getQueryState(queryKey);
-  if (!state?.data) return;
-  const { pages, pageParams } = state.data;
-  if (pages.length === 1 && pageParams[0].cursor === null && !pageParams[0].kept) return;
-  queryClient.setQueryData(queryKey, asPages(pages[0]), { updatedAt: state.dataUpdatedAt });
+  const query = queryClient.getQueryCache().find({ queryKey });
+  const data = query?.state.data;
+  if (!data || (data.pages.length === 1 && firstPageOf(data) && !data.pageParams[0].kept)) return;
+  // Far down a list its first page has been dropped, but the device may still have it.
+  const page = firstPageOf(data) ?? firstPageOf(query.options.initialData?.());
+  query.setState(page ? { data: asPages(page) } : { data: undefined, status: 'pending' });
 }
 
 export const keyOfRow = (row) => row.id ?? row.userId ?? row.siteId ?? 'none';

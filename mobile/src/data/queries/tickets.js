@@ -1,6 +1,5 @@
 import { maySeeTicket } from '@domain/roles';
 import { matchesTicketFilter } from '@domain/tickets';
-
 import { ticketsApi } from '@/data/api/tickets';
 import { queryClient } from '@/data/queries/client';
 import { keptOffline } from '@/data/queries/offline';

@@ -1,6 +1,5 @@
 // Turns hints into fresh data. Lists that can be scrolled follow theirs in hooks/use-live-list.js.
-import { maySeeTicket } from '@domain/roles';
-
+import { may, maySeeTicket } from '@domain/roles';
 import { queryClient, refresh } from '@/data/queries/client';
 import { showEvent, showTickets } from '@/data/queries/tickets';
 import { onHint } from '@/data/realtime/hints';
@@ -14,13 +13,17 @@ const refresher = (queryKey) => throttle(() => refresh(queryKey), REFETCH_REST_M
 export function keepQueriesLive() {
   const refreshKpis = refresher(['kpis']);
   const refreshUnread = refresher(['unread']);
+  const refreshAlerts = refresher(['alerts']);
   const refreshTimelines = refresher(['timeline']);
 
   function onTickets(tickets) {
     const { member } = useSession.getState();
     showTickets(tickets);
     // Staff gain and lose a ticket's alerts with the ticket.
-    refreshUnread();
+    if (!may(member, 'manageTickets')) {
+      refreshAlerts();
+      refreshUnread();
+    }
     for (const ticket of tickets) {
       if (!maySeeTicket(member, ticket)) refresh(['ticket', ticket.id]);
       if (queryClient.getQueryState(['response', ticket.responseId])) {

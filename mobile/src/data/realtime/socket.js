@@ -1,5 +1,4 @@
 import { io } from 'socket.io-client';
-
 import { dropHints, hint } from '@/data/realtime/hints';
 
 const RECORD_EVENTS = ['response:new', 'ticket:updated', 'event:new', 'alert:new'];

@@ -1,7 +1,6 @@
 // Keeps a signed-in app in touch with its server, and catches up after each break.
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
-
 import { accountApi } from '@/data/api/account';
 import { saveQueriesOffline } from '@/data/queries/offline';
 import { sendQueue } from '@/data/queue/send-queue';

@@ -1,6 +1,5 @@
 // What the member can still read with no network. Everything here can be fetched again.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-
 import { keysUnder, parseRecord, readUnder, removeKeys } from '@/data/storage/records';
 
 // Android allows about 6 MB in all and 2 MB an entry, and a character takes up to three bytes.

@@ -1,6 +1,5 @@
 // Each item has a key of its own, so two browser tabs never overwrite each other's.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-
 import { keysUnder, parseRecord, readUnder, removeKeys } from '@/data/storage/records';
 
 export const QUEUE_ROOT = 'queue/';

@@ -1,5 +1,4 @@
 import * as SecureStore from 'expo-secure-store';
-
 import { TOKEN_KEY } from '@/data/storage/records';
 
 export const tokenStorage = {

@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-
 import { TOKEN_KEY } from '@/data/storage/records';
 
 // A browser has no keychain, so the token lives in the origin's own storage.
