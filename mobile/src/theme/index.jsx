@@ -27,6 +27,7 @@ export const TONES = {
   good: { text: 'text-good', tint: 'bg-good-tint' },
   caution: { text: 'text-caution', tint: 'bg-caution-tint' },
   bad: { text: 'text-bad', tint: 'bg-bad-tint' },
+  primary: { text: 'text-primary', tint: 'bg-white' },
   white: { text: 'text-white', tint: 'bg-white/10' },
 };
 

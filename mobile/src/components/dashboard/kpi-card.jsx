@@ -35,7 +35,7 @@ export function KpiCard({ kind, kpi, filter }) {
     });
 
   return (
-    <Card onPress={openTrend} padded={false} className="gap-1 px-4 py-3">
+    <Card onPress={openTrend} padded={false} className="gap-1.5 px-4 py-3.5">
       <View className="flex-row items-center gap-3">
         <IconTile square name={icon} />
         <View className="flex-1">
@@ -66,7 +66,7 @@ export function KpiCard({ kind, kpi, filter }) {
       </View>
       <View className="flex-row items-center gap-1.5">
         {move && <Icon name={move.icon} size={18} tone={move.tone} />}
-        <Text variant={move ? 'label' : 'detail'} tone={move?.tone ?? 'quiet'} className="flex-1">
+        <Text variant={move ? 'label' : 'detail'} tone={move ? 'ink' : 'quiet'} className="flex-1">
           {describeChange(kpi, period)}
         </Text>
       </View>

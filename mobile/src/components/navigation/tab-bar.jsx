@@ -26,13 +26,13 @@ function Tab({ label, icon, active, unread, onPress }) {
       <View
         className={classes(
           'h-[38px] w-[38px] items-center justify-center rounded-full',
-          active && 'bg-card',
+          active && 'bg-white',
         )}
       >
         <Icon
           name={active ? icon : `${icon}-outline`}
           size={22}
-          tone={active ? 'accent' : 'white'}
+          tone={active ? 'primary' : 'white'}
         />
       </View>
       <Text variant="caption" tone="white" numberOfLines={1} maxFontSizeMultiplier={1.2}>

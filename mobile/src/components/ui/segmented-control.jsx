@@ -5,7 +5,7 @@ import { Touchable } from './touchable';
 
 const LOOKS = {
   page: { track: 'bg-quiet-tint', thumb: 'bg-primary', on: 'white', off: 'quiet' },
-  gradient: { track: 'bg-deep', thumb: 'bg-card', on: 'accent', off: 'white' },
+  gradient: { track: 'bg-deep', thumb: 'bg-white', on: 'primary', off: 'white' },
 };
 
 /** One of a few choices. `options` are `{ value, label }`. */

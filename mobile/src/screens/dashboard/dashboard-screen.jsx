@@ -48,7 +48,7 @@ export default function DashboardScreen() {
     <Screen tab title="Dashboard" onRefresh={kpis.refetch}>
       <HeroCard className="gap-3">
         <View className="gap-0.5 px-1">
-          <Text variant="title" tone="white" numberOfLines={2}>
+          <Text variant="heading" tone="white" numberOfLines={2}>
             {organisation.name}
           </Text>
           <Text variant="detail" tone="white">
