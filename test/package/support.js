@@ -20,7 +20,7 @@ export async function folderOutsideCheckout(t) {
 /** What is installed under `folder` does the main job, and brought none of the app's tooling. */
 export async function assertWorks(t, folder, command) {
   const files = await readdir(folder, { recursive: true });
-  const tooling = /node_modules.(@expo|expo|react-native|metro|jest|eslint)$/;
+  const tooling = /\bnode_modules.(@expo|expo|react-native|metro|jest|eslint)$/;
   assert.deepEqual(
     files.filter((file) => tooling.test(file)),
     [],
