@@ -50,7 +50,7 @@ export async function openDatabase(settings, { create, clock, log, onCommit = ()
       const organisation = await engine
         .lockRow(trx.selectFrom('organisations').selectAll().where('id', '=', orgId))
         .executeTakeFirstOrThrow();
-      const { tx, finish } = writeScope(trx, organisation, Math.floor(clock()));
+      const { tx, finish } = writeScope(engine, trx, organisation, Math.floor(clock()));
       return { result: await work(tx), announcements: await finish() };
     });
     if (announcements.length > 0) onCommit(orgId, announcements);
@@ -77,7 +77,7 @@ export async function openDatabase(settings, { create, clock, log, onCommit = ()
   return {
     location: engine.location,
     lookups: { ...createLookups(engine.kysely), ...createChatLookups(engine.kysely) },
-    read: (orgId) => readScope(engine.kysely, orgId),
+    read: (orgId) => readScope(engine, orgId),
 
     /** Runs `work(tx)` under the organisation's lock, and resolves once it is on disk. */
     write: (orgId, work) => turns.take(orgId, () => commit(orgId, work)),

@@ -22,6 +22,7 @@ export function createLookups(kysely) {
         .innerJoin('organisations', 'organisations.id', 'sessions.orgId')
         .selectAll('members')
         .select(['lastUsedAt', 'timeZone', 'countsGeneration', 'lastResponseSeq'])
+        .select('lastTicketNumber')
         .where('tokenHash', '=', tokenHash)
         .executeTakeFirst(),
 

@@ -46,6 +46,22 @@ export async function keysetPage(query, order, { cursor, limit }, toRecord) {
   return toPage(rows, limit, (row) => columns.map((column) => row[column]), toRecord);
 }
 
+const KEYS_PER_QUERY = 250;
+
+/** The query's first `wanted` rows among those whose unique `column` is in `keys`, in that order. */
+export async function rowsAt(query, column, keys, wanted = Infinity) {
+  const rows = [];
+  for (let start = 0; start < keys.length && rows.length < wanted;) {
+    // Enough to finish if nearly all of them match. With no ORDER BY, only one plan makes sense.
+    const count = start === 0 ? Math.min(wanted + 4, KEYS_PER_QUERY) : KEYS_PER_QUERY;
+    const some = keys.slice(start, (start += count));
+    const found = await query.where(column, 'in', some).execute();
+    const rowOf = new Map(found.map((row) => [row[column], row]));
+    rows.push(...some.flatMap((key) => rowOf.get(key) ?? []));
+  }
+  return rows.slice(0, wanted);
+}
+
 export const NEWEST_FIRST = { keys: { seq: NUMBER }, direction: 'desc' };
 
 /** Narrows to rows whose folded `column` contains every word of `q`. */

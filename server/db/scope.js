@@ -1,15 +1,28 @@
 // The only way that feature code reaches data: every query starts out bound to one organisation.
 // Names from other tables come from subqueries, which are bound in the same way, never from joins.
 
-const ROWS_PER_INSERT = 500; // Keeps a statement under both engines' limits on parameters.
+// With more candidates than this, a scan fills its page sooner than they could be looked up.
+const MAX_CANDIDATES = 1000;
 
-export const readScope = (kysely, orgId) => ({
+export const readScope = (engine, orgId, kysely = engine.kysely) => ({
   orgId,
   select: (table) => kysely.selectFrom(table).where(`${table}.orgId`, '=', orgId),
+
+  /**
+   * The keys in `after < key <= through` whose terms meet all the needs (see terms.js), ascending.
+   * Null if that narrows too little to help.
+   */
+  async keysWith(table, needs, range) {
+    if (needs.length === 0) return null;
+    const query = engine.terms.find(kysely, table, orgId, needs, range);
+    const rows = await query.limit(MAX_CANDIDATES).execute();
+    if (rows.length === MAX_CANDIDATES) return null;
+    return [...new Set(rows.map((row) => row.key))].sort((a, b) => a - b);
+  },
 });
 
 /** `organisation` is the locked row. `finish` saves what was changed on it. */
-export function writeScope(trx, organisation, now) {
+export function writeScope(engine, trx, organisation, now) {
   const orgId = organisation.id;
   const changes = {};
   const announcements = [];
@@ -20,24 +33,22 @@ export function writeScope(trx, organisation, now) {
   }
 
   const tx = {
-    ...readScope(trx, orgId),
+    ...readScope(engine, orgId, trx),
     organisation,
     now,
     changeOrganisation,
     update: (table) => trx.updateTable(table).where(`${table}.orgId`, '=', orgId),
     remove: (table) => trx.deleteFrom(table).where(`${table}.orgId`, '=', orgId),
 
-    /** Resolves to how many rows were written. */
+    /** The rows must all have the same columns. Resolves to how many were written. */
     async insert(table, rows, onConflict) {
-      let written = 0;
-      for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
-        const some = rows.slice(start, start + ROWS_PER_INSERT).map((row) => ({ ...row, orgId }));
-        const insert = trx.insertInto(table).values(some);
-        const [result] = await (onConflict ? insert.onConflict(onConflict) : insert).execute();
-        written += Number(result.numInsertedOrUpdatedRows);
-      }
-      return written;
+      if (rows.length === 0) return 0;
+      const own = rows.map((row) => ({ ...row, orgId }));
+      return engine.insertRows(trx, table, own, onConflict);
     },
+
+    /** Puts entries, `{ key, terms }`, in a search index. */
+    addTerms: (table, entries) => engine.terms.add(trx, table, orgId, entries),
 
     /** Counters are taken under the lock, so they have no gaps and rise in commit order. */
     next(counter) {

@@ -4,6 +4,7 @@ import Database from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { OperatorError } from '../problems.js';
+import { sqliteTerms } from './sqlite-terms.js';
 
 /** Writes that queue up during one turn of the event loop share a commit, and so one disk sync. */
 function groupCommits(kysely, sqlite) {
@@ -64,6 +65,8 @@ export function openSqlite({ dataDir, create }) {
   sqlite.pragma('foreign_keys = ON');
   sqlite.pragma('secure_delete = FAST');
   sqlite.pragma('cache_size = -32000');
+  sqlite.pragma('temp_store = MEMORY'); // Each write's savepoint keeps a journal there.
+  sqlite.pragma('wal_autocheckpoint = 4000');
 
   const statements = new LRUCache({
     maxSize: 500_000,
@@ -73,8 +76,27 @@ export function openSqlite({ dataDir, create }) {
   const database = { prepare: (text) => statements.memo(text), close: () => sqlite.close() };
   const kysely = new Kysely({ dialect: new SqliteDialect({ database }) });
 
+  /** One prepared statement, run for each row. */
+  function insertRows(trx, table, rows, onConflict) {
+    const columns = Object.keys(rows[0]);
+    const insert = trx
+      .insertInto(table)
+      .values(Object.fromEntries(columns.map((name) => [name, 0])));
+    const { sql, parameters } = (onConflict ? insert.onConflict(onConflict) : insert).compile();
+    const statement = database.prepare(sql);
+    const shared = parameters.slice(columns.length);
+    const run = (row) =>
+      statement.run(
+        columns.map((name) => row[name]),
+        shared,
+      ).changes;
+    return rows.reduce((written, row) => written + run(row), 0);
+  }
+
   return {
     kysely,
+    insertRows,
+    terms: sqliteTerms,
     location: file,
     transaction: groupCommits(kysely, sqlite),
     // One writer runs at a time, so there is nothing more to lock.
@@ -88,6 +110,7 @@ export function openSqlite({ dataDir, create }) {
           (action) => `create trigger ${table}_no_${action} before ${action} on ${table}
             begin select raise(abort, '${table} is append-only'); end`,
         ),
+      termTables: sqliteTerms.tables,
       extras: [],
     },
     isUnavailable: (error) => /^SQLITE_(FULL|IOERR|BUSY|CANTOPEN|READONLY)/.test(error.code),

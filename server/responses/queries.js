@@ -1,12 +1,9 @@
-import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import { addDays, startOfDay } from '../../domain/calendar.js';
 import { columnOf, nameOf } from '../db/names.js';
-import { NUMBER, readCursor, toPage, withEqual, withKeywords } from '../db/paging.js';
+import { NUMBER, readCursor, toPage } from '../db/paging.js';
 import { notFound } from '../problems.js';
 import { isoTime } from '../time.js';
-
-// A query blocks the whole process on SQLite, so a long search goes in steps of this many rows.
-const ROWS_PER_STEP = 50_000;
+import { findResponses } from './search.js';
 
 export const toResponse = (row) => ({
   id: row.id,
@@ -67,24 +64,8 @@ async function seqRange(db, { timeZone, lastResponseSeq }, { from, to, cursor })
   };
 }
 
-function matching(db, { surveyId, siteId, minScore = 0, maxScore = 10, hasComment, q }) {
-  const query = selectResponses(db).where('score', '>=', minScore).where('score', '<=', maxScore);
-  const flag = hasComment === undefined ? undefined : Number(hasComment);
-  return withKeywords(withEqual(query, { surveyId, siteId, hasComment: flag }), 'searchText', q);
-}
-
 export async function listResponses(db, organisation, filter) {
-  const { after, through } = await seqRange(db, organisation, filter);
-  const query = matching(db, filter).orderBy('seq', 'desc');
-  const rows = [];
-  for (let top = through; top > after && rows.length <= filter.limit; top -= ROWS_PER_STEP) {
-    if (top < through) await yieldToOthers();
-    const found = await query
-      .where('seq', '<=', top)
-      .where('seq', '>', Math.max(after, top - ROWS_PER_STEP))
-      .limit(filter.limit + 1 - rows.length)
-      .execute();
-    rows.push(...found);
-  }
+  const range = await seqRange(db, organisation, filter);
+  const rows = await findResponses(db, selectResponses(db), filter, range, filter.limit + 1);
   return toPage(rows, filter.limit, (row) => [row.seq], toResponse);
 }

@@ -6,6 +6,7 @@ import { countScores } from '../kpis/counts.js';
 import { Problem } from '../problems.js';
 import { loadAdmission, unknownKey } from './admission.js';
 import { toResponse } from './queries.js';
+import { indexResponses } from './search.js';
 
 function requestOf(survey, { requestId, score, comment, siteId, answers }) {
   if (!survey || !requestId) return null;
@@ -49,7 +50,9 @@ const toRow = ({ id, seq, surveyId, siteId, score, comment, answers, ticketId, r
 
 async function saveResponses(tx, responses) {
   const findings = await judgeResponses(tx, responses);
-  await tx.insert('responses', responses.map(toRow));
+  const rows = responses.map(toRow);
+  await tx.insert('responses', rows);
+  await indexResponses(tx, rows);
   await countScores(tx, tx.organisation, responses);
   for (const response of responses) tx.announce('response:new', toResponse(response));
   await raiseAlerts(tx, findings);

@@ -5,6 +5,7 @@ import { conflict, forbidden } from '../problems.js';
 import { changeableColumns } from './columns.js';
 import { recordEvents } from './events.js';
 import { getTicketRow, selectTickets, toTicket } from './queries.js';
+import { indexTickets } from './search.js';
 
 const EVENT_OF_FIELD = {
   title: { kind: 'edit', text: 'title' },
@@ -40,7 +41,9 @@ async function applyChanges(tx, before, changes, author) {
   ticket.updatedAt = tx.now;
   ticket.resolvedAt = isDone(ticket.status) ? (before.resolvedAt ?? tx.now) : null;
   const { id, assigneeId } = ticket;
-  await tx.update('tickets').set(changeableColumns(ticket)).where('id', '=', id).execute();
+  const columns = changeableColumns(ticket);
+  await tx.update('tickets').set(columns).where('id', '=', id).execute();
+  if (columns.searchText !== before.searchText) await indexTickets(tx, [{ ...ticket, ...columns }]);
   if (assigneeId !== before.assigneeId) {
     await tx.update('alerts').set({ assigneeId }).where('ticketId', '=', id).execute();
   }

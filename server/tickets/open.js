@@ -4,6 +4,7 @@ import { unknownId } from '../problems.js';
 import { changeableColumns } from './columns.js';
 import { recordEvents } from './events.js';
 import { toTicket } from './queries.js';
+import { indexTickets } from './search.js';
 
 export const newTicketId = (tx) => newRisingId('t', tx.now);
 
@@ -42,7 +43,9 @@ export async function openTickets(tx, drafts, author) {
     createdAt: tx.now,
     updatedAt: tx.now,
   }));
-  await tx.insert('tickets', tickets.map(toRow));
+  const rows = tickets.map(toRow);
+  await tx.insert('tickets', rows);
+  await indexTickets(tx, rows);
   const records = tickets.map(toTicket);
   for (const record of records) tx.announce('ticket:updated', record, [record.assigneeId]);
   const entries = tickets.flatMap((ticket) => [

@@ -1,11 +1,10 @@
 import { FORMER_MEMBER, may, maySeeTicket } from '../../domain/roles.js';
 import { priorityPositions } from '../../domain/tickets.js';
 import { nameOf } from '../db/names.js';
-import { keysetPage, NUMBER, withEqual, withKeywords } from '../db/paging.js';
+import { NUMBER, readCursor, toPage, withEqual } from '../db/paging.js';
 import { notFound } from '../problems.js';
 import { isoTime } from '../time.js';
-
-const IN_LIST_ORDER = { keys: { position: NUMBER }, direction: 'asc' };
+import { findTickets } from './search.js';
 
 export const toTicket = (row) => ({
   id: row.id,
@@ -46,15 +45,16 @@ export async function getTicketRow(db, id, viewer) {
 
 export const getTicket = async (db, id, viewer) => toTicket(await getTicketRow(db, id, viewer));
 
-export function listTickets(db, { segment, siteId, priority, assigneeId, q, ...page }, viewer) {
+export async function listTickets(db, organisation, filter, viewer) {
+  const { segment, siteId, priority, assigneeId, q, cursor, limit } = filter;
   const done = Number(segment === 'resolved');
   let query = withEqual(selectTickets(db), { done, siteId, assigneeId });
   if (segment === 'mine' || !may(viewer, 'manageTickets')) {
     query = query.where('assigneeId', '=', viewer.userId);
   }
-  if (priority) {
-    const { first, last } = priorityPositions(priority);
-    query = query.where('position', '>=', first).where('position', '<=', last);
-  }
-  return keysetPage(withKeywords(query, 'searchText', q), IN_LIST_ORDER, page, toTicket);
+  const [position = -1] = readCursor(cursor, [NUMBER]) ?? [];
+  const { first = 0, last = Number.MAX_SAFE_INTEGER } = priority ? priorityPositions(priority) : {};
+  const range = { after: Math.max(position, first - 1), through: last };
+  const rows = await findTickets(db, organisation, query, q, range, limit + 1);
+  return toPage(rows, limit, (row) => [row.position], toTicket);
 }

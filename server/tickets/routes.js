@@ -13,7 +13,7 @@ export const ticketRoutes = [
     access: 'work',
     query: ticketQuery,
     reply: { 200: pageOf(ticket) },
-    handler: ({ db, query, member }) => listTickets(db, query, member),
+    handler: ({ db, organisation, query, member }) => listTickets(db, organisation, query, member),
   },
   {
     route: 'POST /tickets',

@@ -260,5 +260,6 @@ const alerts = ({ text, compact }) => [
 
 export const core = (schema) => [
   ...[accounts, sitesAndSurveys, responses, tickets, alerts].flatMap((part) => part(schema)),
+  ...schema.termTables(['response_terms', 'ticket_terms']),
   ...schema.extras,
 ];

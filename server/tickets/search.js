@@ -1,0 +1,64 @@
+// Finding a page of tickets by keyword. The head of the list is scanned, which is all that a
+// common word needs. For a rarer one, the search index says which tickets are worth a look.
+import { setImmediate as yieldToOthers } from 'node:timers/promises';
+import { keywordsOf } from '../../domain/keywords.js';
+import { rowsAt, withKeywords } from '../db/paging.js';
+import { keywordNeeds, textTerms } from '../db/terms.js';
+
+// A query blocks the whole process on SQLite, so each covers a bounded number of tickets.
+const FIRST_STEP = 500;
+const STEP = 5000;
+
+export const indexTickets = (tx, rows) =>
+  tx.addTerms(
+    'ticket_terms',
+    rows.map(({ number, searchText }) => ({ key: number, terms: textTerms(tx.orgId, searchText) })),
+  );
+
+/** The list positions in the range that may match, in order; null if the index cannot tell. */
+async function likelyPositions(db, { lastTicketNumber }, q, { after, through }) {
+  const every = { after: 0, through: lastTicketNumber };
+  const numbers = await db.keysWith('ticket_terms', keywordNeeds(db.orgId, q), every);
+  if (!numbers) return null;
+  const tickets = await rowsAt(
+    db.select('tickets').select(['number', 'position']),
+    'number',
+    numbers,
+  );
+  const positions = new Set(tickets.map((ticket) => ticket.position));
+  return [...positions].filter((at) => at > after && at <= through).sort((a, b) => a - b);
+}
+
+const inRange = (query, { after, through }) =>
+  query.where('position', '>', after).where('position', '<=', through).orderBy('position');
+
+/** Where a step over `count` of the tickets ends. */
+async function endOfStep(tickets, range, count) {
+  const last = await inRange(tickets.clearSelect().select('position'), range)
+    .limit(1)
+    .offset(count - 1)
+    .executeTakeFirst();
+  return last?.position ?? range.through;
+}
+
+/** The first `wanted` rows of `tickets` that match `q`, in `after < position <= through`. */
+export async function findTickets(db, organisation, tickets, q, { after, through }, wanted) {
+  if (keywordsOf(q).length === 0)
+    return inRange(tickets, { after, through }).limit(wanted).execute();
+  const matching = withKeywords(tickets, 'searchText', q);
+  const rows = [];
+  for (let step = 0, from = after; from < through && rows.length < wanted; step += 1) {
+    const rest = { after: from, through };
+    const missing = wanted - rows.length;
+    if (step > 0) await yieldToOthers();
+    const positions = step === 1 && (await likelyPositions(db, organisation, q, rest));
+    if (positions) return [...rows, ...(await rowsAt(matching, 'position', positions, missing))];
+    from = await endOfStep(tickets, rest, step === 0 ? FIRST_STEP : STEP);
+    rows.push(
+      ...(await inRange(matching, { ...rest, through: from })
+        .limit(missing)
+        .execute()),
+    );
+  }
+  return rows;
+}
