@@ -34,6 +34,7 @@ export async function startPostgres() {
   const options = `-h 127.0.0.1 -p ${port} -k ${folder} -N 300`;
   const postgres = {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    dataFolder: path.join(folder, 'data'),
     start: () => call('pg_ctl', '-l', 'log', '-o', options, 'start'),
     /** `fast` is an orderly shutdown; `immediate` is a crash, with recovery at the next start. */
     stop: (mode) => call('pg_ctl', '-m', mode, 'stop'),
