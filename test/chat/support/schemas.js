@@ -16,8 +16,10 @@ function loadSchemas(folder) {
   const operations = [];
   for (const name of readdirSync(folder, { recursive: true })) {
     if (!name.endsWith('.yaml') || name.includes('examples')) continue;
-    const { $schema, ...document } = parse(readFileSync(join(folder, name), 'utf8'));
     const id = pathToFileURL(join(folder, name)).href;
+    // Ajv loses track of a relative reference's base when one reference leads to another.
+    const absolute = (key, value) => (key === '$ref' ? new URL(value, id).href : value);
+    const { $schema, ...document } = parse(readFileSync(join(folder, name), 'utf8'), absolute);
     ajv.addSchema(document, id);
     for (const [template, methods] of Object.entries(document.paths ?? {})) {
       const route = template.trim().replace(/\{\w+\}/g, '[^/]*');
