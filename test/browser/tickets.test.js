@@ -10,10 +10,19 @@ import {
   answer,
   createTeam,
   timelineOf,
+  together,
 } from '../support/fixtures.js';
 import { startApp } from './support/app.js';
 import { button, openTab, pick } from './support/controls.js';
-import { applyFilters, comment, expectRows, listOn, openTicket } from './support/lists.js';
+import {
+  applyFilters,
+  comment,
+  expectRows,
+  listOn,
+  openTicket,
+  rowsOf,
+  scrollBy,
+} from './support/lists.js';
 import { networkOf } from './support/network.js';
 
 const NUMBER = /^#(\d+)/;
@@ -98,6 +107,28 @@ test('live order: a ticket raised on another device takes its place by age', asy
   await expectRows(listOn(page, 'Tickets'), NUMBER, ['1', '2', '3']);
   await page.reload();
   await expectRows(listOn(page, 'Tickets'), NUMBER, ['1', '2', '3']);
+});
+
+test('scrolled down, a new ticket waits behind a pill and a resolved one leaves', async (t) => {
+  const { open, admin, manager } = await startTeam(t);
+  const added = await together(40, () => addTicket(admin));
+  const page = await open({ as: manager });
+  const tickets = listOn(page, 'Tickets');
+  const numbers = async () => (await rowsOf(tickets)).map((name) => Number(name.match(NUMBER)[1]));
+  await openTab(page, 'Tickets');
+  await eventually(async () => (await numbers())[0] === 1);
+  await scrollBy(tickets, 1500);
+  const [first, second, third] = await eventually(async () => {
+    const inView = await numbers();
+    return inView.length > 4 && inView;
+  });
+
+  await addTicket(admin, { priority: 'urgent' });
+  const { id } = added.find(({ number }) => number === second);
+  await admin.change(`/tickets/${id}`, { status: 'resolved' });
+  await eventually(async () => assert.deepEqual((await numbers()).slice(0, 2), [first, third]));
+  await button(page, '1 new or changed').click();
+  await eventually(async () => assert.equal((await numbers())[0], 41));
 });
 
 test('tickets filter by site, priority, assignee and text', async (t) => {
