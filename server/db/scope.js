@@ -1,5 +1,6 @@
 // The only way that feature code reaches data: every query starts out bound to one organisation.
 // Names from other tables come from subqueries, which are bound in the same way, never from joins.
+import { blocksAround, blocksCovering } from './terms.js';
 
 // With more candidates than this, a scan fills its page sooner than they could be looked up.
 const MAX_CANDIDATES = 1000;
@@ -14,7 +15,8 @@ export const readScope = (engine, orgId, kysely = engine.kysely) => ({
    */
   async keysWith(table, needs, range) {
     if (needs.length === 0) return null;
-    const query = engine.terms.find(kysely, table, orgId, needs, range);
+    const inRange = [...needs, blocksCovering(orgId, range)];
+    const query = engine.terms.find(kysely, table, orgId, inRange, range);
     const rows = await query.limit(MAX_CANDIDATES).execute();
     if (rows.length === MAX_CANDIDATES) return null;
     return [...new Set(rows.map((row) => row.key))].sort((a, b) => a - b);
@@ -48,7 +50,13 @@ export function writeScope(engine, trx, organisation, now) {
     },
 
     /** Puts entries, `{ key, terms }`, in a search index. */
-    addTerms: (table, entries) => engine.terms.add(trx, table, orgId, entries),
+    addTerms(table, entries) {
+      const placed = entries.map(({ key, terms }) => ({
+        key,
+        terms: [...terms, ...blocksAround(orgId, key)],
+      }));
+      return engine.terms.add(trx, table, orgId, placed);
+    },
 
     /** Counters are taken under the lock, so they have no gaps and rise in commit order. */
     next(counter) {

@@ -4,7 +4,22 @@ import Database from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { OperatorError } from '../problems.js';
+import { SqliteCompiler } from './compilers.js';
 import { sqliteTerms } from './sqlite-terms.js';
+
+class Dialect extends SqliteDialect {
+  createQueryCompiler = () => new SqliteCompiler();
+}
+
+/** Fixed statistics give every database the same plans, whatever its age and mix of sizes. */
+const assumeRows = (table, rowsByIndex) => [
+  'analyze sqlite_schema',
+  ...Object.entries(rowsByIndex).map(
+    ([index, rows]) =>
+      `insert into sqlite_stat1 values ('${table}', '${index}', '${[100 * rows[0], ...rows].join(' ')}')`,
+  ),
+  'analyze sqlite_schema',
+];
 
 /** Writes that queue up during one turn of the event loop share a commit, and so one disk sync. */
 function groupCommits(kysely, sqlite) {
@@ -74,7 +89,7 @@ export function openSqlite({ dataDir, create }) {
     memoMethod: (text) => sqlite.prepare(text),
   });
   const database = { prepare: (text) => statements.memo(text), close: () => sqlite.close() };
-  const kysely = new Kysely({ dialect: new SqliteDialect({ database }) });
+  const kysely = new Kysely({ dialect: new Dialect({ database }) });
 
   /** One prepared statement, run for each row. */
   function insertRows(trx, table, rows, onConflict) {
@@ -110,6 +125,7 @@ export function openSqlite({ dataDir, create }) {
           (action) => `create trigger ${table}_no_${action} before ${action} on ${table}
             begin select raise(abort, '${table} is append-only'); end`,
         ),
+      assumeRows,
       termTables: sqliteTerms.tables,
       extras: [],
     },

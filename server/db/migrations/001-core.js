@@ -258,8 +258,17 @@ const alerts = ({ text, compact }) => [
   ) ${compact}`,
 ];
 
+/** How many of a large organisation's rows share an index's first column, first two, and so on. */
+const RESPONSES_PER_KEY = {
+  responses_in_order: [1_000_000, 1, 1, 1],
+  responses_by_survey: [1_000_000, 50_000, 1, 1, 1],
+  responses_by_site: [1_000_000, 2000, 1, 1, 1, 1],
+  responses_by_time: [1_000_000, 2, 1],
+};
+
 export const core = (schema) => [
   ...[accounts, sitesAndSurveys, responses, tickets, alerts].flatMap((part) => part(schema)),
+  ...schema.assumeRows('responses', RESPONSES_PER_KEY),
   ...schema.termTables(['response_terms', 'ticket_terms']),
   ...schema.extras,
 ];
