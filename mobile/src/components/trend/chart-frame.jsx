@@ -16,8 +16,11 @@ export function useAxisStyles() {
 /** Sizes a Victory chart to its card. A screen reader gets `label` in place of the drawing. */
 export function ChartFrame({ label, height, onTouch, children }) {
   const [width, onLayout] = useWidth();
-  const follow = ({ nativeEvent }) => {
-    onTouch(nativeEvent.locationX, width);
+  const follow = ({ nativeEvent }) => void onTouch(nativeEvent.locationX, width);
+  const touch = {
+    onStartShouldSetResponder: () => true,
+    onResponderGrant: follow,
+    onResponderMove: follow,
   };
   return (
     <View
@@ -25,9 +28,7 @@ export function ChartFrame({ label, height, onTouch, children }) {
       role="img"
       aria-label={label}
       onLayout={onLayout}
-      onStartShouldSetResponder={() => Boolean(onTouch)}
-      onResponderGrant={follow}
-      onResponderMove={follow}
+      {...(onTouch && touch)}
       style={{ height }}
     >
       {width > 0 && (

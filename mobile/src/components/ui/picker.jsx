@@ -115,7 +115,7 @@ export function Picker({
 
   const list = (
     // The library's own button has no role for a screen reader, so ours opens the list instead.
-    <View aria-hidden className="absolute h-px w-px opacity-0 web:invisible">
+    <View aria-hidden className="absolute h-px w-px opacity-0 web:invisible web:fixed web:top-0">
       <Dropdown
         ref={dropdown}
         mode="modal"

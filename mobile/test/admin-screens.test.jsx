@@ -1,0 +1,152 @@
+import { pageOf, refusal, server, SERVER_URL } from './support/fake-server';
+import './support/system-notifications';
+import { execFileSync } from 'node:child_process';
+import { screen } from 'expo-router/testing-library';
+import { intakeRequest } from '@/utils/intake-request';
+import { openAs, press, see, type } from './support/screens';
+
+const LOBBY = { id: 's_1', name: 'Lobby', archived: false };
+const SURVEY = {
+  id: 'v_1',
+  name: 'Washrooms',
+  kind: 'csat',
+  siteIds: ['s_1'],
+  sites: [LOBBY],
+  intakeKey: 'k_7f2a',
+  archived: false,
+};
+const RULE = {
+  id: 'a_1',
+  type: 'kpi_below',
+  threshold: 70,
+  windowHours: 1,
+  surveyId: 'v_1',
+  surveyName: 'Washrooms',
+  surveyKind: 'csat',
+  siteId: 's_1',
+  siteName: 'Lobby',
+  autoTicket: true,
+  enabled: true,
+};
+const CODE = { code: 'K7M2P9QX', expiresAt: '2025-06-07T15:30:00Z' };
+
+test('the example request survives a shell, whatever its parts hold', () => {
+  const hostile = `it's $(echo run) "x" \\ \`y\``;
+  const command = intakeRequest({
+    serverUrl: `https://host/${hostile}`,
+    survey: SURVEY,
+    siteId: hostile,
+  });
+  const words = execFileSync('sh', ['-c', `curl() { printf '%s\\0' "$@"; }; ${command}`], {
+    encoding: 'utf8',
+  }).split('\0');
+  expect(words[0]).toBe(`https://host/${hostile}/intake`);
+  expect(JSON.parse(words[4])).toEqual({
+    intakeKey: 'k_7f2a',
+    siteId: hostile,
+    score: 5,
+    comment: 'Test answer',
+  });
+});
+
+test('a survey shows its key and a request for its site', async () => {
+  await openAs('admin', '/settings/surveys', {
+    'GET /surveys': pageOf([SURVEY]),
+    'GET /surveys/v_1': SURVEY,
+    'GET /sites': pageOf([LOBBY]),
+  });
+  await press(/CSAT · 1 site/);
+  await see('k_7f2a');
+  expect(await see(/"siteId": "s_1"/)).toHaveTextContent(`${SERVER_URL}/intake`, { exact: false });
+});
+
+test('a site is archived after a question', async () => {
+  const routes = { 'GET /sites': pageOf([LOBBY]), 'GET /sites/s_1': LOBBY };
+  await openAs('admin', '/settings/sites', routes);
+  await press(/Lobby/);
+  await press('Archive site');
+  const archived = { ...LOBBY, archived: true };
+  server.answer({ 'PATCH /sites/s_1': archived, 'GET /sites/s_1': archived });
+  await press('Archive');
+  await see('Restore site');
+  expect(server.bodiesOf('PATCH /sites/s_1')).toMatchObject([{ archived: true }]);
+});
+
+test('a rule reads as a sentence, and changes its fields with its type', async () => {
+  await openAs('admin', '/settings/rules', {
+    'GET /alert-rules': pageOf([RULE]),
+    'GET /alert-rules/a_1': RULE,
+  });
+  await press(/Alert when CSAT at Lobby is below 70 over the last 1 hour/);
+  await see('Hours to look back');
+  await press(/An overdue ticket/, 'radio');
+  await see('Alert when a ticket at Lobby is unresolved for over 24 hours.');
+  await see('Covers tickets that came from “Washrooms”.');
+  expect(screen.queryByText('Hours to look back')).toBeNull();
+  expect(screen.queryByText('Open a ticket')).toBeNull();
+});
+
+test('Members gives reset and invite codes, with their end in the organisation’s time', async () => {
+  await openAs('admin', '/settings/members', {
+    'GET /members': pageOf([
+      { userId: 'u_2', name: 'Sam Staff', email: 'sam@example.org', role: 'staff' },
+    ]),
+    'POST /members/u_2/reset-code': { ...CODE, code: 'W4XY8HJN' },
+    'POST /invites': ({ body }) => ({ ...CODE, role: body.role }),
+  });
+  await press(/Sam Staff/);
+  await press('Issue a reset code');
+  await see('W4XY8HJN');
+  await press('Close');
+  await press('Invite');
+  await press(/^Manager/, 'radio');
+  await press('Create invite code');
+  await see('Manager invite code');
+  await see('K7M2P9QX');
+  expect(await see(/until 8 Jun 2025, 00:30/)).toBeOnTheScreen();
+});
+
+test('Organisation refuses a time zone that does not exist', async () => {
+  await openAs('admin', '/settings/organisation');
+  await type({ 'Time zone': 'Mars/Olympus' });
+  await press('Save');
+  expect(await see('Time zone must be a name such as Europe/London')).toBeOnTheScreen();
+});
+
+test('Integrations shows what waits, the last error and missing settings', async () => {
+  const idle = {
+    channelRef: null,
+    connected: false,
+    connectCode: null,
+    pending: 0,
+    lastError: null,
+    missingSettings: [],
+  };
+  await openAs('admin', '/settings/integrations', {
+    'GET /integrations': pageOf([
+      {
+        ...idle,
+        platform: 'chatA',
+        name: 'Mattermost',
+        available: false,
+        missingSettings: ['MATTERMOST_TOKEN'],
+      },
+      {
+        ...idle,
+        platform: 'chatB',
+        name: 'Matrix',
+        available: true,
+        channelRef: '#ops:example.org',
+        connected: true,
+        pending: 3,
+        lastError: 'Too many requests',
+      },
+    ]),
+    'POST /integrations/chatB/test': refusal(502, 'The bot is not in the room'),
+  });
+  await see(/must set MATTERMOST_TOKEN/);
+  await see('3 messages waiting to be sent');
+  await see('Last error: Too many requests');
+  await press('Send test message');
+  expect(await see('The bot is not in the room')).toBeOnTheScreen();
+});
