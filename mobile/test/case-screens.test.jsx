@@ -1,30 +1,13 @@
-import { pageOf, refusal, server, signInAs } from './support/fake-server';
+import { pageOf, refusal, server } from './support/fake-server';
 import { system } from './support/system-notifications';
-import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { anAlert, anEvent, aResponse, aTicket } from './support/records';
-
-const PATIENCE = { timeout: 20_000 };
-
-const see = (words) => screen.findByText(words, {}, PATIENCE);
-const findButton = (name) => screen.findByRole('button', { name }, PATIENCE);
-
-async function press(name) {
-  const button = await findButton(name);
-  await act(async () => fireEvent.press(button));
-}
-
-async function openAs(role, initialUrl, routes) {
-  await signInAs(role);
-  server.answer(routes);
-  renderRouter('./app', { initialUrl });
-}
+import { findButton, openAs, PATIENCE, press, see } from './support/screens';
 
 const ticketRoutes = (events = []) => ({
   'GET /tickets/t_1': aTicket(),
   'GET /tickets/t_1/events': pageOf(events),
 });
-
-afterEach(() => jest.useRealTimers());
 
 test('the feed shows answers in the organisation’s time, and follows new ones', async () => {
   await openAs('manager', '/feed', { 'GET /responses': pageOf([aResponse()]) });
