@@ -19,7 +19,7 @@ const ROUTES = {
 };
 const OPERATIONS = {
   ...ROUTES,
-  regex: '^\\.(?!.*(/domain/|/db/|/(queries|columns|problems|time)\\.js$))',
+  regex: '^\\.(?!.*(/domain/|/db/|/(queries|search|columns|problems|time)\\.js$))',
 };
 const UNSCOPED_QUERIES = [
   ...['selectFrom', 'insertInto', 'updateTable', 'deleteFrom', 'mergeInto', 'replaceInto'],
