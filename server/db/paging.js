@@ -1,3 +1,4 @@
+import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { keywordsOf } from '../../domain/keywords.js';
 import { storable } from '../../domain/text.js';
@@ -46,12 +47,23 @@ export async function keysetPage(query, order, { cursor, limit }, toRecord) {
   return toPage(rows, limit, (row) => columns.map((column) => row[column]), toRecord);
 }
 
+/** The `column` of the `count`th row of an ordered query; undefined if it has fewer. */
+export async function valueAtRow(query, column, count) {
+  const nth = query
+    .clearSelect()
+    .select(column)
+    .limit(1)
+    .offset(count - 1);
+  return (await nth.executeTakeFirst())?.[column];
+}
+
 const KEYS_PER_QUERY = 250;
 
 /** The query's first `wanted` rows among those whose unique `column` is in `keys`, in that order. */
 export async function rowsAt(query, column, keys, wanted = Infinity) {
   const rows = [];
   for (let start = 0; start < keys.length && rows.length < wanted;) {
+    if (start > 0) await yieldToOthers();
     // Enough to finish if nearly all of them match. With no ORDER BY, only one plan makes sense.
     const count = start === 0 ? Math.min(wanted + 4, KEYS_PER_QUERY) : KEYS_PER_QUERY;
     const some = keys.slice(start, (start += count));

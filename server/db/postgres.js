@@ -143,7 +143,8 @@ export function openPostgres({ databaseUrl, log }) {
         `create trigger ${table}_append_only before update or delete or truncate on ${table}
           for each statement execute function refuse_change()`,
       ],
-      assumeRows: () => [],
+      plannerHints: ({ largeTables }) =>
+        largeTables.map((table) => `alter table ${table} alter "orgId" set (n_distinct = 1)`),
       termTables: terms.tables,
       extras: [
         // The Socket.IO adapter sweeps this table, though our messages are too short to go there.

@@ -2,23 +2,22 @@
 // Names from other tables come from subqueries, which are bound in the same way, never from joins.
 import { blocksAround, blocksCovering } from './terms.js';
 
-// With more candidates than this, a scan fills its page sooner than they could be looked up.
-const MAX_CANDIDATES = 1000;
-
 export const readScope = (engine, orgId, kysely = engine.kysely) => ({
   orgId,
   select: (table) => kysely.selectFrom(table).where(`${table}.orgId`, '=', orgId),
 
   /**
    * The keys in `after < key <= through` whose terms meet all the needs (see terms.js), ascending.
-   * Null if that narrows too little to help.
+   * Null if there are no needs, or more than `max` keys.
    */
-  async keysWith(table, needs, range) {
+  async keysWith(table, needs, range, max) {
     if (needs.length === 0) return null;
-    const inRange = [...needs, blocksCovering(orgId, range)];
+    // Blocks cost more than they save unless they rule out most of the keys.
+    const inRange =
+      range.after > range.through / 2 ? [...needs, blocksCovering(orgId, range)] : needs;
     const query = engine.terms.find(kysely, table, orgId, inRange, range);
-    const rows = await query.limit(MAX_CANDIDATES).execute();
-    if (rows.length === MAX_CANDIDATES) return null;
+    const rows = await query.limit(max + 1).execute();
+    if (rows.length > max) return null;
     return [...new Set(rows.map((row) => row.key))].sort((a, b) => a - b);
   },
 });

@@ -11,13 +11,13 @@ class Dialect extends SqliteDialect {
   createQueryCompiler = () => new SqliteCompiler();
 }
 
-/** Fixed statistics give every database the same plans, whatever its age and mix of sizes. */
-const assumeRows = (table, rowsByIndex) => [
-  'analyze sqlite_schema',
-  ...Object.entries(rowsByIndex).map(
-    ([index, rows]) =>
-      `insert into sqlite_stat1 values ('${table}', '${index}', '${[100 * rows[0], ...rows].join(' ')}')`,
-  ),
+/** Fixed statistics give every database the same plans, whatever its age. */
+const plannerHints = ({ responsesPerKey }) => [
+  'analyze sqlite_schema', // Makes the table of statistics, and later reads it.
+  ...Object.entries(responsesPerKey).map(([index, rows]) => {
+    const figures = [100 * rows[0], ...rows].join(' ');
+    return `insert into sqlite_stat1 values ('responses', '${index}', '${figures}')`;
+  }),
   'analyze sqlite_schema',
 ];
 
@@ -125,7 +125,7 @@ export function openSqlite({ dataDir, create }) {
           (action) => `create trigger ${table}_no_${action} before ${action} on ${table}
             begin select raise(abort, '${table} is append-only'); end`,
         ),
-      assumeRows,
+      plannerHints,
       termTables: sqliteTerms.tables,
       extras: [],
     },

@@ -53,6 +53,6 @@ export function textTerms(orgId, text) {
 /** What a text that matches `q` must have: a list of needs, each met by any one of its terms. */
 export function keywordNeeds(orgId, q) {
   const terms = textTerms(orgId, keywordsOf(q).join(' '));
-  const stride = Math.ceil(terms.length / MAX_QUERY_TERMS);
-  return terms.filter((_, index) => index % stride === 0).map((term) => [term]);
+  const count = Math.min(terms.length, MAX_QUERY_TERMS);
+  return Array.from({ length: count }, (_, n) => [terms[Math.floor((n * terms.length) / count)]]);
 }

@@ -1,7 +1,6 @@
 import { dayAt, dayFromNumber, dayNumber, daysEnding, groupDays } from '../../domain/calendar.js';
-import { fold } from '../../domain/keywords.js';
 import { KINDS, kpiChange, kpiValue, scoresOf } from '../../domain/kpi.js';
-import { nameOf, rowById } from '../db/names.js';
+import { rowById } from '../db/names.js';
 import { NUMBER, readCursor, TEXT, toPage } from '../db/paging.js';
 import { ALL_SITES, BLOCK_DAYS, scoreColumn } from './counts.js';
 
@@ -9,6 +8,10 @@ const NO_VALUE_RANK = 101;
 
 const range = (first, last) => Array.from({ length: last - first + 1 }, (_, n) => first + n);
 const sum = (rows, column) => rows.reduce((total, row) => total + row[column], 0);
+
+const sumsBy =
+  (column) =>
+  ({ fn }) => [column, fn.sum('count').as('count'), fn.sum('points').as('points')];
 
 function figureOf(rows) {
   const count = sum(rows, 'count');
@@ -28,7 +31,6 @@ const countsOf = (db, { countsGeneration }) =>
 // Days are listed, not given as a range, so that each row is one step in the index.
 const dailyCounts = (db, organisation, sources, days, siteId = ALL_SITES) =>
   countsOf(db, organisation)
-    .select(['source', 'day', 'count', 'points'])
     .where('source', 'in', sources)
     .where('span', '=', 1)
     .where('day', 'in', days)
@@ -38,13 +40,20 @@ export async function readKpis(db, organisation, { period, surveyId, siteId }, n
   const last = dayNumber(dayAt(now, organisation.timeZone));
   const first = last - period + 1;
   const sourceOf = await sourcesFor(db, surveyId);
-  const days = range(first - period, last);
-  const rows = await dailyCounts(db, organisation, KINDS.map(sourceOf), days, siteId).execute();
+  const totalsOver = (days) =>
+    dailyCounts(db, organisation, KINDS.map(sourceOf), days, siteId)
+      .select(sumsBy('source'))
+      .groupBy('source')
+      .execute();
+  const [current, earlier] = await Promise.all([
+    totalsOver(range(first, last)),
+    totalsOver(range(first - period, first - 1)),
+  ]);
 
   function cardOf(kind) {
-    const own = rows.filter((row) => row.source === sourceOf(kind));
-    const { value, count } = figureOf(own.filter((row) => row.day >= first));
-    const previous = figureOf(own.filter((row) => row.day < first)).value;
+    const figureIn = (rows) => figureOf(rows.filter((row) => row.source === sourceOf(kind)));
+    const { value, count } = figureIn(current);
+    const previous = figureIn(earlier).value;
     return [kind, { value, count, previous, change: kpiChange(value, previous) }];
   }
   return {
@@ -59,7 +68,7 @@ export async function readTrend(db, organisation, query, now) {
   const days = daysEnding(dayAt(now, organisation.timeZone), period);
   const source = (await sourcesFor(db, surveyId))(kind);
   const rows = await dailyCounts(db, organisation, [source], days.map(dayNumber), siteId)
-    .select(scoresOf(kind).map(scoreColumn))
+    .select(['day', 'count', 'points', ...scoresOf(kind).map(scoreColumn)])
     .execute();
   const rowOf = new Map(rows.map((row) => [dayFromNumber(row.day), row]));
   return {
@@ -80,24 +89,22 @@ async function totalsBySite(db, organisation, source, first, last) {
     [1, days.filter((day) => !inWholeBlock(day))],
     [BLOCK_DAYS, days.filter((day) => inWholeBlock(day) && day === blockOf(day))],
   ];
-  const rowsBySite = new Map();
-  for (const [span, starts] of daysBySpan.filter(([, some]) => some.length > 0)) {
-    const rows = await countsOf(db, organisation)
-      .select(({ fn }) => ['siteId', fn.sum('count').as('count'), fn.sum('points').as('points')])
-      .select(nameOf(db, 'sites', 'score_counts.siteId').as('siteName'))
+  const sumsOver = ([span, starts]) =>
+    countsOf(db, organisation)
+      .select(sumsBy('siteId'))
       .where((eb) => eb.and({ source, span }))
       .where('day', 'in', starts)
-      .where('siteId', '!=', ALL_SITES)
       .groupBy('siteId')
       .execute();
-    for (const row of rows)
-      rowsBySite.set(row.siteId, [...(rowsBySite.get(row.siteId) ?? []), row]);
-  }
-  return [...rowsBySite].map(([siteId, rows]) => ({
-    siteId,
-    siteName: rows[0].siteName,
-    ...figureOf(rows),
-  }));
+  const [sites, ...sums] = await Promise.all([
+    db.select('sites').select(['id', 'name', 'nameKey']).execute(),
+    ...daysBySpan.map(sumsOver),
+  ]);
+  const rowsOf = new Map(sites.map(({ id }) => [id, []]));
+  for (const row of sums.flat()) rowsOf.get(row.siteId)?.push(row);
+  return sites
+    .map((site) => ({ site, ...figureOf(rowsOf.get(site.id)) }))
+    .filter(({ count }) => count > 0);
 }
 
 function comparePositions(a, b) {
@@ -113,9 +120,9 @@ export async function listSiteKpis(db, organisation, query, now) {
   const source = (await sourcesFor(db, query.surveyId))(query.kind);
   const sites = await totalsBySite(db, organisation, source, last - query.period + 1, last);
   const ranked = sites
-    .map((site) => ({
-      site,
-      position: [site.value ?? NO_VALUE_RANK, fold(site.siteName), site.siteId],
+    .map((row) => ({
+      ...row,
+      position: [row.value ?? NO_VALUE_RANK, row.site.nameKey, row.site.id],
     }))
     .filter(({ position }) => !after || comparePositions(position, after) > 0)
     .sort((a, b) => comparePositions(a.position, b.position));
@@ -123,6 +130,6 @@ export async function listSiteKpis(db, organisation, query, now) {
     ranked,
     query.limit,
     (row) => row.position,
-    (row) => row.site,
+    ({ site, value, count }) => ({ siteId: site.id, siteName: site.name, value, count }),
   );
 }

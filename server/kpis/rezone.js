@@ -6,7 +6,7 @@ import { conflict } from '../problems.js';
 import { lastSeqBefore } from '../responses/queries.js';
 import { countScores } from './counts.js';
 
-const ROWS_PER_STEP = 500;
+const ROWS_PER_STEP = 200;
 // The longest period and the one before it, with room for any zone. Older days are never read.
 const READABLE_MS = (2 * Math.max(...PERIODS) + 3) * DAY_MS;
 

@@ -2,16 +2,20 @@
 // need. Further back, the search index says which rows are worth a look.
 import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import { keywordsOf } from '../../domain/keywords.js';
-import { rowsAt, withEqual, withKeywords } from '../db/paging.js';
+import { scoresOf } from '../../domain/kpi.js';
+import { rowsAt, valueAtRow, withEqual, withKeywords } from '../db/paging.js';
 import { factTerm, keywordNeeds, textTerms } from '../db/terms.js';
 
-// A query blocks the whole process on SQLite, so each covers a bounded run of the sequence.
-const SCAN_STEP = { withText: 10_000, withoutText: 50_000 };
-const FIRST_TEXT_SCAN = 1500;
-const GROWTH = 8;
-const MAX_INDEX_STEP = 500_000;
+// A query blocks the whole process on SQLite, so each covers a bounded run of the sequence: `first`
+// to begin with, and `step` in any later scan. A site with under `fewAtSite` is scanned at once.
+const WITH_TEXT = { first: 1200, step: 10_000, fewAtSite: 2000 };
+const WITHOUT_TEXT = { first: 25_000, step: 50_000, fewAtSite: 20_000 };
+const MAX_INDEX_STEP = 1_200_000;
+const MIN_CANDIDATES = 1000;
+const SCANNED_PER_LOOK_UP = 50;
 
 const ANY_SURVEY = '';
+const ALL_SCORES = scoresOf('nps');
 
 const siteTerm = (orgId, siteId) => factTerm(orgId, 'site', siteId);
 // One term for the three, so that a mix which never occurs is ruled out without reading anything.
@@ -31,29 +35,36 @@ export function indexResponses(tx, rows) {
   return tx.addTerms('response_terms', entries);
 }
 
-function needsOf(orgId, { surveyId, siteId, scores, flags, q }) {
-  const needs = keywordNeeds(orgId, q);
-  if (siteId) needs.push([siteTerm(orgId, siteId)]);
-  const narrowsByScore = surveyId || scores.length <= 10;
-  if (narrowsByScore || (needs.length === 0 && flags.length === 1)) {
-    const termsOf = (flag) =>
-      scores.map((score) => scoreTerm(orgId, surveyId ?? ANY_SURVEY, score, flag));
-    needs.push(flags.flatMap(termsOf));
-  }
-  return needs;
+function factNeeds(orgId, { surveyId = ANY_SURVEY, siteId, scores, flags }) {
+  const needs = siteId ? [[siteTerm(orgId, siteId)]] : [];
+  if (surveyId === ANY_SURVEY && scores.length === ALL_SCORES.length) return needs;
+  const termsOf = (flag) => scores.map((score) => scoreTerm(orgId, surveyId, score, flag));
+  return [...needs, flags.flatMap(termsOf)];
 }
+
+/** The seqs in the range that may match, newest first; null if a scan would be quicker. */
+async function likelySeqs(db, filter, range) {
+  const needs = [...keywordNeeds(db.orgId, filter.q), ...factNeeds(db.orgId, filter)];
+  const max = Math.max(
+    MIN_CANDIDATES,
+    Math.ceil((range.through - range.after) / SCANNED_PER_LOOK_UP),
+  );
+  return (await db.keysWith('response_terms', needs, range, max))?.reverse();
+}
+
+const newestIn = (query, { after, through }) =>
+  query.where('seq', '>', after).where('seq', '<=', through).orderBy('seq', 'desc');
 
 async function scan(query, { after, through }, step, wanted) {
   const rows = [];
   for (let top = through; top > after && rows.length < wanted; top -= step) {
     if (top < through) await yieldToOthers();
-    const found = await query
-      .where('seq', '<=', top)
-      .where('seq', '>', Math.max(after, top - step))
-      .orderBy('seq', 'desc')
-      .limit(wanted - rows.length)
-      .execute();
-    rows.push(...found);
+    const range = { after: Math.max(after, top - step), through: top };
+    rows.push(
+      ...(await newestIn(query, range)
+        .limit(wanted - rows.length)
+        .execute()),
+    );
   }
   return rows;
 }
@@ -62,7 +73,7 @@ async function scan(query, { after, through }, step, wanted) {
 export async function findResponses(db, responses, filter, { after, through }, wanted) {
   const { surveyId, siteId, minScore = 0, maxScore = 10, hasComment, q } = filter;
   const hasText = keywordsOf(q).length > 0;
-  const scores = Array.from({ length: maxScore - minScore + 1 }, (_, index) => minScore + index);
+  const scores = ALL_SCORES.filter((score) => score >= minScore && score <= maxScore);
   const allowed = hasComment === undefined ? [0, 1] : [Number(hasComment)];
   const flags = allowed.filter((flag) => flag === 1 || !hasText);
   if (scores.length === 0 || flags.length === 0) return [];
@@ -74,21 +85,29 @@ export async function findResponses(db, responses, filter, { after, through }, w
     'searchText',
     q,
   );
-  const needs = needsOf(db.orgId, { surveyId, siteId, scores, flags, q });
-  const scanStep = hasText ? SCAN_STEP.withText : SCAN_STEP.withoutText;
-  const rows = [];
-  let size = hasText ? FIRST_TEXT_SCAN : scanStep;
-  for (let top = through; top > after && rows.length < wanted;) {
-    const range = { after: Math.max(after, top - size), through: top };
+  const { first, step, fewAtSite } = hasText ? WITH_TEXT : WITHOUT_TEXT;
+  let top = Math.max(after, through - first);
+  const rows = await scan(query, { after: top, through }, first, wanted);
+  const isFinished = () => top <= after || rows.length === wanted;
+
+  if (siteId && !isFinished()) {
+    const rest = { after, through: top };
+    const atSite = newestIn(withEqual(responses, { siteId }), rest);
+    if ((await valueAtRow(atSite, 'seq', fewAtSite)) === undefined) {
+      return [...rows, ...(await scan(query, rest, top, wanted - rows.length))];
+    }
+  }
+  while (!isFinished()) {
+    await yieldToOthers();
     const missing = wanted - rows.length;
-    if (top < through) await yieldToOthers();
-    const seqs = top < through && (await db.keysWith('response_terms', needs, range));
-    const found = seqs
-      ? await rowsAt(query, 'seq', seqs.reverse(), missing)
-      : await scan(query, range, scanStep, missing);
-    rows.push(...found);
+    // Twice as far as should fill the page, going by how sparse the matches have been.
+    const size = Math.ceil((2 * missing * (through - top)) / (rows.length || 0.1));
+    const range = { after: Math.max(after, top - Math.min(size, MAX_INDEX_STEP)), through: top };
     top = range.after;
-    size = Math.min(size * GROWTH, MAX_INDEX_STEP);
+    const seqs = await likelySeqs(db, { ...filter, scores, flags }, range);
+    rows.push(
+      ...(await (seqs ? rowsAt(query, 'seq', seqs, missing) : scan(query, range, step, missing))),
+    );
   }
   return rows;
 }

@@ -2,12 +2,14 @@
 // common word needs. For a rarer one, the search index says which tickets are worth a look.
 import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import { keywordsOf } from '../../domain/keywords.js';
-import { rowsAt, withKeywords } from '../db/paging.js';
+import { rowsAt, valueAtRow, withKeywords } from '../db/paging.js';
 import { keywordNeeds, textTerms } from '../db/terms.js';
 
 // A query blocks the whole process on SQLite, so each covers a bounded number of tickets.
 const FIRST_STEP = 500;
 const STEP = 5000;
+// With more candidates than this, a scan fills its page sooner than they could be looked up.
+const MAX_CANDIDATES = 1000;
 
 export const indexTickets = (tx, rows) =>
   tx.addTerms(
@@ -18,7 +20,12 @@ export const indexTickets = (tx, rows) =>
 /** The list positions in the range that may match, in order; null if the index cannot tell. */
 async function likelyPositions(db, { lastTicketNumber }, q, { after, through }) {
   const every = { after: 0, through: lastTicketNumber };
-  const numbers = await db.keysWith('ticket_terms', keywordNeeds(db.orgId, q), every);
+  const numbers = await db.keysWith(
+    'ticket_terms',
+    keywordNeeds(db.orgId, q),
+    every,
+    MAX_CANDIDATES,
+  );
   if (!numbers) return null;
   const tickets = await rowsAt(
     db.select('tickets').select(['number', 'position']),
@@ -32,15 +39,6 @@ async function likelyPositions(db, { lastTicketNumber }, q, { after, through }) 
 const inRange = (query, { after, through }) =>
   query.where('position', '>', after).where('position', '<=', through).orderBy('position');
 
-/** Where a step over `count` of the tickets ends. */
-async function endOfStep(tickets, range, count) {
-  const last = await inRange(tickets.clearSelect().select('position'), range)
-    .limit(1)
-    .offset(count - 1)
-    .executeTakeFirst();
-  return last?.position ?? range.through;
-}
-
 /** The first `wanted` rows of `tickets` that match `q`, in `after < position <= through`. */
 export async function findTickets(db, organisation, tickets, q, { after, through }, wanted) {
   if (keywordsOf(q).length === 0)
@@ -53,7 +51,8 @@ export async function findTickets(db, organisation, tickets, q, { after, through
     if (step > 0) await yieldToOthers();
     const positions = step === 1 && (await likelyPositions(db, organisation, q, rest));
     if (positions) return [...rows, ...(await rowsAt(matching, 'position', positions, missing))];
-    from = await endOfStep(tickets, rest, step === 0 ? FIRST_STEP : STEP);
+    const count = step === 0 ? FIRST_STEP : STEP;
+    from = (await valueAtRow(inRange(tickets, rest), 'position', count)) ?? through;
     rows.push(
       ...(await inRange(matching, { ...rest, through: from })
         .limit(missing)

@@ -258,17 +258,24 @@ const alerts = ({ text, compact }) => [
   ) ${compact}`,
 ];
 
-/** How many of a large organisation's rows share an index's first column, first two, and so on. */
-const RESPONSES_PER_KEY = {
-  responses_in_order: [1_000_000, 1, 1, 1],
-  responses_by_survey: [1_000_000, 50_000, 1, 1, 1],
-  responses_by_site: [1_000_000, 2000, 1, 1, 1, 1],
-  responses_by_time: [1_000_000, 2, 1],
+// A plan that suits a large organisation is quick for a small one too, but not the other way round.
+const LARGE_ORGANISATION = {
+  largeTables: [
+    ...['members', 'requests', 'sites', 'survey_sites', 'responses', 'score_counts'],
+    ...['tickets', 'ticket_events', 'alerts', 'alert_reads'],
+  ],
+  // How many of its responses share an index's first column, its first two, and so on.
+  responsesPerKey: {
+    responses_in_order: [1_000_000, 1, 1, 1],
+    responses_by_survey: [1_000_000, 50_000, 1, 1, 1],
+    responses_by_site: [1_000_000, 2000, 1, 1, 1, 1],
+    responses_by_time: [1_000_000, 2, 1],
+  },
 };
 
 export const core = (schema) => [
   ...[accounts, sitesAndSurveys, responses, tickets, alerts].flatMap((part) => part(schema)),
-  ...schema.assumeRows('responses', RESPONSES_PER_KEY),
+  ...schema.plannerHints(LARGE_ORGANISATION),
   ...schema.termTables(['response_terms', 'ticket_terms']),
   ...schema.extras,
 ];
