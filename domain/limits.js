@@ -16,6 +16,7 @@ export const LIMITS = {
   keywords: 200,
   requestId: 100,
   id: 100,
+  channelRef: 1000,
   windowHours: 168,
   ticketAgeHours: 8760,
   defaultPage: 50,

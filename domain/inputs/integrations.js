@@ -1,3 +1,4 @@
+import { LIMITS } from '../limits.js';
 import { record, text } from './fields.js';
 
-export const channelInput = record({ channelRef: text('Channel', 1000).trim() });
+export const channelInput = record({ channelRef: text('Channel', LIMITS.channelRef).trim() });
