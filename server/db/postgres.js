@@ -104,7 +104,7 @@ async function insertRows(trx, table, rows, onConflict) {
 const terms = postgresTerms(insertRows);
 
 const isUnavailable = (error) =>
-  /^(08|53|57P|25006|E[A-Z_]+$)/.test(error.code) ||
+  /^(08|53|57P|25006|E(?!RR_)[A-Z_]+$)/.test(error.code) ||
   /^(Connection terminated|Client has encountered a connection error|timeout exceeded)/.test(
     error.message,
   );

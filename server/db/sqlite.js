@@ -81,7 +81,7 @@ export function openSqlite({ dataDir, create }) {
   sqlite.pragma('secure_delete = FAST');
   sqlite.pragma('cache_size = -32000');
   sqlite.pragma('temp_store = MEMORY'); // Each write's savepoint keeps a journal there.
-  sqlite.pragma('wal_autocheckpoint = 4000');
+  sqlite.pragma('wal_autocheckpoint = 10000'); // Intake rewrites the same pages again and again.
 
   const statements = new LRUCache({
     maxSize: 500_000,
