@@ -97,7 +97,7 @@ test('check 10: an archived survey’s key is refused and stores nothing', async
 test('sites are paged, searched on the server and renamed', async (t) => {
   const { page } = await startAsAdmin(t, async (admin) => {
     await addSurvey(admin);
-    await together(130, (index) => addSite(admin, `Branch ${100 + index}`));
+    await together(160, (index) => addSite(admin, `Branch ${100 + index}`));
   });
   const scrollTo = (name) =>
     eventually(
@@ -111,11 +111,13 @@ test('sites are paged, searched on the server and renamed', async (t) => {
 
   await tap(page, 'Site: All sites');
   await see(page, 'Branch 100');
-  await scrollTo('Branch 229');
-  await fill(page, { Search: '205' });
-  await text(page, 'Branch 229').waitFor({ state: 'hidden' });
-  await choose(page, 'Branch 205');
-  await button(page, 'Site: Branch 205').waitFor();
+  await scrollTo('Search to find the others');
+  await scrollTo('Branch 249');
+  assert.equal(await text(page, 'Branch 250').count(), 0);
+  await fill(page, { Search: '255' });
+  await text(page, 'Branch 249').waitFor({ state: 'hidden' });
+  await choose(page, 'Branch 255');
+  await button(page, 'Site: Branch 255').waitFor();
 
   await openSetting(page, 'Sites');
   await see(page, 'Branch 100');

@@ -9,7 +9,7 @@ import { useShownAt } from '@/hooks/use-read';
 const PAGES_HELD = 8;
 
 /** Takes the options of `pagedQuery`, and gives what `PagedList` shows. */
-export function usePagedList({ pagesHeld = PAGES_HELD, ...options }) {
+export function usePagedList(options) {
   const isInFront = useIsInFront();
   const result = useInfiniteQuery({ ...options, subscribed: isInFront });
   const { data, error, refetch, fetchNextPage, fetchPreviousPage } = result;
@@ -23,10 +23,11 @@ export function usePagedList({ pagesHeld = PAGES_HELD, ...options }) {
   // A render after the new page, not with it as maxPages would: FlashList keeps its place only
   // when the number of rows changes.
   const grewUpwards = useRef(false);
-  const isOverfull = data?.pages.length > pagesHeld;
+  const isOverfull = data?.pages.length > PAGES_HELD;
   useEffect(() => {
-    if (isOverfull) slicePages(queryKey, ...(grewUpwards.current ? [0, pagesHeld] : [-pagesHeld]));
-  }, [isOverfull, queryKey, pagesHeld]);
+    if (isOverfull)
+      slicePages(queryKey, ...(grewUpwards.current ? [0, PAGES_HELD] : [-PAGES_HELD]));
+  }, [isOverfull, queryKey]);
 
   const items = useMemo(() => rowsOf(data), [data]);
 

@@ -10,6 +10,8 @@ import { useSites } from '@/hooks/use-sites';
 import { useSurveys } from '@/hooks/use-surveys';
 
 const PAGE = 30;
+/** A dropdown cannot keep its place when pages are dropped, so it stops before any would be. */
+const MOST_OPTIONS = 5 * PAGE;
 
 const recordPicker = (useRecords, optionOf) =>
   function RecordPicker({ value, onChange, surveyId, ...props }) {
@@ -17,10 +19,10 @@ const recordPicker = (useRecords, optionOf) =>
     const [search, setSearch] = useState('');
     const list = useRecords(
       { q: useDebounced(search.trim()), surveyId, limit: PAGE },
-      // A dropdown cannot keep its place when pages are dropped, so it holds all that it loads.
-      { enabled: hasOpened, pagesHeld: Infinity, placeholderData: keepPreviousData },
+      { enabled: hasOpened, placeholderData: keepPreviousData },
     );
     const options = useMemo(() => list.items.map(optionOf), [list.items]);
+    const loadsMore = list.hasMore && options.length < MOST_OPTIONS;
 
     return (
       <Picker
@@ -32,8 +34,9 @@ const recordPicker = (useRecords, optionOf) =>
         search={search}
         onSearch={setSearch}
         onOpen={() => (hasOpened ? list.refresh() : setOpened(true))}
-        onEndReached={list.hasMore ? list.loadMore : undefined}
-        loading={!list.error && (list.isPending || list.hasMore)}
+        onEndReached={loadsMore ? list.loadMore : undefined}
+        loading={!list.error && (list.isPending || loadsMore)}
+        endNote={list.hasMore && 'Search to find the others'}
         loadError={list.error}
       />
     );

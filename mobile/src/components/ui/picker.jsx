@@ -56,8 +56,8 @@ function Option({ label, hint, chosen }) {
   );
 }
 
-function ListEnd({ loading, loadError, empty }) {
-  const words = loadError?.message ?? (empty && 'Nothing found');
+function ListEnd({ loading, loadError, empty, endNote }) {
+  const words = loadError?.message ?? (empty ? 'Nothing found' : endNote);
   return (
     <ThemeScope className="items-center px-5 pb-2">
       {loading ? (
@@ -93,6 +93,7 @@ export function Picker({
   onOpen,
   loading = false,
   loadError,
+  endNote,
   hint,
   error,
   className,
@@ -115,7 +116,8 @@ export function Picker({
 
   const list = (
     // The library's own button has no role for a screen reader, so ours opens the list instead.
-    <View aria-hidden className="absolute h-px w-px opacity-0 web:invisible web:fixed web:top-0">
+    // It stays shut if it measures under 1 wide, which 1 px can after rounding to a phone's pixels.
+    <View aria-hidden className="absolute h-1 w-1 opacity-0 web:invisible web:fixed web:top-0">
       <Dropdown
         ref={dropdown}
         mode="modal"
@@ -160,7 +162,12 @@ export function Picker({
           onEndReached,
           onEndReachedThreshold: 1,
           ListFooterComponent: (
-            <ListEnd loading={loading} loadError={loadError} empty={options.length === 0} />
+            <ListEnd
+              loading={loading}
+              loadError={loadError}
+              empty={options.length === 0}
+              endNote={endNote}
+            />
           ),
         }}
       />
