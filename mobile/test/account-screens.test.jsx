@@ -57,6 +57,26 @@ test.each([
   expect(server.requests).toEqual([]);
 });
 
+test('signing up goes on without a time zone that the server does not know', async () => {
+  await openAs(null, '/sign-up', {
+    'POST /auth/signup': ({ body }) =>
+      body.timeZone
+        ? refusal(422, 'Unknown time zone', { timeZone: 'Unknown time zone' })
+        : { token: 'token', ...STAFF },
+    'GET /me': STAFF,
+    'GET /alerts': { ...pageOf([]), unreadCount: 0 },
+  });
+  await type({
+    'Your name': 'Sam',
+    'Organisation name': 'Harbour Hotel',
+    Email: 'sam@example.org',
+    Password: 'a password',
+    'Server address': '192.168.1.5:3000',
+  });
+  await press('Sign up');
+  expect(await screen.findByRole('tab', { name: 'Settings' }, PATIENCE)).toBeOnTheScreen();
+});
+
 test('with notifications denied, Settings offers the system settings', async () => {
   system.permission = { granted: false, canAskAgain: false };
   await openAs('manager', '/settings');

@@ -3,6 +3,7 @@ import { beginSession, endSession, updateAccount } from '@/data/session';
 import { useWrite } from '@/hooks/use-write';
 import { useQueue } from '@/stores/queue';
 import { currentOwner, useSession } from '@/stores/session';
+import { deviceTimeZone } from '@/utils/dates';
 
 const useEntry = (enter) =>
   useWrite(async (fields) => {
@@ -18,7 +19,11 @@ export const useResetPassword = () => useEntry(accountApi.resetPassword);
 
 export const useSignUp = () =>
   useEntry((fields) =>
-    accountApi.signUp({ ...fields, timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone }),
+    accountApi.signUp({ ...fields, timeZone: deviceTimeZone() }).catch((error) => {
+      // The form has no field to correct a zone that the server does not know, so it starts on UTC.
+      if (error.fields?.timeZone) return accountApi.signUp(fields);
+      throw error;
+    }),
   );
 
 export const useSignOut = () =>

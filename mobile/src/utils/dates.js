@@ -13,6 +13,8 @@ export function formatTime(time, timeZone) {
   return clocks.get(timeZone).format(new Date(time));
 }
 
+export const deviceTimeZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
+
 export const formatDay = (day, pattern = 'D MMM YYYY') => dayjs(day).format(pattern);
 
 /** "Today", "Yesterday", "3 Jan", or with its year if that is not this one. */

@@ -12,12 +12,13 @@ import {
 } from '@/components/ui';
 import { useUpdateOrganisation } from '@/hooks/use-account';
 import { useOrganisation } from '@/stores/session';
+import { deviceTimeZone } from '@/utils/dates';
 
 export default function OrganisationScreen() {
   const { name, timeZone } = useOrganisation();
   const form = useSchemaForm(organisationChanges, { name, timeZone });
   const typedZone = useWatch({ control: form.control, name: 'timeZone' });
-  const deviceZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+  const deviceZone = deviceTimeZone();
   const update = useUpdateOrganisation();
   return (
     <Screen title="Organisation">
