@@ -1,6 +1,7 @@
 import { pageOf, refusal, server } from './support/fake-server';
 import './support/system-notifications';
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { DAY_MS } from '@domain/calendar';
 import { runsOf } from '@/utils/chart-runs';
 import { aResponse } from './support/records';
 import { openAs, PATIENCE, press, see } from './support/screens';
@@ -41,6 +42,14 @@ test('a missing value splits a line, and zero does not', () => {
       { x: 3, y: 7 },
     ],
   ]);
+});
+
+test('a Dashboard left open moves on to the new day', async () => {
+  await openAs('manager', '/', ROUTES);
+  await see('3 May – 1 Jun 2025');
+  server.answer({ 'GET /kpis': { ...figures(), from: '2025-05-04', to: '2025-06-02' } });
+  jest.setSystemTime(Date.now() + DAY_MS);
+  expect(await see('4 May – 2 Jun 2025')).toBeOnTheScreen();
 });
 
 test('cards show value, count and change, and follow a new answer', async () => {

@@ -4,6 +4,7 @@ import { Text } from '@/components/ui/text';
 import { useConnection } from '@/stores/connection';
 import { useTimeZone } from '@/stores/session';
 import { classes, TONES } from '@/theme';
+import { useToday } from '@/stores/today';
 import { formatMoment } from '@/utils/dates';
 
 function Banner({ tone, leading, children }) {
@@ -26,6 +27,7 @@ function Banner({ tone, leading, children }) {
 function Offline() {
   const shownAt = useConnection((connection) => connection.shownAt);
   const timeZone = useTimeZone();
+  useToday();
   return (
     <Banner tone="caution" leading={<Icon name="cloud-off-outline" size={16} tone="caution" />}>
       {shownAt ? `Offline — last updated ${formatMoment(shownAt, timeZone)}` : 'Offline'}

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { ListRow, Text } from '@/components/ui';
+import { useToday } from '@/stores/today';
 import { formatMoment } from '@/utils/dates';
 import { alertLink } from '@/utils/links';
 
@@ -12,6 +13,7 @@ const TYPES = {
 
 export const AlertRow = memo(function AlertRow({ alert, timeZone, onRead }) {
   const { label, icon, tone } = TYPES[alert.type];
+  useToday();
   const facts = `${label} · ${formatMoment(alert.firedAt, timeZone)}`;
 
   function open() {

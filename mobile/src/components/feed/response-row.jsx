@@ -5,6 +5,7 @@ import { scoreTone, SURVEY_KINDS } from '@domain/kpi';
 import { oneLine, shorten } from '@domain/text';
 import { Card, IconTile, Text } from '@/components/ui';
 import { SCORE_TONES } from '@/theme';
+import { useToday } from '@/stores/today';
 import { formatMoment } from '@/utils/dates';
 import { responseLink } from '@/utils/links';
 
@@ -13,6 +14,7 @@ const EXCERPT_LENGTH = 240;
 export const ResponseRow = memo(function ResponseRow({ response, timeZone }) {
   const { id, kind, score, surveyName, siteName, comment, receivedAt } = response;
   const tone = SCORE_TONES[scoreTone(kind, score)];
+  useToday();
   const moment = formatMoment(receivedAt, timeZone);
   const excerpt = comment && shorten(oneLine(comment), EXCERPT_LENGTH);
   const place = siteName ?? surveyName;

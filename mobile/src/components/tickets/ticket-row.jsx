@@ -5,6 +5,7 @@ import { PRIORITY_LABELS } from '@domain/tickets';
 import { PRIORITY_LOOKS, StatusBadge, statusWords } from '@/components/tickets/ticket-badges';
 import { Card, IconTile, Text } from '@/components/ui';
 import { usePendingStatus } from '@/hooks/use-queue';
+import { useToday } from '@/stores/today';
 import { formatMoment } from '@/utils/dates';
 import { ticketLink } from '@/utils/links';
 
@@ -12,6 +13,7 @@ export const TicketRow = memo(function TicketRow({ ticket, timeZone }) {
   const { id, number, title, priority, status, siteName, assigneeName, createdAt } = ticket;
   const pending = usePendingStatus(id);
   const { icon, tone } = PRIORITY_LOOKS[priority];
+  useToday();
   const opened = formatMoment(createdAt, timeZone);
   const who = [assigneeName ?? 'Unassigned', siteName].filter(Boolean).join(' · ');
   const rank = `#${number} · ${PRIORITY_LABELS[priority]}`;

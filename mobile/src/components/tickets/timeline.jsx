@@ -4,11 +4,13 @@ import { dayAt } from '@domain/calendar';
 import { DatePill, EventEntry, UnsentEntry } from '@/components/tickets/timeline-entries';
 import { Button, Notice, Spinner } from '@/components/ui';
 import { useMember, useTimeZone } from '@/stores/session';
+import { useToday } from '@/stores/today';
 import { nameDay } from '@/utils/dates';
 
 function Events({ events }) {
   const timeZone = useTimeZone();
   const { userId } = useMember();
+  useToday();
   const days = events.map(({ at }) => dayAt(at, timeZone));
   return events.map((event, index) => (
     <Fragment key={event.id}>

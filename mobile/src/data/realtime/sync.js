@@ -1,6 +1,7 @@
 // Keeps a signed-in app in touch with its server, and catches up after each break.
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
+import { dayAt } from '@domain/calendar';
 import { accountApi } from '@/data/api/account';
 import { saveQueriesOffline } from '@/data/queries/offline';
 import { sendQueue } from '@/data/queue/send-queue';
@@ -12,9 +13,12 @@ import { updateAccount } from '@/data/session';
 import { flushCache } from '@/data/storage/cache';
 import { useConnection } from '@/stores/connection';
 import { currentOwner, useSession } from '@/stores/session';
+import { useToday } from '@/stores/today';
 import { throttle } from '@/utils/throttle';
 
 const RETRY_MS = 5_000;
+/** A phone whose clock is fast would otherwise ask for the new day before the server has begun it. */
+const CLOCK_SLACK_MS = 60_000;
 
 // NetInfo would otherwise call a third party to decide whether the phone is online.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -24,7 +28,13 @@ const checkSession = throttle(async () => {
   if (currentOwner()) await accountApi.get().then(updateAccount, () => {});
 }, 0);
 
+function checkDay() {
+  const { timeZone } = useSession.getState().organisation;
+  useToday.setState(dayAt(Date.now() - CLOCK_SLACK_MS, timeZone));
+}
+
 export function startSync() {
+  checkDay();
   const socket = openSocket(useSession.getState(), { onDrop: checkSession });
 
   function catchUp() {
@@ -33,6 +43,7 @@ export function startSync() {
   }
 
   const retries = setInterval(() => {
+    checkDay();
     if (!useConnection.getState().online) checkSession();
     else sendQueue();
     if (socket.hasGivenUp()) socket.reconnectNow();
@@ -48,6 +59,8 @@ export function startSync() {
     keepOwnTicketsOffline(),
     onHint('resync', checkSession),
     onHint('resync', sendQueue),
+    // Every period moves on at midnight, and no event says so.
+    useToday.subscribe(() => hint('resync')),
     NetInfo.addEventListener(checkSession),
     useConnection.subscribe((now, before) => now.online && !before.online && catchUp()),
     () => appState.remove(),
