@@ -1,16 +1,19 @@
 import Modal from 'react-native-modal';
 import { classes, ThemeScope, useColours } from '@/theme';
 import { useReducedMotion } from '@/theme/animations/reduced-motion';
+import { KeyboardAvoidingView } from './keyboard';
 
 const PLACES = {
   bottom: {
-    style: { margin: 0, justifyContent: 'flex-end' },
+    style: { margin: 0 },
+    frame: { flex: 1, justifyContent: 'flex-end' },
     enter: 'slideInUp',
     leave: 'slideOutDown',
     panel: 'max-h-[90%] max-w-content rounded-t-[24px]',
   },
   centre: {
     style: { margin: 20 },
+    frame: { flex: 1, justifyContent: 'center' },
     enter: 'fadeIn',
     leave: 'fadeOut',
     panel: 'max-h-[90%] max-w-dialog rounded-hero',
@@ -19,7 +22,7 @@ const PLACES = {
 
 /** A panel over a dimmed screen, which a tap outside, Back or Escape closes. */
 export function Overlay({ place, label, visible, onClose, onHidden, children }) {
-  const { style, enter, leave, panel } = PLACES[place];
+  const { style, frame, enter, leave, panel } = PLACES[place];
   const duration = useReducedMotion() ? 1 : 200;
   return (
     <Modal
@@ -34,14 +37,16 @@ export function Overlay({ place, label, visible, onClose, onHidden, children }) 
       backdropTransitionOutTiming={1}
       backdropColor={useColours().scrim}
       backdropOpacity={1}
-      avoidKeyboard
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
       onModalHide={onHidden}
     >
-      <ThemeScope className={classes('w-full self-center overflow-hidden bg-card', panel)}>
-        {children}
-      </ThemeScope>
+      {/* The modal's own avoidKeyboard does nothing on Android. */}
+      <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={frame}>
+        <ThemeScope className={classes('w-full self-center overflow-hidden bg-card', panel)}>
+          {children}
+        </ThemeScope>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }
