@@ -1,4 +1,4 @@
-// Walks the account, dashboard and admin screens with awkward names, as each role and at each width.
+// Walks the screens with awkward names, as each role and at each width.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS } from '../../domain/calendar.js';
@@ -22,11 +22,10 @@ const LONG = 'The Grand Metropolitan Riverside Hospitality and Conference Group 
 const UNBROKEN = 'Wolfeschlegelsteinhausenbergerdorff-Featherstonehaugh';
 
 const DEVICES = [
-  { width: 390, height: 844, colorScheme: 'light' },
-  { width: 390, height: 844, colorScheme: 'dark' },
-  { width: 320, height: 640, colorScheme: 'light' },
-  { width: 1280, height: 800, colorScheme: 'dark' },
-];
+  { width: 390, height: 844 },
+  { width: 320, height: 640 },
+  { width: 1280, height: 800 },
+].flatMap((size) => ['light', 'dark'].map((colorScheme) => ({ ...size, colorScheme })));
 
 async function awkwardOrganisation(server) {
   const admin = await server.signUp({ name: UNBROKEN, organisationName: LONG });
@@ -44,6 +43,9 @@ async function awkwardOrganisation(server) {
   }
   await addRule(admin, { surveyId: survey.id, siteId: sites[1].id, autoTicket: true });
   await addRule(admin, { type: 'kpi_below', threshold: -100, enabled: false });
+  await answerAll(server, survey, [1], { siteId: sites[1].id, comment: MARKUP });
+  const [ticket] = await admin.all('/tickets');
+  await admin.change(`/tickets/${ticket.id}`, { title: MARKUP, assigneeId: staff.member.userId });
   return { admin, manager, staff };
 }
 
@@ -61,17 +63,48 @@ async function walkSignedOut(page, inspect) {
 }
 
 async function walkDashboard(page, inspect) {
-  await inspect('dashboard', '30 responses');
+  await inspect('dashboard', '31 responses');
   await tap(page, 'Site: All sites');
   await inspect('picker', MARKUP);
   await choose(page, JAPANESE);
   await pick(page, 'Survey', MARKUP);
-  await inspect('dashboard-filtered', '10 responses');
+  await inspect('dashboard-filtered', '11 responses');
   await page.getByRole('button', { name: /^NPS/ }).click();
   await inspect('trend', 'Scores given');
   await page.mouse.move(160, 400);
   await page.mouse.wheel(0, 3000);
   await inspect('trend-sites', UNBROKEN);
+  await tap(page, 'Back');
+}
+
+async function walkFeed(page, inspect) {
+  await openTab(page, 'Feed');
+  await inspect('feed', MARKUP);
+  await tap(page, 'Filters');
+  await inspect('feed-filters', 'Show results');
+  await tap(page, 'Close');
+  await button(page, /^Score 1,/)
+    .first()
+    .click();
+  await inspect('response', 'Detractor');
+  await tap(page, 'Create ticket');
+  await inspect('ticket-new', 'Description');
+  await tap(page, 'Back');
+  await tap(page, 'Back');
+}
+
+async function walkCases(page, inspect, role) {
+  await openTab(page, 'Alerts');
+  await inspect('alerts', '1 unread');
+  await openTab(page, 'Tickets');
+  await inspect('tickets', MARKUP);
+  await button(page, /^#1 /).click();
+  await inspect('ticket', 'Start work');
+  if (role !== 'staff') {
+    await tap(page, 'Edit ticket');
+    await inspect('ticket-edit', 'Description');
+    await tap(page, 'Back');
+  }
   await tap(page, 'Back');
 }
 
@@ -154,8 +187,16 @@ for (const { colorScheme, ...viewport } of DEVICES) {
       await openRow(page, 'Sign out');
       await button(page, 'Sign in').waitFor();
       await signIn(page, person);
+      const { role, name } = person.member;
+      const inspectAs = (screen, words) => inspect(`${role}-${screen}`, words);
+      // A manager's Dashboard, feed and cases are also the admin's.
+      if (role === 'manager') {
+        await inspectAs('dashboard', '31 responses');
+        await walkFeed(page, inspectAs);
+      }
+      await walkCases(page, inspectAs, role);
       await openTab(page, 'Settings');
-      await inspect(`settings-${person.member.role}`, person.member.name);
+      await inspectAs('settings', name);
       assert.equal(await page.getByText('Your organisation').count(), 0);
     }
   });
