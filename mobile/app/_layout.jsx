@@ -1,4 +1,6 @@
 import '@/theme/global.css';
+// Asks the system at once, so that the first screen knows whether it may move.
+import '@/theme/animations/reduced-motion';
 import { DarkTheme, DefaultTheme, ThemeProvider } from '@react-navigation/native';
 import { useFonts } from 'expo-font';
 import { SplashScreen, Stack } from 'expo-router';

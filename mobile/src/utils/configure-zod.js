@@ -1,4 +1,3 @@
-import { config } from 'zod';
-
 // zod would otherwise try `new Function`, which the server's content security policy forbids.
-config({ jitless: true });
+// It reads its settings from this global, so that setting them does not load it.
+globalThis.__zod_globalConfig = { jitless: true };
