@@ -15,7 +15,7 @@ const COMMENTS = [
 
 const isReversed = (low, high) => low !== null && high !== null && low > high;
 const dayProblem = (name, day) =>
-  responseQuery.shape[name].safeParse(day ?? undefined).error?.issues[0].message;
+  day ? responseQuery.shape[name].safeParse(day).error?.issues[0].message : undefined;
 
 const problemsOf = ({ minScore, maxScore, from, to }) => ({
   maxScore: isReversed(minScore, maxScore) && 'Must not be below the lowest score',

@@ -41,6 +41,11 @@ export function FilterChips({ chips, onChange, onClear }) {
  */
 export function FilterSheet({ visible, filter, blank, problemsOf, onApply, onClose, children }) {
   const [changes, setChanges] = useState({});
+  // A sheet that has never been opened adds nothing to the cost of its screen.
+  const [wasOpened, setOpened] = useState(visible);
+  if (visible && !wasOpened) setOpened(true);
+  if (!wasOpened) return null;
+
   const draft = { ...filter, ...changes };
   const problems = problemsOf?.(draft) ?? {};
 

@@ -1,7 +1,7 @@
 import './keep-place.css';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useImperativeHandle, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useImperativeHandle, useRef, useState } from 'react';
 import { RefreshControl, View } from 'react-native';
 import { NewPill } from '@/components/lists/new-pill';
 import { useReadingOrder } from '@/components/lists/use-reading-order';
@@ -57,11 +57,7 @@ function usePullToRefresh(list) {
   );
 }
 
-/**
- * A screen's scrolling list, for what `usePagedList` or `useLiveList` gives. Rows are recycled, so
- * they must keep no state. `endRoom` leaves space for a floating button.
- */
-export function PagedList({
+function Scroller({
   list,
   label,
   renderRow,
@@ -95,6 +91,15 @@ export function PagedList({
   useImperativeHandle(tabTarget, () => ({ scrollToTop: goToTop }));
   useScrollToTop(tabTarget);
 
+  const renderItem = useCallback(
+    ({ item }) => (
+      <View className="px-4 pb-2" dataSet={ROW_MARK}>
+        {renderRow(item)}
+      </View>
+    ),
+    [renderRow],
+  );
+
   const restoreReadingOrder = useReadingOrder(scroller);
   const refreshControl = usePullToRefresh(list);
   const waiting = list.waiting >= MAX_WAITING ? `${MAX_WAITING - 1}+` : list.waiting;
@@ -110,11 +115,7 @@ export function PagedList({
         tabIndex={0}
         data={list.items}
         keyExtractor={keyOfRow}
-        renderItem={({ item }) => (
-          <View className="px-4 pb-2" dataSet={ROW_MARK}>
-            {renderRow(item)}
-          </View>
-        )}
+        renderItem={renderItem}
         ListHeaderComponent={<View className="px-4 pt-1">{header}</View>}
         ListEmptyComponent={
           <View className="px-4">
@@ -140,4 +141,15 @@ export function PagedList({
       {list.waiting > 0 && <NewPill label={describeWaiting(waiting)} onPress={goToTop} />}
     </View>
   );
+}
+
+/**
+ * A screen's scrolling list, for what `usePagedList` or `useLiveList` gives. Rows are recycled, so
+ * they must keep no state, and all are drawn again when `renderRow` changes. `endRoom` leaves space
+ * for a floating button.
+ */
+export function PagedList(props) {
+  // Measuring rows is slow, so the screen around them is painted first.
+  const isScreenPainted = useDeferredValue(true, false);
+  return isScreenPainted && <Scroller {...props} />;
 }

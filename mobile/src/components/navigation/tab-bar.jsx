@@ -1,4 +1,5 @@
 import { selectionAsync } from 'expo-haptics';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { LIMITS } from '@domain/limits';
 import { Gradient, Icon, Text, Touchable } from '@/components/ui';
@@ -13,14 +14,23 @@ const TABS = {
   settings: { label: 'Settings', icon: 'cog' },
 };
 
-function Tab({ label, icon, active, unread, onPress }) {
+const Tab = memo(function Tab({ route, navigation, active, unread }) {
+  const { label, icon } = TABS[route.name];
   const count = unread < LIMITS.unreadCount ? unread : `${LIMITS.unreadCount - 1}+`;
+
+  function open() {
+    selectionAsync();
+    // Lists listen for this to scroll back to their top.
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    navigation.navigate(route.name, route.params);
+  }
+
   return (
     <Touchable
       role="tab"
       aria-selected={active}
       aria-label={unread > 0 ? `${label}, ${count} unread` : label}
-      onPress={onPress}
+      onPress={open}
       className="flex-1 items-center gap-0.5 py-2"
     >
       <View
@@ -52,18 +62,10 @@ function Tab({ label, icon, active, unread, onPress }) {
       )}
     </Touchable>
   );
-}
+});
 
 export function TabBar({ state, navigation, insets }) {
   const unread = useUnreadCount();
-
-  function open(route) {
-    selectionAsync();
-    // Lists listen for this to scroll back to their top.
-    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    navigation.navigate(route.name, route.params);
-  }
-
   return (
     <Gradient
       role="navigation"
@@ -74,10 +76,10 @@ export function TabBar({ state, navigation, insets }) {
         {state.routes.map((route, index) => (
           <Tab
             key={route.key}
-            {...TABS[route.name]}
+            route={route}
+            navigation={navigation}
             active={index === state.index}
             unread={route.name === 'alerts' ? unread : 0}
-            onPress={() => open(route)}
           />
         ))}
       </View>

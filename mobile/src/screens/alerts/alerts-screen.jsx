@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useCallback } from 'react';
 import { View } from 'react-native';
 import { LIMITS } from '@domain/limits';
 import { AlertRow } from '@/components/alerts/alert-row';
@@ -58,12 +59,16 @@ function PermissionOffer() {
 function Alerts() {
   const timeZone = useTimeZone();
   const { mutate: markRead } = useMarkRead();
+  const renderRow = useCallback(
+    (alert) => <AlertRow alert={alert} timeZone={timeZone} onRead={markRead} />,
+    [timeZone, markRead],
+  );
   return (
     <PagedList
       list={useAlerts()}
       label="Alerts"
       header={<PermissionOffer />}
-      renderRow={(alert) => <AlertRow alert={alert} timeZone={timeZone} onRead={markRead} />}
+      renderRow={renderRow}
       empty={<NoAlerts />}
     />
   );

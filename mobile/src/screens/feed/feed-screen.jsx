@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { FeedFilterSheet } from '@/components/feed/feed-filter-sheet';
 import { ResponseRow } from '@/components/feed/response-row';
 import { FilterButton, FilterChips } from '@/components/lists/filter-controls';
@@ -40,11 +40,15 @@ function NoMatches({ chips, onClear }) {
 // Apart from the screen, so that arriving answers render only the list.
 function Responses({ filter, empty }) {
   const timeZone = useTimeZone();
+  const renderRow = useCallback(
+    (response) => <ResponseRow response={response} timeZone={timeZone} />,
+    [timeZone],
+  );
   return (
     <PagedList
       list={useFeed(idsOf(filter))}
       label="Responses"
-      renderRow={(response) => <ResponseRow response={response} timeZone={timeZone} />}
+      renderRow={renderRow}
       empty={empty}
     />
   );

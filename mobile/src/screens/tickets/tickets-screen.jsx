@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { FilterButton, FilterChips } from '@/components/lists/filter-controls';
 import { PagedList } from '@/components/lists/paged-list';
@@ -59,11 +59,15 @@ function NoTickets({ segment, isFiltered, onClear }) {
 
 function Tickets({ query, ...props }) {
   const timeZone = useTimeZone();
+  const renderRow = useCallback(
+    (ticket) => <TicketRow ticket={ticket} timeZone={timeZone} />,
+    [timeZone],
+  );
   return (
     <PagedList
       list={useTickets(query)}
       label="Tickets"
-      renderRow={(ticket) => <TicketRow ticket={ticket} timeZone={timeZone} />}
+      renderRow={renderRow}
       describeWaiting={(count) => `${count} new or changed`}
       {...props}
     />
