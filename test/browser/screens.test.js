@@ -99,7 +99,7 @@ async function walkCases(page, inspect, role) {
   await openTab(page, 'Tickets');
   await inspect('tickets', MARKUP);
   await button(page, /^#1 /).click();
-  await inspect('ticket', 'Start work');
+  await inspect('ticket', new RegExp(UNBROKEN));
   if (role !== 'staff') {
     await tap(page, 'Edit ticket');
     await inspect('ticket-edit', 'Description');

@@ -76,7 +76,7 @@ export const EventEntry = memo(function EventEntry({ event, isMine, timeZone }) 
   return (
     <View className="flex-row gap-2 px-1 py-0.5">
       <Icon name={ACTION_ICONS[event.kind]} size={16} />
-      <Text variant="detail" tone="quiet" className="flex-1">
+      <Text variant="detail" tone="quiet" className="min-w-0 flex-1">
         {describeEvent(event)}
       </Text>
       <Text variant="detail" tone="quiet">
