@@ -1,12 +1,33 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
-import { useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { IconButton } from './button';
 import { Field } from './field';
 import { SelectBox } from './select-box';
 
 const dateOf = (day) => (day ? dayjs(day).toDate() : undefined);
+
+/** Android's dialog goes back to its first day whenever `value` or `onChange` is a new one. */
+function Calendar({ value, min, max, onChange }) {
+  const [today] = useState(() => new Date());
+  const latest = useRef(onChange);
+  useEffect(() => {
+    latest.current = onChange;
+  });
+  const report = useCallback((event, date) => latest.current(event, date), []);
+  return (
+    <DateTimePicker
+      testID="calendar"
+      mode="date"
+      display={Platform.OS === 'ios' ? 'inline' : 'default'}
+      value={dateOf(value) ?? today}
+      minimumDate={dateOf(min)}
+      maximumDate={dateOf(max)}
+      onChange={report}
+    />
+  );
+}
 
 /** `value`, `min` and `max` are YYYY-MM-DD. Clearing gives null. */
 export function DateField({ label, value, onChange, min, max, error, className }) {
@@ -45,17 +66,7 @@ export function DateField({ label, value, onChange, min, max, error, className }
           />
         )}
       </View>
-      {open && (
-        <DateTimePicker
-          testID="calendar"
-          mode="date"
-          display={Platform.OS === 'ios' ? 'inline' : 'default'}
-          value={dateOf(value) ?? new Date()}
-          minimumDate={dateOf(min)}
-          maximumDate={dateOf(max)}
-          onChange={choose}
-        />
-      )}
+      {open && <Calendar value={value} min={min} max={max} onChange={choose} />}
     </Field>
   );
 }
