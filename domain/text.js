@@ -18,3 +18,6 @@ export const oneLine = (text) => text.trim().replace(/\s+/g, ' ');
 
 export const plural = (count, noun) =>
   `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
+
+/** A count that stops at `limit`, such as 99+. */
+export const cappedCount = (count, limit) => (count < limit ? String(count) : `${limit - 1}+`);

@@ -3,6 +3,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useDeferredValue, useImperativeHandle, useRef, useState } from 'react';
 import { RefreshControl, View } from 'react-native';
+import { cappedCount } from '@domain/text';
 import { NewPill } from '@/components/lists/new-pill';
 import { useReadingOrder } from '@/components/lists/use-reading-order';
 import { Button, ErrorState, Skeleton, Spinner, Text } from '@/components/ui';
@@ -102,7 +103,7 @@ function Scroller({
 
   const restoreReadingOrder = useReadingOrder(scroller);
   const refreshControl = usePullToRefresh(list);
-  const waiting = list.waiting >= MAX_WAITING ? `${MAX_WAITING - 1}+` : list.waiting;
+  const waiting = cappedCount(list.waiting, MAX_WAITING);
 
   return (
     <View className="flex-1">

@@ -2,6 +2,7 @@ import { selectionAsync } from 'expo-haptics';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { LIMITS } from '@domain/limits';
+import { cappedCount } from '@domain/text';
 import { Gradient, Icon, Text, Touchable } from '@/components/ui';
 import { useUnreadCount } from '@/hooks/use-alerts';
 import { classes, COLUMN } from '@/theme';
@@ -16,7 +17,7 @@ const TABS = {
 
 const Tab = memo(function Tab({ route, navigation, active, unread }) {
   const { label, icon } = TABS[route.name];
-  const count = unread < LIMITS.unreadCount ? unread : `${LIMITS.unreadCount - 1}+`;
+  const count = cappedCount(unread, LIMITS.unreadCount);
 
   function open() {
     selectionAsync();

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useCallback } from 'react';
 import { View } from 'react-native';
 import { LIMITS } from '@domain/limits';
+import { cappedCount } from '@domain/text';
 import { AlertRow } from '@/components/alerts/alert-row';
 import { PagedList } from '@/components/lists/paged-list';
 import { Button, EmptyState, Failure, Notice, Screen } from '@/components/ui';
@@ -77,7 +78,7 @@ function Alerts() {
 export default function AlertsScreen() {
   const unread = useUnreadCount();
   const markAllRead = useMarkAllRead();
-  const count = unread >= LIMITS.unreadCount ? `${LIMITS.unreadCount - 1}+` : unread;
+  const count = cappedCount(unread, LIMITS.unreadCount);
   return (
     <Screen
       tab
