@@ -108,7 +108,7 @@ async function walkCases(page, inspect, role) {
   await tap(page, 'Back');
 }
 
-async function walkSettings(page, inspect) {
+async function walkSettings(page, inspect, { name, role }) {
   async function visit(title, words, further = () => {}) {
     await openSetting(page, title);
     await inspect(title.toLowerCase().replaceAll(' ', '-'), words);
@@ -122,12 +122,16 @@ async function walkSettings(page, inspect) {
   }
 
   await openTab(page, 'Settings');
-  await inspect('settings', UNBROKEN);
+  await inspect('settings', name);
   await visit('Profile', 'You sign in as');
   await visit('Password', 'Change password');
   await visit('Delete my data', 'What stays', () =>
     enter(tap(page, 'Delete my data'), 'confirm', 'Delete for good', 'Cancel'),
   );
+  if (role !== 'admin') {
+    assert.equal(await page.getByText('Your organisation').count(), 0);
+    return;
+  }
   await visit('Organisation', 'Time zone');
   await visit('Integrations', 'Mattermost');
   await visit('Sites', MARKUP, () => enter(openRow(page, MARKUP), 'site', 'Archive site'));
@@ -179,25 +183,18 @@ for (const { colorScheme, ...viewport } of DEVICES) {
     }
 
     await walkSignedOut(page, inspect);
-    await signIn(page, admin);
-    await walkDashboard(page, inspect);
-    await walkSettings(page, inspect);
-
-    for (const person of [manager, staff]) {
-      await openRow(page, 'Sign out');
-      await button(page, 'Sign in').waitFor();
-      await signIn(page, person);
-      const { role, name } = person.member;
+    for (const person of [admin, manager, staff]) {
+      const { role } = person.member;
       const inspectAs = (screen, words) => inspect(`${role}-${screen}`, words);
-      // A manager's Dashboard, feed and cases are also the admin's.
-      if (role === 'manager') {
-        await inspectAs('dashboard', '31 responses');
+      await signIn(page, person);
+      if (role !== 'staff') {
+        await walkDashboard(page, inspectAs);
         await walkFeed(page, inspectAs);
       }
       await walkCases(page, inspectAs, role);
-      await openTab(page, 'Settings');
-      await inspectAs('settings', name);
-      assert.equal(await page.getByText('Your organisation').count(), 0);
+      await walkSettings(page, inspectAs, person.member);
+      await openRow(page, 'Sign out');
+      await button(page, 'Sign in').waitFor();
     }
   });
 }
