@@ -51,9 +51,9 @@ export async function startServer(settings, options = {}) {
     const drained = drain(app);
     sockets.disconnectAll();
     await drained;
-    await database.stopJobs();
-    await sockets.close();
+    // A write can outlive its request, and must still be announced to the other processes.
     await database.close();
+    await sockets.close();
   }
 
   const url = await listen(app, settings).catch(async (error) => {

@@ -69,11 +69,6 @@ export async function openDatabase(settings, { create, clock, log, onCommit = ()
     }
   }
 
-  async function stopJobs() {
-    stopping.abort();
-    await Promise.all(jobs);
-  }
-
   return {
     location: engine.location,
     lookups: { ...createLookups(engine.kysely), ...createChatLookups(engine.kysely) },
@@ -88,14 +83,14 @@ export async function openDatabase(settings, { create, clock, log, onCommit = ()
     /** Keeps `job(signal)` running in exactly one process. It must end when `signal` aborts. */
     lead: (name, job) => void jobs.push(keepLeading(name, job)),
 
-    stopJobs,
     isUnavailable: engine.isUnavailable,
     isMissingParent: engine.isMissingParent,
     linkProcesses: engine.linkProcesses,
     backup: engine.backup,
 
     async close() {
-      await stopJobs();
+      stopping.abort();
+      await Promise.all(jobs);
       await turns.finished();
       await engine.close();
     },
