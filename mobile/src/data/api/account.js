@@ -1,5 +1,8 @@
 import { http } from '@/data/api/http';
 
+// A new time zone is answered once every figure is counted again, which can take minutes.
+const RECOUNT_TIMEOUT_MS = 600_000;
+
 const enterBy =
   (route) =>
   ({ serverUrl, ...fields }) =>
@@ -14,5 +17,5 @@ export const accountApi = {
   get: () => http.get('/me'),
   update: (changes) => http.patch('/me', changes),
   remove: () => http.delete('/me'),
-  updateOrganisation: (changes) => http.patch('/organisation', changes),
+  updateOrganisation: (changes) => http.patch('/organisation', changes, RECOUNT_TIMEOUT_MS),
 };

@@ -5,7 +5,7 @@ import { setOnline, trackRequest } from '@/stores/connection';
 import { useSession } from '@/stores/session';
 
 const READ_TIMEOUT_MS = 8_000;
-// Some writes wait for a chat platform or rebuild an organisation's figures.
+// Some writes wait for a chat platform.
 const WRITE_TIMEOUT_MS = 30_000;
 
 const NO_ANSWER = { status: 0, body: { message: "Can't connect, try again" } };
@@ -30,7 +30,7 @@ async function exchange(url, options, timeoutMs) {
   }
 }
 
-async function request(method, path, { query, body, serverUrl }) {
+async function request(method, path, { query, body, serverUrl, timeoutMs = WRITE_TIMEOUT_MS }) {
   const session = useSession.getState();
   const headers = {
     ...(session.token && { authorization: `Bearer ${session.token}` }),
@@ -40,7 +40,7 @@ async function request(method, path, { query, body, serverUrl }) {
   const options = { method, headers, body: body && JSON.stringify(body) };
   const answer = await (method === 'GET'
     ? trackRequest(exchange(url, options, READ_TIMEOUT_MS))
-    : exchange(url, options, WRITE_TIMEOUT_MS));
+    : exchange(url, options, timeoutMs));
 
   // What was asked for one member must never land in the next member's cache.
   if (answer.body && session.token !== useSession.getState().token) {
@@ -61,6 +61,6 @@ export const http = {
   get: (route, query) => request('GET', route, { query }),
   post: (route, body, serverUrl) => request('POST', route, { body, serverUrl }),
   put: (route, body) => request('PUT', route, { body }),
-  patch: (route, body) => request('PATCH', route, { body }),
+  patch: (route, body, timeoutMs) => request('PATCH', route, { body, timeoutMs }),
   delete: (route) => request('DELETE', route, {}),
 };
