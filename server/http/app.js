@@ -1,8 +1,8 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { accountRoutes } from '../accounts/routes.js';
 import { alertRoutes } from '../alerts/routes.js';
 import { integrationRoutes } from '../chat/routes.js';
@@ -19,12 +19,13 @@ import { health } from './replies.js';
 import { addRoutes } from './routing.js';
 import { serveWebApp } from './web-app.js';
 
-const SECURITY_HEADERS = {
+// Built once: Fastify's own plugin for helmet builds it again for every request.
+const setSecurityHeaders = helmet({
   // A phone on the same network loads the app over plain HTTP, which an upgrade would blank.
   contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
   crossOriginResourcePolicy: { policy: 'cross-origin' },
   strictTransportSecurity: { includeSubDomains: false },
-};
+});
 
 const API_DESCRIPTION = {
   openapi: '3.1.0',
@@ -61,7 +62,9 @@ export async function buildApp(services, webRoot) {
   });
   acceptJson(app);
 
-  await app.register(helmet, SECURITY_HEADERS);
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, done),
+  );
   await app.register(swagger, { openapi: API_DESCRIPTION, transform: jsonSchemaTransform });
   app.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger());
   await serveWebApp(app, webRoot);
