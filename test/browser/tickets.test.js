@@ -13,7 +13,7 @@ import {
   together,
 } from '../support/fixtures.js';
 import { startApp } from './support/app.js';
-import { button, openTab, pick } from './support/controls.js';
+import { button, openTab, pick, text } from './support/controls.js';
 import {
   applyFilters,
   comment,
@@ -181,7 +181,8 @@ test('a long timeline pages back, and says when more arrives out of sight', asyn
   await page.getByText('opened the ticket').waitFor();
   await addComment(admin, ticket, 'Note 61');
   await button(page, '1 new').click();
-  await eventually(async () => (await page.getByText('Note 61').boundingBox()).y < 844);
+  // Matched whole, since "Note 6" runs on into a time such as 10:20.
+  await eventually(async () => (await text(page, 'Note 61').boundingBox()).y < 844);
   const notes = await page.getByText(/^Note \d+$/).allTextContents();
   assert.deepEqual(
     notes,
