@@ -6,6 +6,8 @@ module.exports = {
   content: ['./app/**/*.jsx', './src/**/*.{js,jsx}'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // Otherwise a browser works out 50 unused variables for every element.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     colors: {
       transparent: 'transparent',
