@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import Modal from 'react-native-modal';
 import { classes, ThemeScope, useColours } from '@/theme';
 import { useReducedMotion } from '@/theme/animations/reduced-motion';
@@ -20,9 +21,25 @@ const PLACES = {
   },
 };
 
+/** Leaves as it was last seen, so that closing does not hold up what the panel has set off. */
+const Panel = memo(
+  function Panel({ place, children }) {
+    const { frame, panel } = PLACES[place];
+    // The modal's own avoidKeyboard does nothing on Android.
+    return (
+      <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={frame}>
+        <ThemeScope className={classes('w-full self-center overflow-hidden bg-card', panel)}>
+          {children}
+        </ThemeScope>
+      </KeyboardAvoidingView>
+    );
+  },
+  (before, { visible }) => !visible,
+);
+
 /** A panel over a dimmed screen, which a tap outside, Back or Escape closes. */
 export function Overlay({ place, label, visible, onClose, onHidden, children }) {
-  const { style, frame, enter, leave, panel } = PLACES[place];
+  const { style, enter, leave } = PLACES[place];
   const duration = useReducedMotion() ? 1 : 200;
   return (
     <Modal
@@ -41,12 +58,9 @@ export function Overlay({ place, label, visible, onClose, onHidden, children }) 
       onBackButtonPress={onClose}
       onModalHide={onHidden}
     >
-      {/* The modal's own avoidKeyboard does nothing on Android. */}
-      <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={frame}>
-        <ThemeScope className={classes('w-full self-center overflow-hidden bg-card', panel)}>
-          {children}
-        </ThemeScope>
-      </KeyboardAvoidingView>
+      <Panel place={place} visible={visible}>
+        {children}
+      </Panel>
     </Modal>
   );
 }
