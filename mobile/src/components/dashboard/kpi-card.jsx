@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { formatKpi, SURVEY_KINDS } from '@domain/kpi';
 import { plural } from '@domain/text';
@@ -16,11 +17,15 @@ const MOVES = {
   '-1': { icon: 'trending-down', tone: 'bad' },
 };
 
-export function KpiCard({ kind, kpi, filter }) {
+function Course({ kind, filter }) {
+  const trend = useTrend({ kind, interval: intervalFor(filter.period), ...idsOf(filter) });
+  return <Sparkline points={trend.data?.points} className="flex-1" />;
+}
+
+export const KpiCard = memo(function KpiCard({ kind, kpi, filter }) {
   const { label } = SURVEY_KINDS[kind];
   const { name, icon, unit } = KIND_LOOKS[kind];
   const { period, survey, site } = filter;
-  const trend = useTrend({ kind, interval: intervalFor(period), ...idsOf(filter) });
   const move = kpi.change === null ? null : MOVES[Math.sign(kpi.change)];
 
   const openTrend = () =>
@@ -62,7 +67,7 @@ export function KpiCard({ kind, kpi, filter }) {
             {plural(kpi.count, 'response')}
           </Text>
         </View>
-        <Sparkline points={trend.data?.points ?? []} className="flex-1" />
+        <Course kind={kind} filter={filter} />
       </View>
       <View className="flex-row items-center gap-1.5">
         {move && <Icon name={move.icon} size={18} tone={move.tone} />}
@@ -72,4 +77,4 @@ export function KpiCard({ kind, kpi, filter }) {
       </View>
     </Card>
   );
-}
+});

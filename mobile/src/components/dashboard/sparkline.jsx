@@ -1,4 +1,4 @@
-import { useId } from 'react';
+import { memo, useId } from 'react';
 import { View } from 'react-native';
 import Svg, {
   Circle,
@@ -31,7 +31,7 @@ function place(runs, count, width) {
 }
 
 /** The shape of a trend. Points with too few answers are gaps, and with none it draws nothing. */
-export function Sparkline({ points, className }) {
+export const Sparkline = memo(function Sparkline({ points = [], className }) {
   const { accent, line } = useColours();
   const fade = useId();
   const [width, onLayout] = useWidth();
@@ -94,4 +94,4 @@ export function Sparkline({ points, className }) {
       )}
     </View>
   );
-}
+});

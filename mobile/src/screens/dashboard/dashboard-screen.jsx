@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { KINDS } from '@domain/kpi';
 import { KpiCard } from '@/components/dashboard/kpi-card';
@@ -36,9 +37,51 @@ function NoSurveys() {
   );
 }
 
-export default function DashboardScreen() {
+// The screen renders with every answer and every change of tab, and these two seldom need to.
+const Hero = memo(function Hero({ empty, days = ' ' }) {
   const organisation = useOrganisation();
   const { filter, change } = useDashboardFilter();
+  return (
+    <HeroCard className="gap-3">
+      <View className="gap-0.5 px-1">
+        <Text variant="heading" tone="white" numberOfLines={2}>
+          {organisation.name}
+        </Text>
+        <Text variant="detail" tone="white">
+          {empty ? 'Welcome to Survey Feedback' : days}
+        </Text>
+      </View>
+      {!empty && <PeriodPicker value={filter.period} onChange={(period) => change({ period })} />}
+    </HeroCard>
+  );
+});
+
+const Scope = memo(function Scope() {
+  const { filter, change } = useDashboardFilter();
+  return (
+    <View className="-my-1.5 flex-row gap-2">
+      <SurveyPicker
+        chip
+        label="Survey"
+        noneLabel="All surveys"
+        className="flex-1"
+        value={filter.survey}
+        onChange={(survey) => change({ survey })}
+      />
+      <SitePicker
+        chip
+        label="Site"
+        noneLabel="All sites"
+        className="flex-1"
+        value={filter.site}
+        onChange={(site) => change({ site })}
+      />
+    </View>
+  );
+});
+
+export default function DashboardScreen() {
+  const { filter } = useDashboardFilter();
   const kpis = useKpis(idsOf(filter));
   const empty = useHasSurveys() === false;
   // One survey has one KPI; the other two cards could only ever be blank.
@@ -46,39 +89,12 @@ export default function DashboardScreen() {
 
   return (
     <Screen tab title="Dashboard" onRefresh={kpis.refetch}>
-      <HeroCard className="gap-3">
-        <View className="gap-0.5 px-1">
-          <Text variant="heading" tone="white" numberOfLines={2}>
-            {organisation.name}
-          </Text>
-          <Text variant="detail" tone="white">
-            {empty ? 'Welcome to Survey Feedback' : kpis.data ? describePeriod(kpis.data) : ' '}
-          </Text>
-        </View>
-        {!empty && <PeriodPicker value={filter.period} onChange={(period) => change({ period })} />}
-      </HeroCard>
+      <Hero empty={empty} days={kpis.data && describePeriod(kpis.data)} />
       {empty ? (
         <NoSurveys />
       ) : (
         <>
-          <View className="-my-1.5 flex-row gap-2">
-            <SurveyPicker
-              chip
-              label="Survey"
-              noneLabel="All surveys"
-              className="flex-1"
-              value={filter.survey}
-              onChange={(survey) => change({ survey })}
-            />
-            <SitePicker
-              chip
-              label="Site"
-              noneLabel="All sites"
-              className="flex-1"
-              value={filter.site}
-              onChange={(site) => change({ site })}
-            />
-          </View>
+          <Scope />
           <Loaded query={kpis}>
             {(figures) => (
               <View
