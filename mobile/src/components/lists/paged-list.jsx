@@ -1,7 +1,14 @@
 import './keep-place.css';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useDeferredValue, useImperativeHandle, useRef, useState } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import { RefreshControl, View } from 'react-native';
 import { cappedCount } from '@domain/text';
 import { NewPill } from '@/components/lists/new-pill';
@@ -15,6 +22,9 @@ import { useColours } from '@/theme';
 const TOP_PX = 40;
 const SCREENS_AHEAD = 2;
 const DRAW_AHEAD_PX = 300;
+/** FlashList would draw its first screen two rows at a time, and lay out the page after each two. */
+const FIRST_DRAW = { initialDrawBatchSize: 16 };
+const SKELETON_AFTER_MS = 250;
 const ROW_MARK = { row: true };
 
 function ListEnd({ list, endRoom }) {
@@ -30,6 +40,22 @@ function ListEnd({ list, endRoom }) {
         </>
       )}
     </View>
+  );
+}
+
+/** After a quick reply, a skeleton would only have flashed and held up the rows. */
+function AwaitedRows() {
+  const [isSlow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), SKELETON_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    isSlow && (
+      <View className="px-4 pt-1">
+        <Skeleton />
+      </View>
+    )
   );
 }
 
@@ -108,8 +134,6 @@ function Scroller({
   return (
     <View className="flex-1">
       <FlashList
-        // Another filter starts at the top. With a header the list is one part of a longer page.
-        key={header ? 'page' : list.id}
         ref={scroller}
         role="region"
         aria-label={label}
@@ -126,6 +150,7 @@ function Scroller({
         ListFooterComponent={<ListEnd list={list} endRoom={endRoom} />}
         refreshControl={refreshControl}
         drawDistance={DRAW_AHEAD_PX}
+        overrideProps={FIRST_DRAW}
         // At the top new rows should push in; further down nothing may move.
         maintainVisibleContentPosition={{ disabled: !isScrolledDown }}
         onScroll={({ nativeEvent }) =>
@@ -144,6 +169,15 @@ function Scroller({
   );
 }
 
+/** Builds the scroller once it is in front and has something to show, and then keeps it. */
+function LazyScroller(props) {
+  const { list, header } = props;
+  const isWanted = list.isInFront && (Boolean(header) || !list.isPending);
+  const [wasWanted, setWanted] = useState(isWanted);
+  if (isWanted && !wasWanted) setWanted(true);
+  return wasWanted ? <Scroller {...props} /> : list.isInFront && <AwaitedRows />;
+}
+
 /**
  * A screen's scrolling list, for what `usePagedList` or `useLiveList` gives. Rows are recycled, so
  * they must keep no state, and all are drawn again when `renderRow` changes. `endRoom` leaves space
@@ -152,5 +186,6 @@ function Scroller({
 export function PagedList(props) {
   // Measuring rows is slow, so the screen around them is painted first.
   const isScreenPainted = useDeferredValue(true, false);
-  return isScreenPainted && <Scroller {...props} />;
+  // Another filter starts at the top. With a header the list is one part of a longer page.
+  return isScreenPainted && <LazyScroller key={props.header ? 'page' : props.list.id} {...props} />;
 }
