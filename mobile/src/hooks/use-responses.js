@@ -1,6 +1,6 @@
 import { matchesResponseFilter } from '@domain/responses';
 import { responsesApi } from '@/data/api/responses';
-import { compact } from '@/data/queries/client';
+import { compact, queryClient } from '@/data/queries/client';
 import { keptOffline } from '@/data/queries/offline';
 import { pagedQuery, startingFromRow } from '@/data/queries/pages';
 import { useLiveList } from '@/hooks/use-live-list';
@@ -8,22 +8,27 @@ import { useRead } from '@/hooks/use-read';
 import { useTimeZone } from '@/stores/session';
 
 /** Each filter is a query of its own, so a slow reply for an old one has nowhere to land. */
+function feedQuery(filter) {
+  const queryKey = ['responses', filter];
+  const fetchPage = (page) => responsesApi.list({ ...filter, ...page });
+  return {
+    ...pagedQuery({ queryKey, fetchPage, keepsFirstPage: true }),
+    ...keptOffline(queryKey, { pinned: Object.keys(filter).length === 0 }),
+  };
+}
+
+/** Asks for a new filter's rows ahead of the render that needs them. */
+export const prefetchFeed = (query) =>
+  queryClient.prefetchInfiniteQuery({ ...feedQuery(compact(query)), staleTime: Infinity });
+
 export function useFeed(query) {
   const timeZone = useTimeZone();
   const filter = compact(query);
-  const queryKey = ['responses', filter];
-  const fetchPage = (page) => responsesApi.list({ ...filter, ...page });
-  return useLiveList(
-    {
-      ...pagedQuery({ queryKey, fetchPage, keepsFirstPage: true }),
-      ...keptOffline(queryKey, { pinned: Object.keys(filter).length === 0 }),
-    },
-    {
-      event: 'response:new',
-      matches: (response) => matchesResponseFilter(response, filter, timeZone),
-      onlyGrows: true,
-    },
-  );
+  return useLiveList(feedQuery(filter), {
+    event: 'response:new',
+    matches: (response) => matchesResponseFilter(response, filter, timeZone),
+    onlyGrows: true,
+  });
 }
 
 export function useResponse(id) {

@@ -4,7 +4,8 @@ import { scoresOf } from '@domain/kpi';
 import { FilterSheet } from '@/components/lists/filter-controls';
 import { SitePicker, SurveyPicker } from '@/components/pickers/record-pickers';
 import { DateField, Field, Picker, SearchField, SegmentedControl } from '@/components/ui';
-import { NO_FEED_FILTER, useFeedFilter } from '@/stores/filters';
+import { prefetchFeed } from '@/hooks/use-responses';
+import { idsOf, NO_FEED_FILTER, useFeedFilter } from '@/stores/filters';
 
 const SCORES = scoresOf('nps').map((score) => ({ value: score, label: String(score) }));
 const COMMENTS = [
@@ -25,13 +26,20 @@ const problemsOf = ({ minScore, maxScore, from, to }) => ({
 
 export function FeedFilterSheet({ visible, onClose }) {
   const { filter, change } = useFeedFilter();
+
+  function apply(draft) {
+    const chosen = { ...draft, q: draft.q.trim() };
+    prefetchFeed(idsOf(chosen));
+    change(chosen);
+  }
+
   return (
     <FilterSheet
       visible={visible}
       filter={filter}
       blank={NO_FEED_FILTER}
       problemsOf={problemsOf}
-      onApply={(draft) => change({ ...draft, q: draft.q.trim() })}
+      onApply={apply}
       onClose={onClose}
     >
       {(draft, set, problems) => {
