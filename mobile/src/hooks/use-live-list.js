@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { queryClient } from '@/data/queries/client';
-import { FIRST_PAGE } from '@/data/queries/pages';
+import { FIRST_PAGE, isRefetch } from '@/data/queries/pages';
 import { onHint } from '@/data/realtime/hints';
 import { REFETCH_REST_MS } from '@/data/realtime/live-queries';
 import { usePagedList } from '@/hooks/use-paged-list';
@@ -30,6 +30,8 @@ export function useLiveList(options, { event, matches, onlyGrows = false }) {
   }
 
   function note(records) {
+    // A covered list that is at its top fetches these when it is next in front.
+    if (!isHeld && !list.isInFront) return false;
     const matching = records.filter(matches);
     for (const { id } of matching) if (unseen.current.size < MAX_WAITING) unseen.current.add(id);
     if (isHeld) setWaiting(unseen.current.size);
@@ -65,7 +67,6 @@ export function useLiveList(options, { event, matches, onlyGrows = false }) {
 
   function hold() {
     // A refetch that landed now would replace the rows being read.
-    const isRefetch = ({ state }) => !state.fetchMeta?.fetchMore;
     queryClient.cancelQueries({ queryKey: list.queryKey, exact: true, predicate: isRefetch });
     newestShown.current = list.items[0]?.id;
     if (onlyGrows) list.items.forEach(({ id }) => unseen.current.delete(id));

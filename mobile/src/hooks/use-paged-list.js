@@ -1,7 +1,7 @@
 import { hashKey, useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef } from 'react';
 import { compact, settled } from '@/data/queries/client';
-import { pagedQuery, rewind, rowsOf, slicePages } from '@/data/queries/pages';
+import { afterRefetches, pagedQuery, rewind, rowsOf, slicePages } from '@/data/queries/pages';
 import { useIsInFront } from '@/hooks/use-is-in-front';
 import { useShownAt } from '@/hooks/use-read';
 
@@ -45,13 +45,13 @@ export function usePagedList(options) {
     rewind: () => rewind(queryKey),
 
     async loadMore() {
-      await settled(queryKey);
+      await afterRefetches(queryKey);
       grewUpwards.current = false;
       await fetchNextPage({ cancelRefetch: false });
     },
 
     async loadAbove() {
-      await settled(queryKey);
+      await afterRefetches(queryKey);
       grewUpwards.current = true;
       const loaded = (await fetchPreviousPage({ cancelRefetch: false })).data;
       // Rows added since that page was dropped leave a gap between it and the next.

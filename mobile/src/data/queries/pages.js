@@ -1,4 +1,4 @@
-import { queryClient } from '@/data/queries/client';
+import { queryClient, settled } from '@/data/queries/client';
 
 // Cursors only lead forwards, so each page's position also holds the position of the one above.
 export const FIRST_PAGE = { cursor: null, above: null };
@@ -23,6 +23,14 @@ export const pagedQuery = ({ queryKey, fetchPage, keepsFirstPage = false }) => (
       above: keepsFirstPage && position.cursor === null ? { ...position, kept: page } : position,
     },
 });
+
+export const isRefetch = ({ state }) => !state.fetchMeta?.fetchMore;
+
+/** A page asked for during a refetch is never fetched, and one refetch can be waiting on another. */
+export async function afterRefetches(queryKey) {
+  do await settled(queryKey);
+  while (queryClient.isFetching({ queryKey, predicate: isRefetch }));
+}
 
 /** Keeps the pages that `Array.slice` would. */
 export function slicePages(queryKey, ...range) {
