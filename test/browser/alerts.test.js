@@ -12,7 +12,7 @@ import {
   together,
 } from '../support/fixtures.js';
 import { startApp } from './support/app.js';
-import { button, openTab } from './support/controls.js';
+import { button, field, openTab, see } from './support/controls.js';
 import { expectRows, listOn } from './support/lists.js';
 import { networkOf, storageOf, untilStored } from './support/network.js';
 import { notificationsOn, tapNotification } from './support/notifications.js';
@@ -45,7 +45,7 @@ test('check 4: a low score raises an alert, a notification and a linked ticket',
   await tapNotification(page);
   await page.getByRole('heading', { name: 'Ticket #1' }).waitFor();
   await button(page, 'Priority: High').waitFor();
-  await page.getByText('Open', { exact: true }).waitFor();
+  await see(page, 'Open');
   await button(page, 'View response').click();
   await page.getByText('Soap dispenser empty', { exact: true }).waitFor();
   await button(page, 'View ticket').waitFor();
@@ -84,7 +84,7 @@ test('a burst becomes one summary, and Mark all read clears it', async (t) => {
     shown.map(({ title }) => title),
     ['4 new alerts'],
   );
-  await page.getByText('4 unread').first().waitFor();
+  await see(page, '4 unread');
   await button(page, 'Mark all read').click();
   await expectRows(alerts, UNREAD, repeat(undefined, 4));
   assert.equal((await manager.read('/alerts')).unreadCount, 0);
@@ -123,7 +123,7 @@ test('an employee’s comment reaches no notification, alert or pre-filled ticke
   await button(page, /^Unread/).click();
   await page.getByText('My boss shouts').waitFor();
   await button(page, 'Create ticket').click();
-  assert.equal(await page.getByLabel('Title').inputValue(), 'eNPS score 1/10');
+  assert.equal(await field(page, 'Title').inputValue(), 'eNPS score 1/10');
   await button(page, 'Create ticket').click();
   await page.getByRole('heading', { name: 'Ticket #1' }).waitFor();
   assert.doesNotMatch(JSON.stringify(await manager.all('/tickets')), /shouts/);

@@ -10,7 +10,7 @@ import {
 } from '../support/fixtures.js';
 import { startApp } from './support/app.js';
 import { assertAccessible, screenshot } from './support/inspect.js';
-import { button, openTab, pick } from './support/controls.js';
+import { button, field, openTab, pick } from './support/controls.js';
 import { applyFilters, comment, openTicket } from './support/lists.js';
 
 const PLAIN = {
@@ -84,7 +84,7 @@ for (const { name, texts, ...device } of DEVICES) {
     await button(page, /^Score 2,/).click();
     await inspect(page, 'response', page.getByText('Was it clean?'));
     await button(page, 'Create ticket').click();
-    await inspect(page, 'new-ticket', page.getByLabel('Title'));
+    await inspect(page, 'new-ticket', field(page, 'Title'));
     await button(page, 'Back').click();
     await button(page, 'Back').click();
     await openTab(page, 'Tickets');

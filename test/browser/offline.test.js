@@ -10,12 +10,12 @@ import {
   timelineOf,
 } from '../support/fixtures.js';
 import { signIn, startApp } from './support/app.js';
-import { button, openTab } from './support/controls.js';
+import { button, openTab, see } from './support/controls.js';
 import { assertAccessible, screenshot } from './support/inspect.js';
 import { comment, expectRows, listOn, openTicket } from './support/lists.js';
 import { networkOf, storageOf, untilStored } from './support/network.js';
 
-const BANNER = /^Offline — last updated \d\d:\d\d/;
+const BANNER = /^Offline — last updated (Yesterday )?\d\d:\d\d/;
 
 const banner = (page) => page.getByText(BANNER).filter({ visible: true });
 const pending = (page) => page.getByText('Pending', { exact: true });
@@ -88,7 +88,7 @@ test('a server that hangs shows a spinner over the cache, and then the banner', 
     () => {},
   );
   await page.reload();
-  await page.getByText('Updating…').waitFor();
+  await see(page, 'Updating…');
   await banner(page).waitFor();
   await button(page, /^#1 .*Soap/).waitFor();
 });

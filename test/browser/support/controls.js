@@ -1,5 +1,5 @@
-// Finds controls as a person would, by their names. Screens under the top one stay in the page,
-// hidden, so text is matched only where it is visible.
+// Finds controls as a person would, by their names. Other tabs and screens under the top one are
+// in the page, hidden, so text is matched only where it is visible.
 
 export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 
@@ -20,9 +20,12 @@ export const openRow = (page, title) =>
     .filter({ has: page.getByText(title, { exact: true }) })
     .click();
 
+export const field = (scope, label) =>
+  scope.getByLabel(label, { exact: true }).filter({ visible: true });
+
 export async function fill(scope, values) {
   for (const [label, value] of Object.entries(values)) {
-    await scope.getByLabel(label, { exact: true }).filter({ visible: true }).fill(value);
+    await field(scope, label).fill(value);
   }
 }
 
