@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS } from '../../domain/calendar.js';
+import { eventually } from '../support/eventually.js';
 import { addSite, addSurvey, answer, answerAll, repeat } from '../support/fixtures.js';
 import { startApp } from './support/app.js';
 import { button, choose, fill, pick, see, tap, text } from './support/controls.js';
@@ -94,7 +95,7 @@ test('the trend leaves a gap for a silent day, and pools a week', async (t) => {
 
   // Two dots, and no line across Tuesday.
   const chart = page.getByRole('img', { name: 'Line chart of NPS by day' });
-  assert.equal(await chart.locator('path').count(), 2);
+  await eventually(async () => assert.equal(await chart.locator('path').count(), 2));
   const { width } = await chart.boundingBox();
   await chart.click({ position: { x: width - 10, y: 100 } });
   await see(page, 'Wed 18 Mar 2026');

@@ -85,6 +85,8 @@ test('a slow reply for an old filter never replaces a newer one', async (t) => {
   const held = [];
   await page.route(/\/responses\?.*q=soap/, (route) => held.push(route));
   await search(page, 'soap');
+  await page.getByRole('progressbar', { name: 'Loading', exact: true }).waitFor();
+  assert.equal(await button(page, /^Score/).count(), 0);
   await search(page, 'towels');
   await expectRows(feed, COMMENT, ['towels']);
 
@@ -93,6 +95,25 @@ test('a slow reply for an old filter never replaces a newer one', async (t) => {
   await (await late).finished();
   await say('more towels');
   await expectRows(feed, COMMENT, ['more towels', 'towels']);
+});
+
+test('a new filter starts at the top, and the same one again moves nothing', async (t) => {
+  const { page, feed, say } = await openFeed(t);
+  await together(60, (index) => say(`Soap ${index}`));
+  await say('Soap at last');
+  await button(page, /Soap at last$/).waitFor();
+  await scrollBy(feed, 1500);
+  await say('Towels');
+  await button(page, /^\d+ new$/).waitFor();
+  const reading = await rowsOf(feed);
+
+  await search(page, '');
+  await button(page, /^\d+ new$/).waitFor();
+  assert.deepEqual(await rowsOf(feed), reading);
+
+  await search(page, 'soap');
+  await eventually(async () => assert.match((await rowsOf(feed))[0], /Soap at last$/));
+  assert.equal(await feed.evaluate(({ scrollTop }) => scrollTop), 0);
 });
 
 test('whose midnight: the feed uses the organisation’s day, whatever the phone’s', async (t) => {
@@ -112,8 +133,10 @@ test('whose midnight: the feed uses the organisation’s day, whatever the phone
 test('scrolled down, new answers wait behind a pill, also those missed while away', async (t) => {
   const { page, feed, say } = await openFeed(t);
   await together(60, (index) => say(`Old ${index}`));
+  await say('Last of the old');
   const network = await networkOf(page);
-  await eventually(async () => (await rowsOf(feed)).length > 5);
+  // The page opens on what it had stored, which may be only some of them.
+  await button(page, /Last of the old$/).waitFor();
   await scrollBy(feed, 1500);
   const reading = await eventually(async () => {
     const rows = await rowsOf(feed);

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { eventually } from '../support/eventually.js';
 import { startApp } from './support/app.js';
 import {
   button,
@@ -81,5 +82,6 @@ test('from sign-up to a resolved ticket whose timeline reads “Former member”
   await timeline
     .getByText('Former member changed the status from In progress to Resolved')
     .waitFor();
-  assert.equal(await manager.getByText('Sam Staff').count(), 0);
+  // The ticket is fetched apart from its timeline, and shows as it was stored until then.
+  await eventually(async () => assert.equal(await manager.getByText('Sam Staff').count(), 0));
 });

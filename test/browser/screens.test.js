@@ -95,7 +95,8 @@ async function walkFeed(page, inspect) {
 
 async function walkCases(page, inspect, role) {
   await openTab(page, 'Alerts');
-  await inspect('alerts', '1 unread');
+  await see(page, '1 unread');
+  await inspect('alerts', /^Low score · /);
   await openTab(page, 'Tickets');
   await inspect('tickets', MARKUP);
   await button(page, /^#1 /).click();

@@ -13,7 +13,7 @@ import {
   together,
 } from '../support/fixtures.js';
 import { startApp } from './support/app.js';
-import { button, openTab, pick, text } from './support/controls.js';
+import { button, field, openTab, pick, text } from './support/controls.js';
 import {
   applyFilters,
   comment,
@@ -23,7 +23,8 @@ import {
   rowsOf,
   scrollBy,
 } from './support/lists.js';
-import { networkOf } from './support/network.js';
+import { networkOf, untilStored } from './support/network.js';
+import { notificationsOn } from './support/notifications.js';
 
 const NUMBER = /^#(\d+)/;
 
@@ -65,18 +66,20 @@ test('a manager makes a ticket from a response, then assigns, edits and closes i
   await openTab(page, 'Feed');
   await button(page, /No soap$/).click();
   await button(page, 'Create ticket').click();
-  assert.equal(await page.getByLabel('Title').inputValue(), 'NPS score 3/10 at Lobby: No soap');
-  await page.getByLabel('Title').fill(' ');
+  assert.equal(await field(page, 'Title').inputValue(), 'NPS score 3/10 at Lobby: No soap');
+  await field(page, 'Title').fill(' ');
   await button(page, 'Create ticket').click();
   await page.getByText('Title is required').waitFor();
-  await page.getByLabel('Title').fill('Refill the soap');
+  await field(page, 'Title').fill('Refill the soap');
   await button(page, 'Create ticket').click();
 
+  // The form has an Assignee too, and stays until the ticket is saved.
   const timeline = page.getByRole('log');
+  await timeline.getByText('opened the ticket').waitFor();
   await pick(page, 'Assignee', 'Sam Staff');
   await timeline.getByText('assigned the ticket to Sam Staff').waitFor();
   await button(page, 'Edit ticket').click();
-  await page.getByLabel('Title').fill('Refill both dispensers');
+  await field(page, 'Title').fill('Refill both dispensers');
   const [{ id }] = await manager.all('/tickets');
   await admin.change(`/tickets/${id}`, { priority: 'urgent' });
   await button(page, 'Save').click();
@@ -131,6 +134,27 @@ test('scrolled down, a new ticket waits behind a pill and a resolved one leaves'
   await eventually(async () => assert.equal((await numbers())[0], 41));
 });
 
+test('what arrived while another tab was open is not counted as new', async (t) => {
+  const { open, admin, manager } = await startTeam(t);
+  const page = await open({ as: manager });
+  const tickets = listOn(page, 'Tickets');
+  await openTab(page, 'Tickets');
+  await page.getByText('No open tickets').waitFor();
+  await openTab(page, 'Alerts');
+  await page.getByText('No alerts', { exact: true }).waitFor();
+  await together(40, () => addTicket(admin));
+  // Events come in order, so the page has had the others once it tells of this one.
+  await untilStored(page, '/seen');
+  await addTicket(admin, { assigneeId: manager.userId });
+  await notificationsOn(page, 1);
+
+  await openTab(page, 'Tickets');
+  await eventually(async () => (await rowsOf(tickets)).length > 4);
+  await scrollBy(tickets, 1500);
+  await addTicket(admin, { priority: 'urgent' });
+  await button(page, '1 new or changed').waitFor();
+});
+
 test('tickets filter by site, priority, assignee and text', async (t) => {
   const { open, admin, manager, staff } = await startTeam(t);
   const match = { siteId: (await addSite(admin)).id, priority: 'high', assigneeId: staff.userId };
@@ -170,13 +194,19 @@ test('missed while away: a comment made while the socket was down appears once',
   assert.equal(await timeline.getByText('Said while away').count(), 1);
 });
 
-test('a long timeline pages back, and says when more arrives out of sight', async (t) => {
+async function openLongTimeline(t) {
   const { open, admin, manager } = await startTeam(t);
   const ticket = await addTicket(admin);
   for (let index = 1; index <= 60; index += 1) await addComment(admin, ticket, `Note ${index}`);
   const page = await open({ as: manager });
   await openTab(page, 'Tickets');
   await button(page, /^#1 /).click();
+  await text(page, 'Note 60').waitFor();
+  return { admin, ticket, page };
+}
+
+test('a long timeline pages back, and says when more arrives out of sight', async (t) => {
+  const { admin, ticket, page } = await openLongTimeline(t);
   await button(page, 'Show earlier activity').click();
   await page.getByText('opened the ticket').waitFor();
   await addComment(admin, ticket, 'Note 61');
@@ -188,6 +218,20 @@ test('a long timeline pages back, and says when more arrives out of sight', asyn
     notes,
     Array.from({ length: 61 }, (_, index) => `Note ${index + 1}`),
   );
+});
+
+test('earlier activity loads when it is asked for between two refetches', async (t) => {
+  const { admin, ticket, page } = await openLongTimeline(t);
+  await button(page, 'Back').click();
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await page.route('**/events', (route) => released.then(() => route.continue()));
+  await Promise.all([page.waitForRequest('**/events'), button(page, /^#1 /).click()]);
+  await addComment(admin, ticket, 'Said meanwhile');
+  await text(page, 'Said meanwhile').waitFor();
+  await button(page, 'Show earlier activity').click();
+  release();
+  await page.getByText('opened the ticket').waitFor();
 });
 
 test('leaving a ticket with an unsent comment asks first', async (t) => {

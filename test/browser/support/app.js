@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { eventually } from '../../support/eventually.js';
 import { startTestServer } from '../../support/server.js';
 import { launchChromium } from './chromium.js';
+import { watchSocket } from './network.js';
 import { recordNotifications } from './notifications.js';
 
 export const webRoot = path.resolve(
@@ -46,8 +48,13 @@ export async function startApp(t, serverOptions = {}) {
       if (message.type() === 'error' && !FAILED_REQUEST.test(text)) errors.push(text);
     });
     await page.addInitScript(recordNotifications, notifications);
+    const isConnected = watchSocket(page);
     await page.goto(`${url}/app/`);
-    if (as) await signIn(page, as);
+    if (as) {
+      await signIn(page, as);
+      // What a test does before this would reach the page by catching up, and not as an event.
+      await eventually(isConnected);
+    }
     return page;
   }
 

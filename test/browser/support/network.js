@@ -3,6 +3,15 @@ import { eventually } from '../../support/eventually.js';
 /** How Socket.IO's packet that accepts a connection begins. */
 const CONNECTED = '40';
 
+/** Gives a check of whether the server has accepted a socket that the page opened since. */
+export function watchSocket(page) {
+  let isConnected = false;
+  page.on('websocket', (socket) =>
+    socket.on('framereceived', ({ payload }) => (isConnected ||= payload.startsWith(CONNECTED))),
+  );
+  return () => isConnected;
+}
+
 const isApi = ({ pathname }) => pathname !== '/' && !pathname.startsWith('/app');
 
 /**
