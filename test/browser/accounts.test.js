@@ -62,6 +62,8 @@ test('a change of role changes the tabs and closes screens without a restart', a
 
   await openSetting(adminPage, 'Members');
   await openRow(adminPage, 'Sam Staff');
+  // The second change must not depend on the list having been fetched again after the first.
+  await adminPage.route('**/members', (route) => route.abort());
   await choose(adminPage, /^Manager/);
   await openTab(page, 'Dashboard');
   await page.getByRole('button', { name: /^NPS/ }).click();

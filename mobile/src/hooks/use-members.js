@@ -1,4 +1,5 @@
 import { membersApi } from '@/data/api/members';
+import { editRows } from '@/data/queries/pages';
 import { useCollection } from '@/hooks/use-paged-list';
 import { useWrite } from '@/hooks/use-write';
 
@@ -6,7 +7,15 @@ export const useMembers = (query, options) => useCollection('members', membersAp
 
 export const useInvite = () => useWrite(membersApi.invite);
 
-export const useChangeRole = () => useWrite(membersApi.changeRole, { refreshes: ['members'] });
+export const useChangeRole = () =>
+  useWrite(membersApi.changeRole, {
+    refreshes: ['members'],
+    // Until the list is refetched the old role would show again, and choosing it would do nothing.
+    onSuccess: (result, { userId, role }) =>
+      editRows(['members', 'list'], (rows) =>
+        rows.map((row) => (row.userId === userId ? { ...row, role } : row)),
+      ),
+  });
 
 export const useRemoveMember = () => useWrite(membersApi.remove, { refreshes: ['members'] });
 
