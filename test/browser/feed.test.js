@@ -101,15 +101,21 @@ test('a new filter starts at the top, and the same one again moves nothing', asy
   const { page, feed, say } = await openFeed(t);
   await together(60, (index) => say(`Soap ${index}`));
   await say('Soap at last');
+  const network = await networkOf(page);
   await button(page, /Soap at last$/).waitFor();
   await scrollBy(feed, 1500);
+  // Catching up marks the rows as out of date, which must not be taken as a reason to fetch them.
+  await network.cut({ api: false });
   await say('Towels');
+  network.mend();
   await button(page, /^\d+ new$/).waitFor();
   const reading = await rowsOf(feed);
 
+  const asked = [];
+  page.on('request', (request) => request.url().endsWith('/responses') && asked.push(request));
   await search(page, '');
-  await button(page, /^\d+ new$/).waitFor();
   assert.deepEqual(await rowsOf(feed), reading);
+  assert.equal(asked.length, 0);
 
   await search(page, 'soap');
   await eventually(async () => assert.match((await rowsOf(feed))[0], /Soap at last$/));

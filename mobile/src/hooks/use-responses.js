@@ -17,9 +17,11 @@ function feedQuery(filter) {
   };
 }
 
-/** Asks for a new filter's rows ahead of the render that needs them. */
-export const prefetchFeed = (query) =>
-  queryClient.prefetchInfiniteQuery({ ...feedQuery(compact(query)), staleTime: Infinity });
+/** Asks for a new filter's rows ahead of its render. Loaded rows may be being read, so they stay. */
+export function prefetchFeed(query) {
+  const options = feedQuery(compact(query));
+  if (!queryClient.getQueryData(options.queryKey)) queryClient.prefetchInfiniteQuery(options);
+}
 
 export function useFeed(query) {
   const timeZone = useTimeZone();
