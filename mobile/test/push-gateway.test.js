@@ -101,6 +101,18 @@ test('being assigned notifies, unless the member did it', async () => {
   ]);
 });
 
+test('being assigned notifies when another ticket’s event came just before', async () => {
+  await register();
+  hint('event:new', anEvent({ ticketId: 't_other' }));
+  hint('ticket:updated', aTicket({ id: 't_1', assigneeId: member.userId }));
+  hint(
+    'event:new',
+    anEvent({ ticketId: 't_1', kind: 'assign', to: member.userId, authorId: 'u_other' }),
+  );
+  await pass();
+  expect(titles()).toEqual(['Ticket assigned to you']);
+});
+
 test('only unread alerts that came while away are summarised', async () => {
   await register();
   const old = anAlert({ id: 'old' });

@@ -6,8 +6,11 @@ const emitter = mitt();
 let waiting = new Map();
 let timer = null;
 
+const isTimeline = ([name]) => name === 'event:new';
+
 function deliver() {
-  const batches = waiting;
+  // A ticket comes before its timeline's events, and must not fall behind them by being batched.
+  const batches = [...waiting].sort((a, b) => isTimeline(a) - isTimeline(b));
   dropHints();
   for (const [name, records] of batches) emitter.emit(name, records);
 }
