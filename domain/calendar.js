@@ -1,5 +1,6 @@
 // A day is a YYYY-MM-DD string. Days are stepped as dates and only then placed in a zone, because
 // adding 24 hours to a zoned time is wrong across a clock change.
+import { range } from './range.js';
 
 export const PERIODS = [7, 30, 90];
 export const DEFAULT_PERIOD = 30;
@@ -57,7 +58,7 @@ export function startOfDay(day, timeZone) {
 }
 
 export const daysEnding = (lastDay, count) =>
-  Array.from({ length: count }, (_, index) => addDays(lastDay, index - count + 1));
+  range(1 - count, 0).map((offset) => addDays(lastDay, offset));
 
 const isMonday = (day) => new Date(dayNumber(day) * DAY_MS).getUTCDay() === 1;
 

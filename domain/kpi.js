@@ -1,3 +1,5 @@
+import { range } from './range.js';
+
 export const SURVEY_KINDS = {
   nps: { label: 'NPS', minScore: 0, maxScore: 10, minValue: -100, goodFrom: 9, badUpTo: 6 },
   csat: { label: 'CSAT', minScore: 1, maxScore: 5, minValue: 0, goodFrom: 4, badUpTo: 2 },
@@ -6,10 +8,7 @@ export const SURVEY_KINDS = {
 export const KINDS = Object.keys(SURVEY_KINDS);
 export const MIN_RESPONSES = 5;
 
-export function scoresOf(kind) {
-  const { minScore, maxScore } = SURVEY_KINDS[kind];
-  return Array.from({ length: maxScore - minScore + 1 }, (_, index) => minScore + index);
-}
+export const scoresOf = (kind) => range(SURVEY_KINDS[kind].minScore, SURVEY_KINDS[kind].maxScore);
 
 export function scoreTone(kind, score) {
   const { goodFrom, badUpTo } = SURVEY_KINDS[kind];

@@ -1,4 +1,4 @@
-import { setTimeout as delay } from 'node:timers/promises';
+import { pause } from '../time.js';
 import { judgeTimedRule, raiseAlerts, selectEnabledRules, TIMED_RULE_TYPES } from './evaluate.js';
 
 const SWEEP_EVERY_MS = 15 * 60_000;
@@ -32,9 +32,6 @@ export async function sweepRules({ database, log }, signal) {
 
 export async function keepSweeping(services, signal) {
   while (!signal.aborted) {
-    await Promise.all([
-      sweepRules(services, signal),
-      delay(SWEEP_EVERY_MS, null, { signal }).catch(() => {}),
-    ]);
+    await Promise.all([sweepRules(services, signal), pause(SWEEP_EVERY_MS, signal)]);
   }
 }

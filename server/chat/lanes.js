@@ -1,10 +1,7 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { pause } from '../time.js';
 
 const FIRST_DELAY_MS = 50;
 const LONGEST_DELAY_MS = 30_000;
-
-/** Waits, but not beyond the signal. */
-export const pause = (ms, signal) => sleep(ms, undefined, { signal }).catch(() => {});
 
 /** As long as the platform asked for, or twice as long after each failure in a row. */
 export function backOff(error, failures, signal) {

@@ -1,5 +1,6 @@
+import { pause } from '../time.js';
 import { openInbox } from './inbox.js';
-import { backOff, createLanes, pause } from './lanes.js';
+import { backOff, createLanes } from './lanes.js';
 import { PlatformError } from './platform-api.js';
 import { note } from './queries.js';
 

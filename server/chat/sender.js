@@ -1,6 +1,7 @@
 import { selectTickets } from '../tickets/queries.js';
 import { getEvent } from '../tickets/timeline.js';
-import { createLanes, pause } from './lanes.js';
+import { pause } from '../time.js';
+import { createLanes } from './lanes.js';
 import { beginAttempt, CHAT_QUEUED, finishAttempt, firstInLine, maySend } from './outbox.js';
 import { PlatformError, ThreadGone } from './platform-api.js';
 import { forgetThread, getIntegration, note } from './queries.js';

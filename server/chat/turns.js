@@ -1,4 +1,4 @@
-import { pause } from './lanes.js';
+import { pause } from '../time.js';
 
 /**
  * Shares one bot's rate limit. Work runs at once until the platform asks for a wait. From then

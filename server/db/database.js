@@ -1,5 +1,5 @@
-import { setTimeout as delay } from 'node:timers/promises';
 import { OperatorError } from '../problems.js';
+import { pause } from '../time.js';
 import { createChatLookups } from './chat-lookups.js';
 import { createLookups } from './lookups.js';
 import { migrate, requireKnownSchema } from './migrate.js';
@@ -24,23 +24,23 @@ async function openEngine({ databaseUrl, dataDir }, create, log) {
 }
 
 /** Runs the tasks of one key in turn. */
-function createTurns() {
+function createQueues() {
   const lastOf = new Map();
-  function take(key, task) {
+  function add(key, task) {
     const result = (lastOf.get(key) ?? Promise.resolve()).then(task);
     const forget = () => lastOf.get(key) === settled && lastOf.delete(key);
     const settled = result.then(forget, forget);
     lastOf.set(key, settled);
     return result;
   }
-  return { take, finished: () => Promise.all(lastOf.values()) };
+  return { add, finished: () => Promise.all(lastOf.values()) };
 }
 
 /** `create` also migrates; without it the database must exist. `onCommit` gets announcements. */
 export async function openDatabase(settings, { create, clock, log, onCommit = () => {} }) {
   const engine = await openEngine(settings, create, log);
   // Waiting here rather than on the row lock keeps one busy organisation from filling the pool.
-  const turns = createTurns();
+  const writes = createQueues();
   const stopping = new AbortController();
   const jobs = [];
 
@@ -65,7 +65,7 @@ export async function openDatabase(settings, { create, clock, log, onCommit = ()
       } catch (err) {
         if (!signal.aborted) log.warn({ err }, `The ${name} job stopped and will start again`);
       }
-      await delay(JOB_RETRY_MS, null, { signal }).catch(() => {});
+      await pause(JOB_RETRY_MS, signal);
     }
   }
 
@@ -75,7 +75,7 @@ export async function openDatabase(settings, { create, clock, log, onCommit = ()
     read: (orgId) => readScope(engine, orgId),
 
     /** Runs `work(tx)` under the organisation's lock, and resolves once it is on disk. */
-    write: (orgId, work) => turns.take(orgId, () => commit(orgId, work)),
+    write: (orgId, work) => writes.add(orgId, () => commit(orgId, work)),
 
     createOrganisation: (row, work) =>
       commit(row.id, work, (trx) => trx.insertInto('organisations').values(row).execute()),
@@ -91,7 +91,7 @@ export async function openDatabase(settings, { create, clock, log, onCommit = ()
     async close() {
       stopping.abort();
       await Promise.all(jobs);
-      await turns.finished();
+      await writes.finished();
       await engine.close();
     },
   };

@@ -28,15 +28,12 @@ async function writeOnce(tx, { request, reply, member }, work, reload) {
 function describeCall({ database, clock }, request, reply) {
   const { body, query, params, session } = request;
   if (Object.values(params).some((id) => id !== storable(id))) throw notFound('Record');
-  const call = { body, query, params, reply, now: clock() };
-  if (!session) return { ...call, ip: request.ip };
+  const call = { body, query, params, reply, ip: request.ip, now: clock() };
+  if (!session) return call;
   const { member, organisation } = session;
   const write = (work) => database.write(member.orgId, work);
   return {
     ...call,
-    get ip() {
-      return request.ip;
-    },
     session,
     member,
     organisation,

@@ -6,6 +6,7 @@ import { pointsFor, scoresOf } from '../../domain/kpi.js';
 export const ALL_SITES = '';
 /** Sites are also counted in blocks of this many days, which keeps their breakdown short. */
 export const BLOCK_DAYS = 10;
+export const blockOf = (day) => day - (day % BLOCK_DAYS);
 
 export const scoreColumn = (score) => `score${score}`;
 
@@ -47,7 +48,7 @@ export function countScores(tx, { countsGeneration: generation, timeZone }, resp
       add(response, source, 1, today, ALL_SITES);
       if (response.siteId === null) continue;
       add(response, source, 1, today, response.siteId);
-      add(response, source, BLOCK_DAYS, today - (today % BLOCK_DAYS), response.siteId);
+      add(response, source, BLOCK_DAYS, blockOf(today), response.siteId);
     }
   }
   return tx.insert('score_counts', [...rows.values()], addToExisting);

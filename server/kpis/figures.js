@@ -1,12 +1,12 @@
 import { dayAt, dayFromNumber, dayNumber, daysEnding, groupDays } from '../../domain/calendar.js';
 import { KINDS, kpiChange, kpiValue, scoresOf } from '../../domain/kpi.js';
+import { range } from '../../domain/range.js';
 import { rowById } from '../db/names.js';
 import { NUMBER, readCursor, TEXT, toPage } from '../db/paging.js';
-import { ALL_SITES, BLOCK_DAYS, scoreColumn } from './counts.js';
+import { ALL_SITES, BLOCK_DAYS, blockOf, scoreColumn } from './counts.js';
 
 const NO_VALUE_RANK = 101;
 
-const range = (first, last) => Array.from({ length: last - first + 1 }, (_, n) => first + n);
 const sum = (rows, column) => rows.reduce((total, row) => total + row[column], 0);
 
 const sumsBy =
@@ -82,7 +82,6 @@ export async function readTrend(db, organisation, query, now) {
 
 /** Each site's totals over the days: whole blocks where they fit, and single days at the ends. */
 async function totalsBySite(db, organisation, source, first, last) {
-  const blockOf = (day) => day - (day % BLOCK_DAYS);
   const inWholeBlock = (day) => blockOf(day) >= first && blockOf(day) + BLOCK_DAYS - 1 <= last;
   const days = range(first, last);
   const daysBySpan = [
