@@ -1,5 +1,6 @@
 // Judging a rule gives findings, `{ rule, message, about, draft }`, which become alerts.
 // `draft` is the title and description of the ticket to open, if there is to be one.
+import { allFinished } from '../db/all-finished.js';
 import { newRisingId } from '../ids.js';
 import { newTicketId, openTickets } from '../tickets/open.js';
 import { toAlert } from './inbox.js';
@@ -19,7 +20,7 @@ export async function judgeTimedRule(tx, row, state, responses) {
   const findings = await JUDGES[row.type](tx, toRule(row), state, responses);
   const saved = JSON.stringify(state);
   if (saved !== row.state) {
-    await tx.update('alert_rules').set({ state: saved }).where('id', '=', row.id).execute();
+    await tx.send(tx.update('alert_rules').set({ state: saved }).where('id', '=', row.id));
   }
   return findings;
 }
@@ -33,10 +34,10 @@ export async function judgeResponses(tx, responses) {
     .execute();
   const scoreRules = rows.filter((row) => !(row.type in JUDGES)).map(toRule);
   const findings = responses.flatMap((response) => judgeScoreRules(tx, scoreRules, response));
-  for (const row of rows.filter(({ type }) => type in JUDGES)) {
-    findings.push(...(await judgeTimedRule(tx, row, JSON.parse(row.state), responses)));
-  }
-  return findings;
+  const timed = rows
+    .filter(({ type }) => type in JUDGES)
+    .map((row) => judgeTimedRule(tx, row, JSON.parse(row.state), responses));
+  return findings.concat(...(await allFinished(timed)));
 }
 
 export async function raiseAlerts(tx, findings) {

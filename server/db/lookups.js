@@ -22,7 +22,7 @@ export function createLookups(kysely) {
         .innerJoin('organisations', 'organisations.id', 'sessions.orgId')
         .selectAll('members')
         .select(['lastUsedAt', 'timeZone', 'countsGeneration', 'lastResponseSeq'])
-        .select('lastTicketNumber')
+        .select(['lastReceivedAt', 'lastTicketNumber'])
         .where('tokenHash', '=', tokenHash)
         .executeTakeFirst(),
 

@@ -41,6 +41,9 @@ export function writeScope(engine, trx, organisation, now) {
     update: (table) => trx.updateTable(table).where(`${table}.orgId`, '=', orgId),
     remove: (table) => trx.deleteFrom(table).where(`${table}.orgId`, '=', orgId),
 
+    /** Runs a change whose result is not needed. If it fails, so does the transaction. */
+    send: (query) => engine.send(trx, query),
+
     /** The rows must all have the same columns. Resolves to how many were written. */
     async insert(table, rows, onConflict) {
       if (rows.length === 0) return 0;
@@ -71,7 +74,7 @@ export function writeScope(engine, trx, organisation, now) {
 
   async function finish() {
     if (Object.keys(changes).length > 0) {
-      await trx.updateTable('organisations').set(changes).where('id', '=', orgId).execute();
+      await tx.send(trx.updateTable('organisations').set(changes).where('id', '=', orgId));
     }
     return announcements;
   }

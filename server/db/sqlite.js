@@ -114,6 +114,7 @@ export function openSqlite({ dataDir, create }) {
     terms: sqliteTerms,
     location: file,
     transaction: groupCommits(kysely, sqlite),
+    send: (_trx, query) => query.execute(),
     // One writer runs at a time, so there is nothing more to lock.
     lockRow: (query) => query,
     lockSchema: async () => {},

@@ -4,49 +4,46 @@ import { DAY_MS, PERIODS } from '../../domain/calendar.js';
 import { columnOf } from '../db/names.js';
 import { conflict } from '../problems.js';
 import { lastSeqBefore } from '../responses/queries.js';
-import { countScores } from './counts.js';
+import { COUNT_TABLES, countScores } from './counts.js';
 
 const ROWS_PER_STEP = 200;
 // The longest period and the one before it, with room for any zone. Older days are never read.
 const READABLE_MS = (2 * Math.max(...PERIODS) + 3) * DAY_MS;
 
-/** Counts the responses after `afterSeq`. Gives the seq to go on from, or null when it is done. */
-async function countStep(tx, target, afterSeq) {
+/** Counts the responses after `counted`. Gives how far it got, or null when it is done. */
+async function countStep(tx, target, counted) {
   if (tx.organisation.lastGeneration !== target.countsGeneration) {
     throw conflict('Someone else changed the time zone just now');
   }
-  const through = afterSeq + ROWS_PER_STEP;
+  const through = counted.seq + ROWS_PER_STEP;
   const responses = await tx
     .select('responses')
-    .select(['surveyId', 'siteId', 'score', 'receivedAt'])
+    .select(['seq', 'surveyId', 'siteId', 'score', 'receivedAt'])
     .select(columnOf(tx, 'surveys', 'kind', 'responses.surveyId').as('kind'))
-    .where('seq', '>', afterSeq)
+    .where('seq', '>', counted.seq)
     .where('seq', '<=', through)
+    .orderBy('seq')
     .execute();
-  await countScores(tx, target, responses);
-  if (through < tx.organisation.lastResponseSeq) return through;
+  await countScores(tx, target, counted.receivedAt, responses);
+  if (through < tx.organisation.lastResponseSeq) return responses.at(-1);
   tx.changeOrganisation(target);
   return null;
 }
 
-/** Removes a few days of counts from before `generation`. False when none are left. */
-async function discardStep(tx, generation) {
+/** Removes one day's rows from before `generation`. False when none are left. */
+async function discardStep(tx, table, generation) {
   const first = await tx
-    .select('score_counts')
-    .select(['generation', 'source', 'span', 'day'])
+    .select(table)
+    .select(['generation', 'day'])
     .where('generation', '<', generation)
     .orderBy('generation')
-    .orderBy('source')
-    .orderBy('span')
     .orderBy('day')
     .limit(1)
     .executeTakeFirst();
   if (!first) return false;
-  const { day, ...series } = first;
   await tx
-    .remove('score_counts')
-    .where((eb) => eb.and(series))
-    .where('day', '<', day + 20 * series.span)
+    .remove(table)
+    .where((eb) => eb.and(first))
     .execute();
   return true;
 }
@@ -61,8 +58,9 @@ export async function moveCountsToZone(database, orgId, timeZone) {
     };
   });
   if (!plan) return;
-  for (let seq = plan.afterSeq; seq !== null;) {
-    seq = await write((tx) => countStep(tx, plan.target, seq));
+  let counted = { seq: plan.afterSeq, receivedAt: 0 };
+  while (counted) counted = await write((tx) => countStep(tx, plan.target, counted));
+  for (const table of COUNT_TABLES) {
+    while (await write((tx) => discardStep(tx, table, plan.target.countsGeneration)));
   }
-  while (await write((tx) => discardStep(tx, plan.target.countsGeneration)));
 }

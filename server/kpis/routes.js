@@ -1,6 +1,7 @@
 import { kpiQuery, siteKpiQuery, trendQuery } from '../../domain/inputs/queries.js';
 import { kpis, pageOf, siteKpi, trend } from '../http/replies.js';
-import { listSiteKpis, readKpis, readTrend } from './figures.js';
+import { listSiteKpis } from './by-site.js';
+import { readKpis, readTrend } from './figures.js';
 
 export const kpiRoutes = [
   {

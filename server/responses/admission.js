@@ -1,5 +1,8 @@
 import { SURVEY_KINDS } from '../../domain/kpi.js';
+import { allFinished } from '../db/all-finished.js';
 import { invalid } from '../problems.js';
+
+const SURVEY_COLUMNS = ['id', 'name', 'kind', 'intakeKey', 'listsSites', 'archived'];
 
 export const unknownKey = () => invalid('intakeKey', 'intakeKey is not the key of any survey');
 
@@ -12,12 +15,10 @@ const rowsWhereIn = (query, column, values) =>
 export async function loadAdmission(tx, inputs) {
   const keys = distinct(inputs.map((input) => input.intakeKey));
   const siteIds = distinct(inputs.map((input) => input.siteId));
-  const surveys = await rowsWhereIn(tx.select('surveys').selectAll(), 'intakeKey', keys);
-  const sites = await rowsWhereIn(
-    tx.select('sites').select(['id', 'name', 'archived']),
-    'id',
-    siteIds,
-  );
+  const [surveys, sites] = await allFinished([
+    rowsWhereIn(tx.select('surveys').select(SURVEY_COLUMNS), 'intakeKey', keys),
+    rowsWhereIn(tx.select('sites').select(['id', 'name', 'archived']), 'id', siteIds),
+  ]);
   const surveyOf = new Map(surveys.map((survey) => [survey.intakeKey, survey]));
   const siteOf = new Map(sites.map((site) => [site.id, site]));
 

@@ -1,9 +1,15 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import { Problem } from '../problems.js';
 import { unknownKey } from './admission.js';
 import { storeResponses } from './store.js';
 
 const MAX_BATCH = 200;
+
+/** A transaction costs much the same for few records as for many, so it waits while more pour in. */
+async function whileGrowing(inputs) {
+  for (let seen = -1; inputs.length > seen; await nextTurn()) seen = inputs.length;
+}
 
 /** Records that arrive while their organisation is being written to share its next transaction. */
 export function createIntake(database) {
@@ -19,11 +25,12 @@ export function createIntake(database) {
     const batch = { inputs: [] };
     const close = () => openBatches.get(orgId) === batch && openBatches.delete(orgId);
     openBatches.set(orgId, batch);
-    batch.outcomes = database
-      .write(orgId, (tx) => {
-        close();
-        return storeResponses(tx, batch.inputs);
-      })
+    const store = (tx) => {
+      close();
+      return storeResponses(tx, batch.inputs);
+    };
+    batch.outcomes = whileGrowing(batch.inputs)
+      .then(() => database.write(orgId, store))
       .finally(close);
     return batch;
   }

@@ -16,7 +16,6 @@ function requestOf(survey, { requestId, score, comment, siteId, answers }) {
 function newResponse(tx, survey, site, { score, comment, answers }) {
   // Never earlier than the last one, even if the clock steps back: date filters rely on it.
   const receivedAt = Math.max(tx.now, tx.organisation.lastReceivedAt);
-  tx.changeOrganisation({ lastReceivedAt: receivedAt });
   return {
     id: newRisingId('r', receivedAt),
     orgId: tx.orgId,
@@ -53,7 +52,8 @@ async function saveResponses(tx, responses) {
   const rows = responses.map(toRow);
   await tx.insert('responses', rows);
   await indexResponses(tx, rows);
-  await countScores(tx, tx.organisation, responses);
+  await countScores(tx, tx.organisation, tx.organisation.lastReceivedAt, responses);
+  tx.changeOrganisation({ lastReceivedAt: responses.at(-1).receivedAt });
   for (const response of responses) tx.announce('response:new', toResponse(response));
   await raiseAlerts(tx, findings);
 }

@@ -1,17 +1,17 @@
 import { may } from '../../domain/roles.js';
-import { nameColumns, nameOf, pageByName, rowById } from '../db/names.js';
+import { nameColumns, pageByName, rowById } from '../db/names.js';
 import { newId } from '../ids.js';
 import { invalid, notFound, unknownId } from '../problems.js';
 import { isoTime } from '../time.js';
 
 const newIntakeKey = () => newId('k', 24);
 
-const toSurvey = (row, siteIds, viewer) => ({
+const toSurvey = (row, viewer) => ({
   id: row.id,
   orgId: row.orgId,
   name: row.name,
   kind: row.kind,
-  siteIds,
+  siteIds: JSON.parse(row.siteIds),
   ...(may(viewer, 'administer') && { intakeKey: row.intakeKey }),
   archived: row.archived === 1,
   createdAt: isoTime(row.createdAt),
@@ -23,44 +23,35 @@ async function getSurveyRow(db, id) {
   return row;
 }
 
+const sitesWith = (db, ids) =>
+  db.select('sites').select(['id', 'name']).where('id', 'in', ids).execute();
+
 export async function getSurvey(db, id, viewer) {
-  const row = await getSurveyRow(db, id);
-  const sites = await db
-    .select('survey_sites')
-    .select(['siteId as id', nameOf(db, 'sites', 'survey_sites.siteId').as('name')])
-    .where('surveyId', '=', id)
-    .orderBy('position')
-    .execute();
-  const siteIds = sites.map((site) => site.id);
-  return { ...toSurvey(row, siteIds, viewer), sites };
+  const survey = toSurvey(await getSurveyRow(db, id), viewer);
+  const sites = await sitesWith(db, survey.siteIds);
+  const siteOf = new Map(sites.map((site) => [site.id, site]));
+  return { ...survey, sites: survey.siteIds.map((siteId) => siteOf.get(siteId)) };
 }
 
 export function listSurveys(db, { archived = false, ...page }, viewer) {
-  const siteIds = db
-    .select('survey_sites')
-    .select(({ fn, val, cast }) =>
-      fn
-        .agg('string_agg', ['siteId', cast(val(' '), 'text')])
-        .orderBy('position')
-        .as('ids'),
-    )
-    .whereRef('survey_sites.surveyId', '=', 'surveys.id');
-  const query = db
-    .select('surveys')
-    .selectAll()
-    .select(siteIds.as('siteIds'))
-    .where('archived', '=', Number(archived));
-  return pageByName(query, page, (row) => toSurvey(row, row.siteIds?.split(' ') ?? [], viewer));
+  const query = db.select('surveys').selectAll().where('archived', '=', Number(archived));
+  return pageByName(query, page, (row) => toSurvey(row, viewer));
 }
 
 async function replaceSites(tx, surveyId, givenIds) {
   const siteIds = [...new Set(givenIds)];
-  await tx.remove('survey_sites').where('surveyId', '=', surveyId).execute();
-  if (siteIds.length === 0) return;
-  const known = await tx.select('sites').select('id').where('id', 'in', siteIds).execute();
+  const known = await sitesWith(tx, siteIds);
   if (known.length < siteIds.length) throw unknownId('siteIds', 'Site');
-  const rows = siteIds.map((siteId, position) => ({ surveyId, siteId, position }));
-  await tx.insert('survey_sites', rows);
+  await tx
+    .update('surveys')
+    .set({ siteIds: JSON.stringify(siteIds), listsSites: Number(siteIds.length > 0) })
+    .where('id', '=', surveyId)
+    .execute();
+  await tx.remove('survey_sites').where('surveyId', '=', surveyId).execute();
+  await tx.insert(
+    'survey_sites',
+    siteIds.map((siteId) => ({ surveyId, siteId })),
+  );
 }
 
 export async function createSurvey(tx, { name, kind, siteIds = [] }, viewer) {
@@ -69,7 +60,8 @@ export async function createSurvey(tx, { name, kind, siteIds = [] }, viewer) {
     ...nameColumns(name),
     kind,
     intakeKey: newIntakeKey(),
-    listsSites: Number(siteIds.length > 0),
+    siteIds: '[]',
+    listsSites: 0,
     archived: 0,
     createdAt: tx.now,
   };
@@ -82,11 +74,7 @@ export async function updateSurvey(tx, id, { name, kind, siteIds, archived }, vi
   const row = await getSurveyRow(tx, id);
   if (kind && kind !== row.kind) throw invalid('kind', "A survey's kind cannot be changed");
   if (siteIds) await replaceSites(tx, id, siteIds);
-  const columns = {
-    ...nameColumns(name),
-    archived: Number(archived ?? row.archived),
-    listsSites: siteIds ? Number(siteIds.length > 0) : row.listsSites,
-  };
+  const columns = { ...nameColumns(name), archived: Number(archived ?? row.archived) };
   await tx.update('surveys').set(columns).where('id', '=', id).execute();
   return getSurvey(tx, id, viewer);
 }

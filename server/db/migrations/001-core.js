@@ -5,6 +5,9 @@ export const belongsTo = (column, table, key = 'id') =>
 
 export const orgColumn = (text) => `"orgId" ${text} not null references organisations (id)`;
 
+/** For a busy table whose key to its parent row already vouches for the organisation. */
+const inheritedOrgColumn = (text) => `"orgId" ${text} not null`;
+
 const accounts = ({ text, compact }) => [
   `create table organisations (
     id ${text} primary key,
@@ -97,23 +100,24 @@ const sitesAndSurveys = ({ text, compact }) => [
     "listsSites" smallint not null,
     archived smallint not null,
     "createdAt" bigint not null,
+    "siteIds" ${text} not null,
     primary key ("orgId", id)
   )`,
   `create index surveys_by_name on surveys ("orgId", archived, "nameKey", id)`,
+  // The same sites as `surveys.siteIds`, which keeps their order, one a row for look-ups.
   `create table survey_sites (
     ${orgColumn(text)},
     "surveyId" ${text} not null,
     "siteId" ${text} not null,
-    position integer not null,
     primary key ("orgId", "surveyId", "siteId"),
     ${belongsTo('surveyId', 'surveys')},
     ${belongsTo('siteId', 'sites')}
   ) ${compact}`,
 ];
 
-const responses = ({ text, compact }) => [
+const responses = ({ text }) => [
   `create table responses (
-    ${orgColumn(text)},
+    ${inheritedOrgColumn(text)},
     seq bigint not null,
     id ${text} not null,
     "surveyId" ${text} not null,
@@ -134,17 +138,25 @@ const responses = ({ text, compact }) => [
   `create index responses_by_site
     on responses ("orgId", "siteId", seq, "surveyId", score, "hasComment")`,
   `create index responses_by_time on responses ("orgId", "receivedAt", seq)`,
-  `create table score_counts (
-    ${orgColumn(text)},
+];
+
+const countColumns = (text) => `${orgColumn(text)},
     generation integer not null,
-    source ${text} not null,
-    span smallint not null,
     day integer not null,
+    source ${text} not null,
     "siteId" ${text} not null,
     count integer not null,
-    points integer not null,
+    points integer not null`;
+
+const counts = ({ text, compact }) => [
+  `create table score_counts (
+    ${countColumns(text)},
     ${Array.from({ length: 11 }, (_, score) => `score${score} integer not null`).join(', ')},
-    primary key ("orgId", generation, source, span, day, "siteId")
+    primary key ("orgId", generation, day, source, "siteId")
+  ) ${compact}`,
+  `create table block_counts (
+    ${countColumns(text)},
+    primary key ("orgId", generation, day, source, "siteId")
   ) ${compact}`,
 ];
 
@@ -183,7 +195,7 @@ const tickets = ({ text, appendOnly }) => [
   `create index tickets_by_site on tickets ("orgId", "siteId", done, position)`,
   `create index tickets_by_age on tickets ("orgId", done, "createdAt", number)`,
   `create table ticket_events (
-    ${orgColumn(text)},
+    ${inheritedOrgColumn(text)},
     id ${text} not null,
     seq bigint not null,
     "ticketId" ${text} not null,
@@ -262,7 +274,7 @@ const alerts = ({ text, compact }) => [
 const LARGE_ORGANISATION = {
   largeTables: [
     ...['members', 'requests', 'sites', 'survey_sites', 'responses', 'score_counts'],
-    ...['tickets', 'ticket_events', 'alerts', 'alert_reads'],
+    ...['block_counts', 'tickets', 'ticket_events', 'alerts', 'alert_reads'],
   ],
   // How many of its responses share an index's first column, its first two, and so on.
   responsesPerKey: {
@@ -274,7 +286,9 @@ const LARGE_ORGANISATION = {
 };
 
 export const core = (schema) => [
-  ...[accounts, sitesAndSurveys, responses, tickets, alerts].flatMap((part) => part(schema)),
+  ...[accounts, sitesAndSurveys, responses, counts, tickets, alerts].flatMap((part) =>
+    part(schema),
+  ),
   ...schema.plannerHints(LARGE_ORGANISATION),
   ...schema.termTables(['response_terms', 'ticket_terms']),
   ...schema.extras,
