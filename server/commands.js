@@ -3,6 +3,7 @@ import { resolve } from 'node:path';
 import { email as emailField } from '../domain/inputs/accounts.js';
 import { issueResetCode } from './accounts/codes.js';
 import { openDatabase } from './db/database.js';
+import { createLog } from './log.js';
 import { OperatorError } from './problems.js';
 import { readSettings } from './settings.js';
 
@@ -25,7 +26,10 @@ export async function serve() {
 }
 
 async function withDatabase(use) {
-  const database = await openDatabase(readSettings(process.env), { clock: Date.now });
+  const database = await openDatabase(readSettings(process.env), {
+    clock: Date.now,
+    log: createLog('warn'),
+  });
   try {
     console.log(`Database: ${database.location}`);
     await use(database);

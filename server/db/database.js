@@ -12,7 +12,9 @@ const JOB_RETRY_MS = 1000;
 async function openEngine({ databaseUrl, dataDir }, create, log) {
   let engine;
   try {
-    engine = databaseUrl ? openPostgres({ databaseUrl, log }) : openSqlite({ dataDir, create });
+    engine = databaseUrl
+      ? openPostgres({ databaseUrl, log })
+      : openSqlite({ dataDir, create, log });
     await (create ? migrate(engine) : requireKnownSchema(engine));
     return engine;
   } catch (error) {

@@ -5,6 +5,8 @@ import { Kysely, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { OperatorError } from '../problems.js';
 import { SqliteCompiler } from './compilers.js';
+import { createCheckpoints } from './sqlite-checkpoints.js';
+import { groupCommits } from './sqlite-commits.js';
 import { sqliteTerms } from './sqlite-terms.js';
 
 class Dialect extends SqliteDialect {
@@ -21,55 +23,7 @@ const plannerHints = ({ responsesPerKey }) => [
   'analyze sqlite_schema',
 ];
 
-/** Writes that queue up during one turn of the event loop share a commit, and so one disk sync. */
-function groupCommits(kysely, sqlite) {
-  let waiting = [];
-
-  async function attempt(work, connection) {
-    sqlite.exec('savepoint work');
-    try {
-      const result = await work(connection);
-      sqlite.exec('release work');
-      return { result };
-    } catch (error) {
-      // After a full disk SQLite has already rolled everything back.
-      if (!sqlite.inTransaction) throw error;
-      sqlite.exec('rollback to work; release work');
-      return { error };
-    }
-  }
-
-  async function commit(group, connection) {
-    sqlite.exec('begin immediate');
-    try {
-      for (const entry of group) entry.outcome = await attempt(entry.work, connection);
-      sqlite.exec('commit');
-    } finally {
-      if (sqlite.inTransaction) sqlite.exec('rollback');
-    }
-  }
-
-  async function flush() {
-    const group = waiting;
-    waiting = [];
-    try {
-      await kysely.connection().execute((connection) => commit(group, connection));
-    } catch (error) {
-      for (const entry of group) entry.outcome = { error };
-    }
-    for (const { outcome, resolve, reject } of group) {
-      if (outcome.error) reject(outcome.error);
-      else resolve(outcome.result);
-    }
-  }
-
-  return (work) =>
-    new Promise((resolve, reject) => {
-      if (waiting.push({ work, resolve, reject }) === 1) setImmediate(flush);
-    });
-}
-
-export function openSqlite({ dataDir, create }) {
+export function openSqlite({ dataDir, create, log }) {
   const file = join(dataDir, 'survey-feedback.db');
   if (create) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   else if (!existsSync(file)) throw new OperatorError(`There is no database at ${file}`);
@@ -79,16 +33,16 @@ export function openSqlite({ dataDir, create }) {
   sqlite.pragma('synchronous = FULL'); // WAL's default does not sync each commit.
   sqlite.pragma('foreign_keys = ON');
   sqlite.pragma('secure_delete = FAST');
-  sqlite.pragma('cache_size = -32000');
+  sqlite.pragma('cache_size = -8000');
   sqlite.pragma('temp_store = MEMORY'); // Each write's savepoint keeps a journal there.
-  sqlite.pragma('wal_autocheckpoint = 10000'); // Intake rewrites the same pages again and again.
+  const checkpoints = createCheckpoints(sqlite, log);
 
   const statements = new LRUCache({
     maxSize: 500_000,
     sizeCalculation: (_statement, text) => text.length,
     memoMethod: (text) => sqlite.prepare(text),
   });
-  const database = { prepare: (text) => statements.memo(text), close: () => sqlite.close() };
+  const database = { prepare: (text) => statements.memo(text) };
   const kysely = new Kysely({ dialect: new Dialect({ database }) });
 
   /** One prepared statement, run for each row. */
@@ -113,7 +67,7 @@ export function openSqlite({ dataDir, create }) {
     insertRows,
     terms: sqliteTerms,
     location: file,
-    transaction: groupCommits(kysely, sqlite),
+    transaction: groupCommits(kysely, sqlite, checkpoints.afterCommit),
     send: (_trx, query) => query.execute(),
     // One writer runs at a time, so there is nothing more to lock.
     lockRow: (query) => query,
@@ -136,6 +90,6 @@ export function openSqlite({ dataDir, create }) {
     linkProcesses: async () => null,
     // One step, so that the running server's writes cannot keep restarting the copy.
     backup: (target) => sqlite.backup(target, { progress: ({ totalPages }) => totalPages }),
-    close: () => kysely.destroy().finally(database.close),
+    close: checkpoints.closeDatabase,
   };
 }
