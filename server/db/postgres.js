@@ -107,8 +107,6 @@ async function insertRows(trx, table, rows, onConflict) {
   return rows.length;
 }
 
-const terms = postgresTerms(insertRows);
-
 const isUnavailable = (error) =>
   /^(08|53|57P|25006|E(?!RR_)[A-Z_]+$)/.test(error.code) ||
   /^(Connection terminated|Client has encountered a connection error|timeout exceeded)/.test(
@@ -132,6 +130,7 @@ export function openPostgres({ databaseUrl, log }) {
     onConnect: (client) => client.query(PLANNER_SETTINGS),
   });
   const kysely = new Kysely({ dialect: new Dialect({ pool }) });
+  const terms = postgresTerms({ kysely, insertRows, log });
 
   return {
     kysely,
