@@ -2,7 +2,6 @@ import cors from '@fastify/cors';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import helmet from 'helmet';
 import { accountRoutes } from '../accounts/routes.js';
 import { alertRoutes } from '../alerts/routes.js';
 import { integrationRoutes } from '../chat/routes.js';
@@ -17,15 +16,8 @@ import { acceptJson, acceptJsonAndForms } from './bodies.js';
 import { errorHandler, validateWith } from './errors.js';
 import { health } from './replies.js';
 import { addRoutes } from './routing.js';
+import { SECURITY_HEADERS } from './security-headers.js';
 import { serveWebApp } from './web-app.js';
-
-// Built once: Fastify's own plugin for helmet builds it again for every request.
-const setSecurityHeaders = helmet({
-  // A phone on the same network loads the app over plain HTTP, which an upgrade would blank.
-  contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
-  crossOriginResourcePolicy: { policy: 'cross-origin' },
-  strictTransportSecurity: { includeSubDomains: false },
-});
 
 const API_DESCRIPTION = {
   openapi: '3.1.0',
@@ -39,6 +31,11 @@ const healthRoute = {
   access: 'public',
   reply: { 200: health },
   handler: () => ({ status: 'ok' }),
+};
+
+const withHeaders = (headers) => (_request, reply, done) => {
+  reply.headers(headers);
+  done();
 };
 
 export async function buildApp(services, webRoot) {
@@ -62,19 +59,14 @@ export async function buildApp(services, webRoot) {
   });
   acceptJson(app);
 
-  app.addHook('onRequest', (request, reply, done) =>
-    setSecurityHeaders(request.raw, reply.raw, done),
-  );
+  app.addHook('onRequest', withHeaders(SECURITY_HEADERS));
   await app.register(swagger, { openapi: API_DESCRIPTION, transform: jsonSchemaTransform });
   app.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger());
   await serveWebApp(app, webRoot);
 
   await app.register(async (api) => {
     // One member's data must not stay in a shared browser's or a proxy's cache.
-    api.addHook('onRequest', (_request, reply, done) => {
-      reply.header('cache-control', 'no-store');
-      done();
-    });
+    api.addHook('onRequest', withHeaders({ 'cache-control': 'no-store' }));
     addRoutes(api, services, [
       healthRoute,
       ...accountRoutes(services),

@@ -2,9 +2,11 @@ import { isUtf8 } from 'node:buffer';
 import { unescapeBuffer } from 'node:querystring';
 import { malformed } from '../problems.js';
 
+const decoder = new TextDecoder();
+
 function textOf(bytes) {
   if (!isUtf8(bytes)) throw malformed('The body must be encoded as UTF-8');
-  return new TextDecoder().decode(bytes);
+  return decoder.decode(bytes);
 }
 
 /** An empty body counts as none, as clients send their usual Content-Type without one. */
