@@ -25,13 +25,17 @@ export async function judgeTimedRule(tx, row, state, responses) {
   return findings;
 }
 
-/** Call this before the responses are stored, and `raiseAlerts` after. */
-export async function judgeResponses(tx, responses) {
-  const siteIds = [...new Set(responses.map((response) => response.siteId))];
-  const rows = await selectEnabledRules(tx)
+/** The rows of the rules that may cover these intake records. */
+export function loadRules(tx, inputs) {
+  const siteIds = [...new Set(inputs.map((input) => input.siteId ?? null))];
+  return selectEnabledRules(tx)
     .where((eb) => eb('siteId', 'is', null).or('siteId', 'in', siteIds))
     .orderBy('number')
     .execute();
+}
+
+/** Call this before the responses are stored, and `raiseAlerts` after. */
+export async function judgeResponses(tx, rows, responses) {
   const scoreRules = rows.filter((row) => !(row.type in JUDGES)).map(toRule);
   const findings = responses.flatMap((response) => judgeScoreRules(tx, scoreRules, response));
   const timed = rows

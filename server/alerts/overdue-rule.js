@@ -5,7 +5,7 @@ import { plural } from '../../domain/text.js';
 import { columnOf, nameOf } from '../db/names.js';
 import { inOrderAfter } from '../db/paging.js';
 
-const TICKETS_PER_STEP = 200;
+const TICKETS_PER_STEP = 50;
 
 function describeOverdue(rule, ticket) {
   const { id: ticketId, number, title, surveyId, surveyName, kind, siteId, siteName } = ticket;

@@ -11,28 +11,31 @@ const distinct = (values) => [...new Set(values.filter(Boolean))];
 const rowsWhereIn = (query, column, values) =>
   values.length > 0 ? query.where(column, 'in', values).execute() : [];
 
-/** Loads, once for a whole batch, the surveys and sites that its records are checked against. */
-export async function loadAdmission(tx, inputs) {
+/** Maps each intake key in a batch of records to its survey. */
+export async function loadSurveys(tx, inputs) {
   const keys = distinct(inputs.map((input) => input.intakeKey));
-  const siteIds = distinct(inputs.map((input) => input.siteId));
-  const [surveys, sites] = await allFinished([
-    rowsWhereIn(tx.select('surveys').select(SURVEY_COLUMNS), 'intakeKey', keys),
-    rowsWhereIn(tx.select('sites').select(['id', 'name', 'archived']), 'id', siteIds),
-  ]);
-  const surveyOf = new Map(surveys.map((survey) => [survey.intakeKey, survey]));
-  const siteOf = new Map(sites.map((site) => [site.id, site]));
+  const surveys = await rowsWhereIn(tx.select('surveys').select(SURVEY_COLUMNS), 'intakeKey', keys);
+  return new Map(surveys.map((survey) => [survey.intakeKey, survey]));
+}
 
+/** Loads, once for a whole batch, the sites that its records are checked against. */
+export async function loadAdmission(tx, inputs, surveyOf) {
+  const siteIdsOf = (some) => distinct(some.map((input) => input.siteId));
   const restricted = inputs.filter((input) => surveyOf.get(input.intakeKey)?.listsSites);
   const surveyIds = distinct(restricted.map((input) => surveyOf.get(input.intakeKey).id));
-  const links = await rowsWhereIn(
-    tx.select('survey_sites').select(['surveyId', 'siteId']).where('surveyId', 'in', surveyIds),
-    'siteId',
-    distinct(restricted.map((input) => input.siteId)),
-  );
+  const [sites, links] = await allFinished([
+    rowsWhereIn(tx.select('sites').select(['id', 'name', 'archived']), 'id', siteIdsOf(inputs)),
+    rowsWhereIn(
+      tx.select('survey_sites').select(['surveyId', 'siteId']).where('surveyId', 'in', surveyIds),
+      'siteId',
+      siteIdsOf(restricted),
+    ),
+  ]);
+  const siteOf = new Map(sites.map((site) => [site.id, site]));
   const listed = new Set(links.map((link) => `${link.surveyId} ${link.siteId}`));
 
   /** The record's site, or null for none. Throws if the survey does not take the record. */
-  function admit(survey, { score, siteId }) {
+  return function admit(survey, { score, siteId }) {
     if (survey.archived) throw invalid('intakeKey', 'The survey of this intakeKey is archived');
     const { label, minScore, maxScore } = SURVEY_KINDS[survey.kind];
     if (score < minScore || score > maxScore) {
@@ -45,7 +48,5 @@ export async function loadAdmission(tx, inputs) {
     }
     if (site.archived) throw invalid('siteId', 'The site of this siteId is archived');
     return site;
-  }
-
-  return { surveyOf, admit };
+  };
 }

@@ -1,10 +1,11 @@
 import { fold } from '../../domain/keywords.js';
-import { judgeResponses, raiseAlerts } from '../alerts/evaluate.js';
+import { judgeResponses, loadRules, raiseAlerts } from '../alerts/evaluate.js';
+import { allFinished } from '../db/all-finished.js';
 import { describeRequest, openRequestLog } from '../db/requests.js';
 import { newRisingId } from '../ids.js';
 import { countScores } from '../kpis/counts.js';
 import { Problem } from '../problems.js';
-import { loadAdmission, unknownKey } from './admission.js';
+import { loadAdmission, loadSurveys, unknownKey } from './admission.js';
 import { toResponse } from './queries.js';
 import { indexResponses } from './search.js';
 
@@ -47,8 +48,8 @@ const toRow = ({ id, seq, surveyId, siteId, score, comment, answers, ticketId, r
   receivedAt,
 });
 
-async function saveResponses(tx, responses) {
-  const findings = await judgeResponses(tx, responses);
+async function saveResponses(tx, rules, responses) {
+  const findings = await judgeResponses(tx, rules, responses);
   const rows = responses.map(toRow);
   await tx.insert('responses', rows);
   await indexResponses(tx, rows);
@@ -63,9 +64,13 @@ async function saveResponses(tx, responses) {
  * record's outcome, `{ id, repeated }` or a Problem, so that a bad one fails no other.
  */
 export async function storeResponses(tx, inputs) {
-  const { surveyOf, admit } = await loadAdmission(tx, inputs);
+  const surveyOf = await loadSurveys(tx, inputs);
   const requests = inputs.map((input) => requestOf(surveyOf.get(input.intakeKey), input));
-  const requestLog = await openRequestLog(tx, requests.filter(Boolean));
+  const [admit, requestLog, rules] = await allFinished([
+    loadAdmission(tx, inputs, surveyOf),
+    openRequestLog(tx, requests.filter(Boolean)),
+    loadRules(tx, inputs),
+  ]);
   const responses = [];
 
   function accept(input, request) {
@@ -87,7 +92,7 @@ export async function storeResponses(tx, inputs) {
       throw error;
     }
   });
-  if (responses.length > 0) await saveResponses(tx, responses);
+  if (responses.length > 0) await saveResponses(tx, rules, responses);
   await requestLog.save();
   return outcomes;
 }

@@ -5,8 +5,8 @@ export const belongsTo = (column, table, key = 'id') =>
 
 export const orgColumn = (text) => `"orgId" ${text} not null references organisations (id)`;
 
-/** For a busy table whose key to its parent row already vouches for the organisation. */
-const inheritedOrgColumn = (text) => `"orgId" ${text} not null`;
+/** For the tables that grow with each answer, where every foreign key slows intake. */
+const bareOrgColumn = (text) => `"orgId" ${text} not null`;
 
 const accounts = ({ text, compact }) => [
   `create table organisations (
@@ -72,7 +72,7 @@ const accounts = ({ text, compact }) => [
   )`,
   `create index reset_codes_by_member on reset_codes ("orgId", "memberId")`,
   `create table requests (
-    ${orgColumn(text)},
+    ${bareOrgColumn(text)},
     "requestKey" ${text} not null,
     fingerprint ${text} not null,
     "recordId" ${text} not null,
@@ -117,7 +117,7 @@ const sitesAndSurveys = ({ text, compact }) => [
 
 const responses = ({ text }) => [
   `create table responses (
-    ${inheritedOrgColumn(text)},
+    ${bareOrgColumn(text)},
     seq bigint not null,
     id ${text} not null,
     "surveyId" ${text} not null,
@@ -140,7 +140,7 @@ const responses = ({ text }) => [
   `create index responses_by_time on responses ("orgId", "receivedAt", seq)`,
 ];
 
-const countColumns = (text) => `${orgColumn(text)},
+const countColumns = (text) => `${bareOrgColumn(text)},
     generation integer not null,
     day integer not null,
     source ${text} not null,
@@ -195,7 +195,7 @@ const tickets = ({ text, appendOnly }) => [
   `create index tickets_by_site on tickets ("orgId", "siteId", done, position)`,
   `create index tickets_by_age on tickets ("orgId", done, "createdAt", number)`,
   `create table ticket_events (
-    ${inheritedOrgColumn(text)},
+    ${bareOrgColumn(text)},
     id ${text} not null,
     seq bigint not null,
     "ticketId" ${text} not null,
