@@ -5,8 +5,9 @@ import { unknownKey } from './admission.js';
 import { storeResponses } from './store.js';
 
 const MAX_BATCH = 200;
+const BURST = 8;
 
-/** A transaction costs much the same for few records as for many, so it waits while more pour in. */
+/** A transaction costs much the same for few records as for many, so in a burst it waits for more. */
 async function whileGrowing(inputs) {
   for (let seen = -1; inputs.length > seen; await nextTurn()) seen = inputs.length;
 }
@@ -14,6 +15,7 @@ async function whileGrowing(inputs) {
 /** Records that arrive while their organisation is being written to share its next transaction. */
 export function createIntake(database) {
   const openBatches = new Map();
+  const inBurst = new Set();
   // A key never moves between organisations. Whether it still works is checked when storing.
   const organisationOfKey = new LRUCache({
     max: 10_000,
@@ -27,11 +29,13 @@ export function createIntake(database) {
     openBatches.set(orgId, batch);
     const store = (tx) => {
       close();
+      if (batch.inputs.length >= BURST) inBurst.add(orgId);
+      else inBurst.delete(orgId);
       return storeResponses(tx, batch.inputs);
     };
-    batch.outcomes = whileGrowing(batch.inputs)
-      .then(() => database.write(orgId, store))
-      .finally(close);
+    const write = () => database.write(orgId, store);
+    const written = inBurst.has(orgId) ? whileGrowing(batch.inputs).then(write) : write();
+    batch.outcomes = written.finally(close);
     return batch;
   }
 

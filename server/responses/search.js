@@ -10,6 +10,8 @@ import { factTerm, keywordNeeds, textTerms } from '../db/terms.js';
 // to begin with, and `step` in any later scan. A site with under `fewAtSite` is scanned at once.
 const WITH_TEXT = { first: 1200, step: 10_000, fewAtSite: 2000 };
 const WITHOUT_TEXT = { first: 25_000, step: 50_000, fewAtSite: 20_000 };
+// The index takes many rows far more cheaply than few. It may lag by less than the `first` scan.
+const INDEXED_TOGETHER = 256;
 const MAX_INDEX_STEP = 1_200_000;
 const MIN_CANDIDATES = 1000;
 const SCANNED_PER_LOOK_UP = 50;
@@ -17,13 +19,25 @@ const SCANNED_PER_LOOK_UP = 50;
 const ANY_SURVEY = '';
 const ALL_SCORES = scoresOf('nps');
 
+const within = (query, { after, through }) =>
+  query.where('seq', '>', after).where('seq', '<=', through);
+
 const siteTerm = (orgId, siteId) => factTerm(orgId, 'site', siteId);
 // One term for the three, so that a mix which never occurs is ruled out without reading anything.
 const scoreTerm = (orgId, surveyId, score, hasComment) =>
   factTerm(orgId, 'score', surveyId, score, hasComment);
 
-export function indexResponses(tx, rows) {
-  const { orgId } = tx;
+/** Indexes the runs that the organisation's latest `count` responses have completed. */
+export async function indexResponses(tx, count) {
+  const { orgId, organisation } = tx;
+  const endOfRuns = (seq) => seq - (seq % INDEXED_TOGETHER);
+  const after = endOfRuns(organisation.lastResponseSeq - count);
+  const through = endOfRuns(organisation.lastResponseSeq);
+  if (after === through) return;
+  const rows = await within(tx.select('responses'), { after, through })
+    .select(['seq', 'surveyId', 'siteId', 'score', 'hasComment', 'searchText'])
+    .orderBy('seq')
+    .execute();
   const entries = rows.map(({ seq, surveyId, siteId, score, hasComment, searchText }) => ({
     key: seq,
     terms: [
@@ -32,7 +46,7 @@ export function indexResponses(tx, rows) {
       ...(siteId ? [siteTerm(orgId, siteId)] : []),
     ],
   }));
-  return tx.addTerms('response_terms', entries);
+  await tx.addTerms('response_terms', entries);
 }
 
 function factNeeds(orgId, { surveyId = ANY_SURVEY, siteId, scores, flags }) {
@@ -52,8 +66,7 @@ async function likelySeqs(db, filter, range) {
   return (await db.keysWith('response_terms', needs, range, max))?.reverse();
 }
 
-const newestIn = (query, { after, through }) =>
-  query.where('seq', '>', after).where('seq', '<=', through).orderBy('seq', 'desc');
+const newestIn = (query, range) => within(query, range).orderBy('seq', 'desc');
 
 async function scan(query, { after, through }, step, wanted) {
   const rows = [];

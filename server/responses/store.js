@@ -50,13 +50,12 @@ const toRow = ({ id, seq, surveyId, siteId, score, comment, answers, ticketId, r
 
 async function saveResponses(tx, rules, responses) {
   const findings = await judgeResponses(tx, rules, responses);
-  const rows = responses.map(toRow);
-  await tx.insert('responses', rows);
-  await indexResponses(tx, rows);
+  await tx.insert('responses', responses.map(toRow));
   await countScores(tx, tx.organisation, tx.organisation.lastReceivedAt, responses);
   tx.changeOrganisation({ lastReceivedAt: responses.at(-1).receivedAt });
   for (const response of responses) tx.announce('response:new', toResponse(response));
   await raiseAlerts(tx, findings);
+  await indexResponses(tx, responses.length);
 }
 
 /**

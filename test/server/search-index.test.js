@@ -134,3 +134,18 @@ test('tickets deep in a list are found in list order, by their present title', a
     }
   }
 });
+
+test('every response is found, wherever its batch ended and however far back it lies', async () => {
+  const admin = await server.signUp();
+  const { intakeKey } = await addSurvey(admin);
+  const marked = [];
+  for (const size of [255, 1, 1, 254, 2, 600, 167, 256, 1, 255, 900]) {
+    const record = (index) => ({
+      intakeKey,
+      score: 9,
+      comment: index === 0 || index === size - 1 ? 'Marked' : null,
+    });
+    marked.unshift(...(await store(admin, times(size, record))).filter(({ comment }) => comment));
+    assert.deepEqual(idsOf(await admin.all('/responses', { q: 'marked' })), idsOf(marked));
+  }
+});
