@@ -9,22 +9,30 @@ const OUTSIDE_SERVER = {
   regex: '^(\\.\\./)+(mobile|scripts|test|bench)/',
   message: 'The installed server holds only server/ and domain/.',
 };
-const DRIVERS = {
-  regex: '^(pg|better-sqlite3|@socket\\.io/postgres-adapter)(/|$)',
-  message: 'Only server/db knows which engine runs.',
+const ENGINES = {
+  regex: '^(pg|better-sqlite3|kysely|@socket\\.io/postgres-adapter)(/|$)|/db/(sqlite|postgres)/',
+  message: 'Only server/db knows which engine runs, or writes raw SQL.',
 };
-const ROUTES = {
-  regex: '[/-]routes\\.js$',
-  message: 'Imports point one way: routes, operations, queries, db.',
-};
-const OPERATIONS = {
-  ...ROUTES,
-  regex: '^\\.(?!.*(/domain/|/db/|/(queries|search|columns|problems|time)\\.js$))',
-};
+const ROUTES = { regex: '/routes\\.js$', message: 'Only app.js assembles routes.' };
+const ASSEMBLY = '(app|start|commands|job-kinds|rebuild)\\.js$';
+
+/** The server's folders. Each imports only from those before it. */
+const LAYERS = [
+  ...['db', 'http', 'jobs', 'sites', 'surveys', 'kpis', 'responses', 'alerts', 'tickets'],
+  ...['rules', 'intake', 'chat', 'accounts', 'erasing', 'realtime'],
+];
+function layersAbove(layer) {
+  const allowed = ['\\.\\.', 'domain', ...LAYERS.slice(0, LAYERS.indexOf(layer))].join('|');
+  return {
+    regex: `^(\\.\\./)+((?!(${allowed})/)[^/]+/|${ASSEMBLY})`,
+    message: `Imports point one way: ${LAYERS.join(' < ')}.`,
+  };
+}
 const UNSCOPED_QUERIES = [
   ...['selectFrom', 'insertInto', 'updateTable', 'deleteFrom', 'mergeInto', 'replaceInto'],
   ...['innerJoin', 'leftJoin', 'rightJoin', 'fullJoin', 'crossJoin'],
   ...['innerJoinLateral', 'leftJoinLateral', 'crossJoinLateral'],
+  ...['clearWhere', 'using', 'withRecursive', 'modifyFront', 'modifyEnd'],
 ].map((property) => ({
   property,
   message: 'Outside server/db, use the organisation-bound handle, which cannot miss its filter.',
@@ -60,23 +68,19 @@ export default defineConfig([
     files: ['server/**'],
     ignores: ['server/db/**'],
     rules: {
-      ...noImports(OUTSIDE_SERVER, DRIVERS, ROUTES),
+      ...noImports(OUTSIDE_SERVER, ENGINES),
       'no-restricted-properties': ['error', ...UNSCOPED_QUERIES],
     },
   },
-  { files: ['server/http/**', 'server/**/*routes.js'], rules: noImports(OUTSIDE_SERVER, DRIVERS) },
-  {
-    files: ['server/**/*queries.js'],
-    rules: noImports(OUTSIDE_SERVER, DRIVERS, ROUTES, OPERATIONS),
-  },
-  {
-    files: ['server/db/**'],
-    rules: noImports(OUTSIDE_SERVER, {
-      regex:
-        '^(\\.\\./)+(http|realtime|accounts|sites|surveys|responses|kpis|alerts|tickets|chat)/',
-      message: 'The database layer knows no feature.',
-    }),
-  },
+  ...LAYERS.map((layer) => ({
+    files: [`server/${layer}/**`],
+    rules: noImports(
+      OUTSIDE_SERVER,
+      ROUTES,
+      layersAbove(layer),
+      ...(layer === 'db' ? [] : [ENGINES]),
+    ),
+  })),
 
   {
     files: ['mobile/**/*.{js,jsx}'],

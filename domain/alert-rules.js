@@ -1,4 +1,4 @@
-import { HOUR_MS } from './calendar.js';
+import { DAY_MS, HOUR_MS } from './calendar.js';
 import { SURVEY_KINDS } from './kpi.js';
 import { LIMITS } from './limits.js';
 
@@ -25,6 +25,7 @@ export const skipsCsat = (rule) =>
 
 export const scoreRuleFires = (rule, response) =>
   response.score < rule.threshold &&
+  response.lateByMs <= DAY_MS &&
   ruleCovers(rule, response) &&
   !(response.kind === 'csat' && skipsCsat(rule));
 
@@ -35,7 +36,8 @@ export const scoreRuleFires = (rule, response) =>
 export function stepKpiRule(rule, { firedAt = null, recovered = true }, value, now) {
   if (value === null) return { fires: false, firedAt, recovered };
   if (value >= rule.threshold) return { fires: false, firedAt, recovered: true };
-  const rested = firedAt === null || now - firedAt >= rule.windowHours * HOUR_MS;
+  // A firing that a wrong clock dated far ahead must not silence the rule until then.
+  const rested = firedAt === null || Math.abs(now - firedAt) >= rule.windowHours * HOUR_MS;
   return recovered && rested
     ? { fires: true, firedAt: now, recovered: false }
     : { fires: false, firedAt, recovered };

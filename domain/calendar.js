@@ -44,6 +44,18 @@ export const isDay = (text) =>
   !Number.isNaN(dayNumber(text)) &&
   dayFromNumber(dayNumber(text)) === text;
 
+// A query string turns an offset's unescaped plus into a space.
+const INSTANT = /^(.{10})[T ](\d\d:\d\d)(?:(:\d\d)(?:[.,](\d+))?)? ?(?:Z|([+ -])(\d\d):?(\d\d)?)$/i;
+
+/** The time that ISO 8601 text with an offset names, or NaN. */
+export function parseInstant(text) {
+  const [, day, minute, second = ':00', fraction = '', sign, hours = '00', minutes = '00'] =
+    INSTANT.exec(text) ?? [];
+  if (!isDay(day)) return NaN;
+  const offset = `${sign === '-' ? '-' : '+'}${hours}:${minutes}`;
+  return Date.parse(`${day}T${minute}${second}.${fraction.padEnd(3, '0').slice(0, 3)}${offset}`);
+}
+
 /** The day's first millisecond. Found by search, as some zones skip or repeat midnight. */
 export function startOfDay(day, timeZone) {
   const minute = 60_000;

@@ -1,4 +1,4 @@
-import { dayAt } from './calendar.js';
+import { addDays, isDay, parseInstant, startOfDay } from './calendar.js';
 import { containsKeywords } from './keywords.js';
 import { SURVEY_KINDS } from './kpi.js';
 import { LIMITS } from './limits.js';
@@ -6,18 +6,27 @@ import { oneLine, shorten } from './text.js';
 
 const isSet = (value) => value !== undefined && value !== null;
 
+/** The filter's days or instants as `start <= answeredAt < end`. */
+export const timeSpanOf = ({ from, to }, timeZone) => ({
+  ...(from && { start: isDay(from) ? startOfDay(from, timeZone) : parseInstant(from) }),
+  ...(to && { end: isDay(to) ? startOfDay(addDays(to, 1), timeZone) : parseInstant(to) + 1 }),
+});
+
 /** The feed's filter, for one response. The server's SQL is tested against this. */
 export function matchesResponseFilter(response, filter, timeZone) {
-  const { surveyId, siteId, minScore, maxScore, from, to, hasComment, q } = filter;
+  const { surveyId, siteId, minScore, maxScore, hasComment, q, inAnswers } = filter;
+  const { start = -Infinity, end = Infinity } = timeSpanOf(filter, timeZone);
+  const answeredAt = Date.parse(response.answeredAt);
+  const searched = [response.comment, ...(inAnswers ? Object.values(response.answers) : [])];
   return (
     (!surveyId || response.surveyId === surveyId) &&
     (!siteId || response.siteId === siteId) &&
     (!isSet(minScore) || response.score >= minScore) &&
     (!isSet(maxScore) || response.score <= maxScore) &&
-    (!from || dayAt(response.receivedAt, timeZone) >= from) &&
-    (!to || dayAt(response.receivedAt, timeZone) <= to) &&
+    answeredAt >= start &&
+    answeredAt < end &&
     (!isSet(hasComment) || (response.comment !== null) === hasComment) &&
-    (!q || containsKeywords(response.comment, q))
+    (!q || containsKeywords(searched.join('\n'), q))
   );
 }
 
@@ -43,3 +52,9 @@ export function ticketDraftFor(response) {
     responseId: response.id,
   };
 }
+
+/** What a ticket says once the response that it may have quoted is erased. */
+export const ERASED_WORDING = {
+  title: 'Ticket about an erased response',
+  description: 'The response that this ticket was made from has been erased.',
+};

@@ -1,6 +1,6 @@
 import { PRIORITY_LABELS, STATUS_LABELS } from './tickets.js';
 
-export const EVENT_KINDS = ['created', 'comment', 'status', 'priority', 'assign', 'edit'];
+export const EVENT_KINDS = ['created', 'comment', 'status', 'priority', 'assign', 'edit', 'erase'];
 export const PLATFORM_NAMES = { chatA: 'Mattermost', chatB: 'Matrix' };
 export const PLATFORMS = Object.keys(PLATFORM_NAMES);
 
@@ -9,9 +9,10 @@ export const authorOf = (event) => event.authorName ?? 'An alert rule';
 const changed = (field, labels, { from, to }) =>
   `changed the ${field} from ${labels[from]} to ${labels[to]}`;
 
+// A wording is null once it is erased, or where the reader may not see it.
 const EDITS = {
-  title: ({ to }) => `changed the title to “${to}”`,
-  description: ({ to }) => (to ? 'changed the description' : 'removed the description'),
+  title: ({ to }) => (to === null ? 'changed the title' : `changed the title to “${to}”`),
+  description: ({ to }) => (to === '' ? 'removed the description' : 'changed the description'),
   siteId: ({ to, toName }) => (to ? `changed the site to ${toName}` : 'removed the site'),
 };
 
@@ -23,7 +24,11 @@ const ACTIONS = {
   assign: ({ to, toName, fromName }) =>
     to ? `assigned the ticket to ${toName}` : `unassigned ${fromName}`,
   edit: (event) => EDITS[event.text](event),
+  erase: () => 'erased the response',
 };
 
 /** Who did what, for the timeline and for chat. It holds people's text, so show it as text. */
 export const describeEvent = (event) => `${authorOf(event)} ${ACTIONS[event.kind](event)}`;
+
+/** Whether the event changed a ticket's title or description. */
+export const isRewording = ({ kind, text }) => kind === 'edit' && text !== 'siteId';

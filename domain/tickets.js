@@ -42,13 +42,14 @@ export function listPosition({ priority, status, number }) {
 export const searchableTitle = ({ number, title }) => `#${number} ${title}`;
 
 export function matchesTicketFilter(ticket, filter, viewer) {
-  const { segment = 'open', siteId, priority, assigneeId, q } = filter;
+  const { segment = 'open', siteId, priority, assigneeId, responseId, q } = filter;
   return (
     isDone(ticket.status) === (segment === 'resolved') &&
     (segment !== 'mine' || ticket.assigneeId === viewer.userId) &&
     (!siteId || ticket.siteId === siteId) &&
     (!priority || ticket.priority === priority) &&
     (!assigneeId || ticket.assigneeId === assigneeId) &&
+    (!responseId || ticket.responseId === responseId) &&
     containsKeywords(searchableTitle(ticket), q)
   );
 }

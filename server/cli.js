@@ -37,6 +37,10 @@ program
   .description('copy the SQLite database to a new file, even while the server runs')
   .argument('<FILE>')
   .action(run('backUp'));
+program
+  .command('rebuild')
+  .description('recompute the counts and search terms from the stored answers')
+  .action(run('rebuild'));
 
 try {
   await program.parseAsync();

@@ -3,8 +3,12 @@ import { resolve } from 'node:path';
 import { email as emailField } from '../domain/inputs/accounts.js';
 import { issueResetCode } from './accounts/codes.js';
 import { openDatabase } from './db/database.js';
+import { JOB_KINDS } from './job-kinds.js';
+import { finishJobs } from './jobs/runner.js';
 import { createLog } from './log.js';
 import { OperatorError } from './problems.js';
+import { createProgress } from './progress.js';
+import { startRebuild } from './rebuild.js';
 import { readSettings } from './settings.js';
 
 const STOP_LIMIT_MS = 20_000;
@@ -12,7 +16,7 @@ const STOP_LIMIT_MS = 20_000;
 export async function serve() {
   const settings = readSettings(process.env);
   const { startServer } = await import('./start.js');
-  const server = await startServer(settings);
+  const server = await startServer(settings, { progress: createProgress() });
   for (const signal of ['SIGTERM', 'SIGINT']) {
     process.on(signal, async () => {
       // A client that never finishes its request must not keep the server up.
@@ -66,4 +70,21 @@ export const backUp = (file) =>
       refuse(error);
     }
     console.log(`Backup: ${target}`);
+  });
+
+export const rebuild = () =>
+  withDatabase(async (database) => {
+    if (!database.isUpToDate) {
+      throw new OperatorError(
+        'This database is from an earlier release. Start the server to upgrade it.',
+      );
+    }
+    for (const { id } of await database.lookups.organisationsWithoutJob('rebuild')) {
+      await database.write(id, startRebuild);
+    }
+    const progress = createProgress();
+    await finishJobs({ database, jobKinds: JOB_KINDS }, 'rebuild', (...far) =>
+      progress('Rebuilding', ...far),
+    );
+    console.log('Counts and search terms are rebuilt.');
   });

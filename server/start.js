@@ -1,13 +1,16 @@
 import { fileURLToPath } from 'node:url';
-import { keepSweeping, sweepRules } from './alerts/sweep.js';
+import { confirmMember, identify } from './accounts/sessions.js';
+import { buildApp } from './app.js';
 import { startChatSync } from './chat/sync.js';
 import { openDatabase } from './db/database.js';
-import { buildApp } from './http/app.js';
 import { createRateLimits } from './http/rate-limits.js';
+import { JOB_KINDS } from './job-kinds.js';
+import { finishJobs, keepRunningJobs } from './jobs/runner.js';
 import { createLog } from './log.js';
 import { OperatorError } from './problems.js';
 import { createBus } from './realtime/bus.js';
 import { startSockets } from './realtime/sockets.js';
+import { keepSweeping, sweepRules } from './rules/sweep.js';
 
 const WEB_BUILD = fileURLToPath(new URL('../mobile/dist', import.meta.url));
 const IDLE_CHECK_MS = 50;
@@ -32,17 +35,20 @@ async function drain(app) {
 }
 
 export async function startServer(settings, options = {}) {
-  const { clock = () => Date.now(), webRoot = WEB_BUILD } = options;
+  const { clock = () => Date.now(), webRoot = WEB_BUILD, progress = () => {} } = options;
   const log = createLog(settings.logLevel);
   const bus = createBus(log);
   const database = await openDatabase(settings, {
     create: true,
     clock,
     log,
+    progress,
     onCommit: bus.publish,
   });
   const limits = createRateLimits(settings.rateLimits);
-  const services = { settings, clock, log, bus, database, limits };
+  const sessions = { identify, confirmMember };
+  const services = { settings, clock, log, bus, database, limits, sessions, jobKinds: JOB_KINDS };
+  await finishJobs(services, 'upgrade', (...far) => progress('Counting and indexing', ...far));
   const app = await buildApp(services, webRoot);
   const sockets = await startSockets(app.server, services);
 
@@ -61,6 +67,7 @@ export async function startServer(settings, options = {}) {
     throw error;
   });
   database.lead('rule sweep', (signal) => keepSweeping(services, signal));
+  database.lead('jobs', (signal) => keepRunningJobs(services, signal));
   startChatSync(services);
 
   return {

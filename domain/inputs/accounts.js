@@ -1,10 +1,10 @@
 import { LIMITS } from '../limits.js';
 import { ROLES } from '../roles.js';
 import { lengthOf } from '../text.js';
-import { choice, flag, optional, record, string, text, timeZone } from './fields.js';
+import { choice, flag, name as named, optional, record, string, text, timeZone } from './fields.js';
 
-const name = text('Name', LIMITS.personName);
-const organisationName = text('Organisation name', LIMITS.organisationName);
+const name = named('Name', LIMITS.personName);
+const organisationName = named('Organisation name', LIMITS.organisationName);
 
 export const email = text('Email', LIMITS.email)
   .trim()
@@ -46,6 +46,10 @@ export const profileChanges = record({
   error: 'Current password is required',
 });
 
-export const organisationChanges = record({ name: organisationName, timeZone }).partial();
+export const organisationChanges = record({
+  name: organisationName,
+  timeZone,
+  wait: flag('wait').describe('false answers a change of zone at once, with its job'),
+}).partial();
 
 export const roleInput = record({ role: choice('Role', ROLES) });

@@ -1,7 +1,7 @@
 // Each input's rules are declared once, here and in the files beside this one, for the app's forms
 // and the server's routes alike. Every message is a sentence that a form can show.
 import * as z from 'zod';
-import { isDay, isTimeZone } from '../calendar.js';
+import { isDay, isTimeZone, parseInstant } from '../calendar.js';
 import { LIMITS } from '../limits.js';
 import { isBlank, lengthOf, plural, storable } from '../text.js';
 
@@ -28,6 +28,12 @@ export const text = (label, max) =>
     error: `${label} is required`,
     abort: true,
   });
+
+export const name = (label, max) =>
+  z.preprocess(
+    (value) => (typeof value === 'string' ? storable(value).trim() : value),
+    text(label, max),
+  );
 
 export const id = (label) => text(label, LIMITS.id);
 
@@ -63,8 +69,21 @@ export function wholeNumber(label, min, max) {
   return z.preprocess(numberFromText, z.int({ error }).min(min, { error }).max(max, { error }));
 }
 
-export const day = (label) =>
-  string(label).refine(isDay, `${label} must be a date such as 2026-03-29`);
+const AN_INSTANT = 'a time with its offset, such as 2026-03-29T14:30:00+01:00';
+const isInstant = (value) => !Number.isNaN(parseInstant(value));
+
+export const instant = (label) =>
+  z
+    .string({ error: missingOr(label, AN_INSTANT) })
+    .trim()
+    .refine(isInstant, `${label} must be ${AN_INSTANT}`)
+    .transform(parseInstant);
+
+export const dayOrInstant = (label) =>
+  string(label).refine(
+    (value) => isDay(value) || isInstant(value),
+    `${label} must be a date such as 2026-03-29, or ${AN_INSTANT}`,
+  );
 
 export const timeZone = text('Time zone', LIMITS.id)
   .trim()

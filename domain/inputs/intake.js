@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits.js';
 import { storable } from '../text.js';
-import { id, nullable, number, optionalText, record, requestId } from './fields.js';
+import { id, instant, nullable, number, optionalText, record, requestId } from './fields.js';
 
 const scalar = z.union([z.string(), z.number(), z.boolean()]);
 
@@ -10,6 +10,7 @@ const answer = z.union([scalar, z.array(scalar), z.null()], {
   error: 'Each answer must be text, a number, true or false',
 });
 
+/** Gives `[question, answer]` pairs. */
 const answers = z
   .record(z.string(), answer, { error: 'answers must map each question to its answer' })
   .refine(
@@ -17,11 +18,9 @@ const answers = z
     `A response can have at most ${LIMITS.answers} answers`,
   )
   .transform((given) =>
-    Object.fromEntries(
-      Object.entries(given)
-        .filter(([, value]) => value !== null)
-        .map(([question, value]) => [storable(question), storable([value].flat().join(', '))]),
-    ),
+    Object.entries(given)
+      .filter(([, value]) => value !== null)
+      .map(([question, value]) => [storable(question), storable([value].flat().join(', '))]),
   );
 
 // A browser submits each line break as two characters, though its length limit counted one.
@@ -37,5 +36,6 @@ export const intakeInput = record({
   comment: nullable(comment),
   siteId: nullable(id('siteId').trim()),
   answers: nullable(answers),
+  answeredAt: nullable(instant('answeredAt')),
   requestId,
 });

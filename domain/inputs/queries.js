@@ -5,7 +5,7 @@ import { PRIORITIES, SEGMENTS } from '../tickets.js';
 import {
   blankAs,
   choice,
-  day,
+  dayOrInstant,
   id,
   optional,
   optionalText,
@@ -42,10 +42,11 @@ export const responseQuery = pageQuery.extend({
   siteId,
   minScore: optional(wholeNumber('Lowest score', 0, 10)),
   maxScore: optional(wholeNumber('Highest score', 0, 10)),
-  from: optional(day('From')),
-  to: optional(day('To')),
+  from: optional(dayOrInstant('From')),
+  to: optional(dayOrInstant('To')),
   hasComment: optional(yesOrNo('hasComment')),
   q,
+  inAnswers: optional(yesOrNo('inAnswers')),
 });
 
 export const ticketQuery = pageQuery.extend({
@@ -53,6 +54,7 @@ export const ticketQuery = pageQuery.extend({
   siteId,
   priority: optional(choice('priority', PRIORITIES)),
   assigneeId: optional(id('assigneeId')),
+  responseId: optional(id('responseId')),
   q,
 });
 

@@ -1,6 +1,6 @@
 import { LIMITS } from '../limits.js';
-import { flag, record, requestId, text } from './fields.js';
+import { flag, name, record, requestId } from './fields.js';
 
-export const siteInput = record({ name: text('Name', LIMITS.siteName), requestId });
+export const siteInput = record({ name: name('Name', LIMITS.siteName), requestId });
 
 export const siteChanges = siteInput.extend({ archived: flag('archived') }).partial();

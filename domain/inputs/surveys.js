@@ -2,10 +2,10 @@ import * as z from 'zod';
 import { KINDS } from '../kpi.js';
 import { LIMITS } from '../limits.js';
 import { plural } from '../text.js';
-import { choice, flag, id, record, requestId, text } from './fields.js';
+import { choice, flag, id, name, record, requestId } from './fields.js';
 
 export const surveyInput = record({
-  name: text('Name', LIMITS.surveyName),
+  name: name('Name', LIMITS.surveyName),
   kind: choice('Kind', KINDS),
   siteIds: z
     .array(id('Site'), { error: 'siteIds must be a list of site ids' })

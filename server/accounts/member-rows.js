@@ -1,5 +1,7 @@
-import { nameColumns, rowById } from '../db/names.js';
-import { conflict, notFound } from '../problems.js';
+import { announceChange } from '../announcements.js';
+import { nameColumns } from '../db/names.js';
+import { rowById } from '../db/rows.js';
+import { fieldProblem, notFound } from '../problems.js';
 
 const EMAIL_TAKEN = 'This email already has an account';
 
@@ -14,6 +16,7 @@ export async function addMember(tx, { id, name, email, passwordHash, role }) {
   Object.assign(row, { orgId: tx.orgId, pushEnabled: 1, joinedAt: tx.now });
   await tx.insert('member_ids', [{ id }]);
   const added = await tx.insert('members', [row], (clash) => clash.column('email').doNothing());
-  if (!added) throw conflict(EMAIL_TAKEN, { email: EMAIL_TAKEN });
+  if (!added) throw fieldProblem('email_taken', 'email', EMAIL_TAKEN);
+  announceChange(tx, 'members');
   return row;
 }

@@ -1,19 +1,26 @@
+import { announceAccessChange, announceChange } from '../announcements.js';
 import { nameColumns, pageByName } from '../db/names.js';
-import { conflict, invalid } from '../problems.js';
-import { unassignOpenTickets } from '../tickets/change.js';
+import { invalid, Problem } from '../problems.js';
+import { unassignOpenTickets } from '../tickets/unassign.js';
 import { withdrawCodesIssuedBy } from './codes.js';
 import { getMemberRow } from './member-rows.js';
 import { hashPassword, passwordMatches } from './passwords.js';
 import { toMember } from './records.js';
-import { announceAccessChange, replacePassword } from './sessions.js';
+import { replacePassword } from './sessions.js';
 
 export const listMembers = (db, page) =>
-  pageByName(db.select('members').selectAll(), page, toMember);
+  pageByName(db.select('members').selectAll(), page, toMember, ['email']);
 
-export async function hashNewPassword(db, userId, { password, currentPassword }) {
+/** Refuses unless the body's `field` is the member's password. */
+export async function requirePassword(db, userId, body, field) {
   const { passwordHash } = await getMemberRow(db, userId);
-  if (await passwordMatches(passwordHash, currentPassword)) return hashPassword(password);
-  throw invalid('currentPassword', 'Current password is wrong');
+  if (await passwordMatches(passwordHash, body[field])) return;
+  throw invalid(field, `${field === 'password' ? 'Password' : 'Current password'} is wrong`);
+}
+
+export async function hashNewPassword(db, userId, body) {
+  await requirePassword(db, userId, body, 'currentPassword');
+  return hashPassword(body.password);
 }
 
 export async function updateProfile(
@@ -30,6 +37,7 @@ export async function updateProfile(
     .execute();
   if (passwordHash) await replacePassword(tx, row.id, passwordHash, tokenHash);
   else if (name !== undefined || pushEnabled !== undefined) announceAccessChange(tx, row.id);
+  if (name !== undefined) announceChange(tx, 'members');
   return toMember(row);
 }
 
@@ -43,7 +51,7 @@ async function stepDownAsAdmin(tx, userId) {
     .orderBy('joinedAt')
     .limit(1)
     .executeTakeFirst();
-  if (!successor) throw conflict('Transfer admin role first');
+  if (!successor) throw new Problem('last_admin', 'Transfer admin role first');
   if (tx.organisation.ownerId === userId) tx.changeOrganisation({ ownerId: successor.id });
   await withdrawCodesIssuedBy(tx, userId);
 }
@@ -54,6 +62,7 @@ export async function changeRole(tx, userId, role) {
     if (row.role === 'admin') await stepDownAsAdmin(tx, userId);
     await tx.update('members').set({ role }).where('id', '=', userId).execute();
     announceAccessChange(tx, userId);
+    announceChange(tx, 'members');
   }
   return toMember({ ...row, role });
 }
@@ -64,5 +73,6 @@ export async function removeMember(tx, userId, actor) {
   if (row.role === 'admin') await stepDownAsAdmin(tx, userId);
   await tx.remove('members').where('id', '=', userId).execute();
   announceAccessChange(tx, userId);
+  announceChange(tx, 'members');
   await unassignOpenTickets(tx, userId, actor);
 }

@@ -1,11 +1,22 @@
-import { moveCountsToZone } from '../kpis/rezone.js';
-import { toOrganisation } from './records.js';
+import { announceAccessChange, announceOrganisationChange } from '../announcements.js';
+import { startZoneChange } from '../kpis/recount.js';
 
-export async function updateOrganisation(database, orgId, { name, timeZone }) {
-  if (timeZone !== undefined) await moveCountsToZone(database, orgId, timeZone);
-  return database.write(orgId, (tx) => {
-    if (name !== undefined) tx.changeOrganisation({ name });
-    tx.announce('session:changed');
-    return toOrganisation(tx.organisation);
-  });
+/** Days are local, so a new zone takes a job that counts them again. Gives that job, if any. */
+export function updateOrganisation(tx, { name, timeZone }, { userId }) {
+  if (name !== undefined) {
+    tx.changeOrganisation({ name });
+    announceOrganisationChange(tx);
+  }
+  const isSettled = timeZone === tx.organisation.timeZone && tx.organisation.recount === null;
+  return timeZone === undefined || isSettled ? null : startZoneChange(tx, timeZone, userId);
+}
+
+/** Ends every token and code, and frees the emails, ahead of the members' rows. */
+export async function shutOutEveryone(tx) {
+  for (const table of ['sessions', 'invites', 'reset_codes']) await tx.remove(table).execute();
+  await tx
+    .update('members')
+    .set((eb) => ({ email: eb.ref('id') }))
+    .execute();
+  announceAccessChange(tx);
 }

@@ -15,5 +15,6 @@ export const toOrganisation = (row) => ({
   name: row.name,
   timeZone: row.timeZone,
   ownerId: row.ownerId,
+  erasures: row.erasures,
   createdAt: isoTime(row.createdAt),
 });

@@ -1,7 +1,9 @@
 import * as inputs from '../../domain/inputs/accounts.js';
 import { nameQuery } from '../../domain/inputs/queries.js';
-import * as replies from '../http/replies.js';
-import { forbidden } from '../problems.js';
+import { nothing, pageOf } from '../http/replies.js';
+import { waitForJob } from '../jobs/jobs.js';
+import { job } from '../jobs/replies.js';
+import { Problem } from '../problems.js';
 import { issueInvite, issueResetCode } from './codes.js';
 import {
   changeRole,
@@ -12,6 +14,7 @@ import {
 } from './members.js';
 import { updateOrganisation } from './organisation.js';
 import { toOrganisation } from './records.js';
+import * as replies from './replies.js';
 import { endSession } from './sessions.js';
 import { joinWithInvite, resetPassword, signIn, signUp } from './sign-in.js';
 
@@ -23,7 +26,9 @@ export const accountRoutes = ({ database, settings, limits }) => [
     body: inputs.signUpInput,
     reply: { 201: replies.session },
     handler: ({ body, ip, now }) => {
-      if (!settings.allowSignup) throw forbidden('Sign-up is closed here. Ask for an invite code.');
+      if (!settings.allowSignup) {
+        throw new Problem('signup_closed', 'Sign-up is closed here. Ask for an invite code.');
+      }
       return limits.authAttempt(ip, () => signUp(database, body, now));
     },
   },
@@ -55,7 +60,7 @@ export const accountRoutes = ({ database, settings, limits }) => [
     route: 'POST /auth/signout',
     summary: 'End this token',
     access: 'work',
-    reply: replies.nothing,
+    reply: nothing,
     handler: ({ write, session }) => write((tx) => endSession(tx, session)),
   },
   {
@@ -87,7 +92,7 @@ export const accountRoutes = ({ database, settings, limits }) => [
     route: 'DELETE /me',
     summary: 'Delete my data',
     access: 'work',
-    reply: replies.nothing,
+    reply: nothing,
     handler: ({ write, member }) => write((tx) => removeMember(tx, member.userId, member)),
   },
   {
@@ -95,8 +100,14 @@ export const accountRoutes = ({ database, settings, limits }) => [
     summary: "Change the organisation's name or time zone",
     access: 'administer',
     body: inputs.organisationChanges,
-    reply: { 200: replies.organisation },
-    handler: ({ member, body }) => updateOrganisation(database, member.orgId, body),
+    reply: { 200: replies.organisation, 202: job },
+    handler: async ({ db, write, member, body, reply }) => {
+      const recount = await write((tx) => updateOrganisation(tx, body, member));
+      if (recount && body.wait === false) return recount;
+      if (recount) await waitForJob(db, recount.id, member);
+      reply.code(200);
+      return toOrganisation(await database.lookups.organisationById(member.orgId));
+    },
   },
   {
     route: 'POST /invites',
@@ -111,7 +122,7 @@ export const accountRoutes = ({ database, settings, limits }) => [
     summary: 'List members by name',
     access: 'monitor',
     query: nameQuery,
-    reply: { 200: replies.pageOf(replies.member) },
+    reply: { 200: pageOf(replies.member) },
     handler: ({ db, query }) => listMembers(db, query),
   },
   {
@@ -126,7 +137,7 @@ export const accountRoutes = ({ database, settings, limits }) => [
     route: 'DELETE /members/:userId',
     summary: 'Remove a member',
     access: 'administer',
-    reply: replies.nothing,
+    reply: nothing,
     handler: ({ write, params, member }) => write((tx) => removeMember(tx, params.userId, member)),
   },
   {

@@ -1,18 +1,12 @@
 import { randomBytes } from 'node:crypto';
 import { DAY_MS } from '../../domain/calendar.js';
+import { announceAccessChange } from '../announcements.js';
 import { digest } from '../digest.js';
 import { notSignedIn } from '../problems.js';
 import { toMember, toOrganisation } from './records.js';
 
 const IDLE_LIMIT_MS = 90 * DAY_MS;
 const NOTE_USE_AFTER_MS = 600_000;
-
-/** Announced when a member's role or tokens change, so that their sockets are checked again. */
-export const ACCESS_CHANGED = 'access:changed';
-
-export const announceAccessChange = (tx, userId) => tx.announce(ACCESS_CHANGED, { userId });
-
-export const bearerToken = (headers) => /^bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1];
 
 /** Who holds this token, and the state of their organisation that reads depend on. */
 export async function identify(database, token, now) {
@@ -21,12 +15,20 @@ export async function identify(database, token, now) {
   const row = await database.lookups.sessionByTokenHash(tokenHash);
   if (!row || now - row.lastUsedAt >= IDLE_LIMIT_MS) throw notSignedIn();
   if (now - row.lastUsedAt > NOTE_USE_AFTER_MS) await noteUse(database, row.orgId, tokenHash);
-  const { timeZone, countsGeneration, lastResponseSeq, lastReceivedAt, lastTicketNumber } = row;
+  const { timeZone, countsGeneration, lastResponseSeq } = row;
   return {
     tokenHash,
     member: toMember(row),
-    organisation: { timeZone, countsGeneration, lastResponseSeq, lastReceivedAt, lastTicketNumber },
+    organisation: { timeZone, countsGeneration, lastResponseSeq },
   };
+}
+
+/** The session's member as they are under the organisation's lock, which a request waits for. */
+export async function confirmMember(tx, { tokenHash }) {
+  const holder = tx.select('sessions').select('memberId').where('tokenHash', '=', tokenHash);
+  const row = await tx.select('members').selectAll().where('id', '=', holder).executeTakeFirst();
+  if (!row) throw notSignedIn();
+  return toMember(row);
 }
 
 async function noteUse(database, orgId, tokenHash) {

@@ -1,5 +1,5 @@
 // The four ways to get a token.
-import { rowById } from '../db/names.js';
+import { rowById } from '../db/rows.js';
 import { digest } from '../digest.js';
 import { newId } from '../ids.js';
 import { invalid, wrongCredentials } from '../problems.js';

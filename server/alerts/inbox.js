@@ -1,32 +1,19 @@
-// An alert is read if it is within the member's `alertsReadThrough` or has a row in alert_reads.
+// An alert is read if it has a row in alert_reads, or the member has marked all read since. For
+// that, those who see every alert keep its last `seq`. Staff keep a round instead, because the
+// older alerts of a ticket that they get later are still new to them.
 import { LIMITS } from '../../domain/limits.js';
 import { may, maySeeTicket } from '../../domain/roles.js';
-import { getMemberRow } from '../accounts/member-rows.js';
-import { columnOf, nameOf, rowById } from '../db/names.js';
+import { announceChange } from '../announcements.js';
 import { keysetPage, NEWEST_FIRST } from '../db/paging.js';
-import { notFound } from '../problems.js';
-import { isoTime } from '../time.js';
+import { columnOf, originOf, rowById } from '../db/rows.js';
+import { notFound, notSignedIn } from '../problems.js';
+import { toAlert, toStaffAlert } from './records.js';
 
-export const toAlert = (row, readThrough = 0) => ({
-  id: row.id,
-  orgId: row.orgId,
-  ruleId: row.ruleId,
-  type: row.type,
-  message: row.message,
-  responseId: row.responseId,
-  ticketId: row.ticketId,
-  surveyId: row.surveyId,
-  surveyName: row.surveyName,
-  kind: row.kind,
-  siteId: row.siteId,
-  siteName: row.siteName,
-  firedAt: isoTime(row.firedAt),
-  read: row.seq <= readThrough || Boolean(row.readMark),
-});
+const seesAll = (viewer) => may(viewer, 'manageTickets');
 
 function visibleAlerts(db, viewer) {
   const all = db.select('alerts');
-  return may(viewer, 'manageTickets') ? all : all.where('assigneeId', '=', viewer.userId);
+  return seesAll(viewer) ? all : all.where('assigneeId', '=', viewer.userId);
 }
 
 const readMarkOf = (db, viewer) =>
@@ -36,52 +23,58 @@ const readMarkOf = (db, viewer) =>
     .where('memberId', '=', viewer.userId)
     .whereRef('alertSeq', '=', 'alerts.seq');
 
-const unreadAlerts = (db, viewer, readThrough) =>
-  visibleAlerts(db, viewer)
+const isUnread =
+  (db, viewer, { alertsReadThrough, ownAlertsReadBefore }) =>
+  (eb) =>
+    eb.and([
+      eb('seq', '>', alertsReadThrough),
+      eb('readRound', '>=', ownAlertsReadBefore).or(
+        'assigneeId',
+        'is distinct from',
+        viewer.userId,
+      ),
+      eb(readMarkOf(db, viewer), 'is', null),
+    ]);
+
+function unreadAlerts(db, viewer, marks) {
+  const unread = visibleAlerts(db, viewer)
     .select('seq')
-    .where('seq', '>', readThrough)
-    .where(readMarkOf(db, viewer), 'is', null)
-    .orderBy('seq', 'desc');
+    .where(isUnread(db, viewer, marks));
+  if (seesAll(viewer)) return unread.orderBy('seq', 'desc');
+  return unread.where('readRound', '>=', marks.ownAlertsReadBefore).orderBy('readRound', 'desc');
+}
 
 export async function listAlerts(db, page, viewer) {
-  const { alertsReadThrough } = await getMemberRow(db, viewer.userId);
+  const marks = await rowById(db, 'members', viewer.userId);
+  if (!marks) throw notSignedIn();
   const query = visibleAlerts(db, viewer)
     .selectAll()
-    .select([
-      readMarkOf(db, viewer).as('readMark'),
-      nameOf(db, 'surveys', 'alerts.surveyId').as('surveyName'),
-      columnOf(db, 'surveys', 'kind', 'alerts.surveyId').as('kind'),
-      nameOf(db, 'sites', 'alerts.siteId').as('siteName'),
-    ]);
+    .select((eb) => eb.not(isUnread(db, viewer, marks)(eb)).as('read'))
+    .select(columnOf(db, 'tickets', 'title', 'alerts.ticketId').as('ticketTitle'))
+    .select(originOf(db, 'alerts'));
   const [alerts, unread] = await Promise.all([
-    keysetPage(query, NEWEST_FIRST, page, (row) => toAlert(row, alertsReadThrough)),
-    unreadAlerts(db, viewer, alertsReadThrough).limit(LIMITS.unreadCount).execute(),
+    keysetPage(query, NEWEST_FIRST, page, seesAll(viewer) ? toAlert : toStaffAlert),
+    unreadAlerts(db, viewer, marks).limit(LIMITS.unreadCount).execute(),
   ]);
   return { ...alerts, unreadCount: unread.length };
 }
 
-function addReadMarks(tx, viewer, alerts) {
-  const marks = alerts.map(({ seq }) => ({ memberId: viewer.userId, alertSeq: seq }));
-  return tx.insert('alert_reads', marks, (clash) => clash.doNothing());
-}
+const tellOtherDevices = (tx, { userId }) => announceChange(tx, 'alerts', { memberIds: [userId] });
 
 export async function markRead(tx, id, viewer) {
   const alert = await rowById(tx, 'alerts', id);
   if (!alert || !maySeeTicket(viewer, alert)) throw notFound('Alert');
-  await addReadMarks(tx, viewer, [alert]);
+  const mark = { memberId: viewer.userId, alertSeq: alert.seq };
+  const isNew = await tx.insert('alert_reads', [mark], (clash) => clash.doNothing());
+  if (isNew) tellOtherDevices(tx, viewer);
 }
 
 export async function markAllRead(tx, viewer) {
-  const { id, alertsReadThrough } = await getMemberRow(tx, viewer.userId);
-  // Staff mark only what they can see, so the alerts of a ticket they get later are still new.
-  if (!may(viewer, 'manageTickets')) {
-    await addReadMarks(tx, viewer, await unreadAlerts(tx, viewer, alertsReadThrough).execute());
-    return;
-  }
-  await tx
-    .update('members')
-    .set({ alertsReadThrough: tx.organisation.lastAlertSeq })
-    .where('id', '=', id)
-    .execute();
-  await tx.remove('alert_reads').where('memberId', '=', id).execute();
+  const marks = seesAll(viewer)
+    ? { alertsReadThrough: tx.organisation.lastAlertSeq }
+    : { ownAlertsReadBefore: tx.next('lastReadRound') };
+  await tx.update('members').set(marks).where('id', '=', viewer.userId).execute();
+  if (seesAll(viewer))
+    await tx.remove('alert_reads').where('memberId', '=', viewer.userId).execute();
+  tellOtherDevices(tx, viewer);
 }

@@ -1,10 +1,11 @@
 import { LIMITS } from '../../domain/limits.js';
 import { isBlank, oneLine, shorten, storable } from '../../domain/text.js';
-import { rowById } from '../db/names.js';
+import { rowById } from '../db/rows.js';
 import { digest } from '../digest.js';
+import { CHAT_QUEUED } from '../tickets/chat-queue.js';
 import { recordEvents } from '../tickets/events.js';
 import { CHANNEL_TAKEN } from './integrations.js';
-import { CHAT_QUEUED, finishAttempt, firstInLine } from './outbox.js';
+import { finishAttempt, firstInLine } from './outbox.js';
 import {
   findMessage,
   forgetThread,

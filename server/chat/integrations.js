@@ -1,8 +1,9 @@
 import { HOUR_MS } from '../../domain/calendar.js';
 import { PLATFORM_NAMES, PLATFORMS } from '../../domain/ticket-events.js';
+import { announceChange } from '../announcements.js';
 import { readCursor, toPage } from '../db/paging.js';
 import { newCode } from '../ids.js';
-import { conflict, invalid, notFound, Problem } from '../problems.js';
+import { fieldProblem, invalid, notFound, Problem } from '../problems.js';
 import { abandonAttempt, countWaiting, newMessageKey } from './outbox.js';
 import { PlatformError, UnusableChannel } from './platform-api.js';
 import { botOn, isSetUp } from './platforms.js';
@@ -17,7 +18,7 @@ const isPlatform = (value) => PLATFORMS.includes(value);
 
 function asProblem(error) {
   if (error instanceof UnusableChannel) throw invalid('channelRef', error.message);
-  throw error instanceof PlatformError ? new Problem(502, error.message) : error;
+  throw error instanceof PlatformError ? new Problem('chat_failed', error.message) : error;
 }
 
 /** What an admin can do with their organisation's channels. `db` is bound to that organisation. */
@@ -95,35 +96,39 @@ export function createIntegrations({ settings, database, clock, log }) {
     await removeWhere(tx, 'chat_threads', { platform });
     await removeWhere(tx, 'chat_messages', { platform });
     await abandonAttempt(tx, platform);
+    announceChange(tx, 'integrations');
     return before;
   }
 
-  async function save(db, platform, channelRef) {
+  async function save({ db, write }, platform, channelRef) {
     mustExist(platform);
     if (!isSetUp(settings.chat[platform])) throw invalid('channelRef', whatIsMissing(platform));
     const { channelId, cursor } = await bot(platform).enter(channelRef).catch(asProblem);
     const owner = await ownerOfChannel(platform, channelId);
-    if (owner && owner !== db.orgId) throw conflict(CHANNEL_TAKEN, { channelRef: CHANNEL_TAKEN });
-    const before = await database.write(db.orgId, (tx) =>
-      store(tx, { platform, channelId, channelRef, cursor }),
-    );
+    if (owner && owner !== db.orgId)
+      throw fieldProblem('channel_taken', 'channelRef', CHANNEL_TAKEN);
+    const before = await write((tx) => store(tx, { platform, channelId, channelRef, cursor }));
     if (before && before.channelId !== channelId) await leave(before);
     return describe(db, platform);
   }
 
-  async function disconnect(db, platform) {
+  async function disconnect({ db, write }, platform) {
     mustExist(platform);
     const before = await getIntegration(db, platform);
-    await database.write(db.orgId, (tx) => removeWhere(tx, 'integrations', { platform }));
+    await write((tx) => {
+      announceChange(tx, 'integrations');
+      return removeWhere(tx, 'integrations', { platform });
+    });
     if (before) await leave(before);
   }
 
   async function sendTest(db, platform) {
     mustExist(platform);
-    if (!isSetUp(settings.chat[platform])) throw conflict(whatIsMissing(platform));
+    if (!isSetUp(settings.chat[platform]))
+      throw new Problem('chat_not_set_up', whatIsMissing(platform));
     const { connected, channelId, haltReason } = (await getIntegration(db, platform)) ?? {};
-    if (!connected) throw conflict('Connect a channel first');
-    if (haltReason) throw new Problem(502, haltReason);
+    if (!connected) throw new Problem('chat_not_connected', 'Connect a channel first');
+    if (haltReason) throw new Problem('chat_failed', haltReason);
     const message = testMessage(await database.lookups.organisationById(db.orgId));
     await bot(platform)
       .send({ channelId, key: newMessageKey(), ...message })
@@ -131,5 +136,5 @@ export function createIntegrations({ settings, database, clock, log }) {
     return describe(db, platform);
   }
 
-  return { list, save, disconnect, sendTest };
+  return { list, save, disconnect, leave, sendTest };
 }

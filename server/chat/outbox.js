@@ -1,40 +1,18 @@
 // Events wait here, in order, as ids. Only the first in line for a platform is ever being sent.
+import { countRows, rowById } from '../db/rows.js';
 import { newId } from '../ids.js';
-import { rowById } from '../db/names.js';
 import { getIntegration, rememberMessage, removeWhere, rowWith, updateWhere } from './queries.js';
-
-export const CHAT_QUEUED = 'chat:queued';
 
 const NO_ATTEMPT = { attemptKey: null, attemptCursor: null, attemptOpensThread: null };
 
 export const newMessageKey = () => newId('m', 20);
-
-/** Queues new ticket events for each connected platform but the one that they came from. */
-export async function queueForChat(tx, eventRows) {
-  const connected = await tx
-    .select('integrations')
-    .select('platform')
-    .where('connected', '=', 1)
-    .execute();
-  for (const { platform } of connected) {
-    const entries = eventRows
-      .filter(({ source }) => source !== platform)
-      .map(({ id, seq }) => ({ platform, seq, eventId: id }));
-    if (await tx.insert('chat_outbox', entries)) tx.announce(CHAT_QUEUED, { platform });
-  }
-}
 
 const outboxOf = (db, platform) => db.select('chat_outbox').where('platform', '=', platform);
 
 export const firstInLine = (db, platform) =>
   outboxOf(db, platform).selectAll().orderBy('seq').limit(1).executeTakeFirst();
 
-export async function countWaiting(db, platform) {
-  const { count } = await outboxOf(db, platform)
-    .select((eb) => eb.fn.countAll().as('count'))
-    .executeTakeFirstOrThrow();
-  return count;
-}
+export const countWaiting = (db, platform) => countRows(outboxOf(db, platform));
 
 export const maySend = (integration) => Boolean(integration?.connected && !integration.haltReason);
 

@@ -1,3 +1,5 @@
+import { announceChange } from '../announcements.js';
+
 const matching = (query, values) => query.where((eb) => eb.and(values));
 
 export const rowWith = (db, table, values) =>
@@ -11,8 +13,11 @@ export const removeWhere = (tx, table, values) => matching(tx.remove(table), val
 export const getIntegration = (db, platform) => rowWith(db, 'integrations', { platform });
 
 /** Changes nothing if the organisation has moved to another channel since `integration` was read. */
-export const updateIntegration = (tx, { platform, channelId }, changes) =>
-  updateWhere(tx, 'integrations', { platform, channelId }, changes);
+export function updateIntegration(tx, { platform, channelId }, changes) {
+  if (Object.keys(changes).some((column) => column !== 'cursor'))
+    announceChange(tx, 'integrations');
+  return updateWhere(tx, 'integrations', { platform, channelId }, changes);
+}
 
 /** Sets one column of an integration, without a write if it has that value already. */
 export async function note(database, integration, column, value) {
@@ -21,6 +26,14 @@ export async function note(database, integration, column, value) {
     updateIntegration(tx, integration, { [column]: value }),
   );
 }
+
+/** Gives the channels that the organisation had. */
+export const disconnectAll = (tx) =>
+  tx
+    .update('integrations')
+    .set({ connected: 0, connectCode: null, codeExpiresAt: null })
+    .returning(['platform', 'channelId'])
+    .execute();
 
 export const findMessage = (db, platform, remoteId) =>
   rowWith(db, 'chat_messages', { platform, remoteId });

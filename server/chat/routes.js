@@ -1,6 +1,7 @@
 import { channelInput } from '../../domain/inputs/integrations.js';
 import { pageQuery } from '../../domain/inputs/queries.js';
-import { integration, nothing, pageOf } from '../http/replies.js';
+import { nothing, pageOf } from '../http/replies.js';
+import { integration } from './replies.js';
 import { createIntegrations } from './integrations.js';
 
 export function integrationRoutes(services) {
@@ -20,14 +21,14 @@ export function integrationRoutes(services) {
       access: 'administer',
       body: channelInput,
       reply: { 200: integration },
-      handler: ({ db, params, body }) => integrations.save(db, params.platform, body.channelRef),
+      handler: (call) => integrations.save(call, call.params.platform, call.body.channelRef),
     },
     {
       route: 'DELETE /integrations/:platform',
       summary: 'Disconnect the channel, dropping any messages that wait for it',
       access: 'administer',
       reply: nothing,
-      handler: ({ db, params }) => integrations.disconnect(db, params.platform),
+      handler: (call) => integrations.disconnect(call, call.params.platform),
     },
     {
       route: 'POST /integrations/:platform/test',

@@ -1,8 +1,9 @@
+import { CHAT_QUEUED } from '../tickets/chat-queue.js';
 import { selectTickets } from '../tickets/queries.js';
-import { getEvent } from '../tickets/timeline.js';
+import { getEvent, withoutEarlierWording } from '../tickets/timeline.js';
 import { pause } from '../time.js';
 import { createLanes } from './lanes.js';
-import { beginAttempt, CHAT_QUEUED, finishAttempt, firstInLine, maySend } from './outbox.js';
+import { beginAttempt, finishAttempt, firstInLine, maySend } from './outbox.js';
 import { PlatformError, ThreadGone } from './platform-api.js';
 import { forgetThread, getIntegration, note } from './queries.js';
 import { createTurns } from './turns.js';
@@ -25,8 +26,8 @@ export async function keepSending({ database, bus, log }, { platform, bot, signa
   }
 
   async function send(db, { eventId, ticketId, ...address }) {
-    const event = await getEvent(db, eventId);
     const ticket = await selectTickets(db).where('id', '=', ticketId).executeTakeFirstOrThrow();
+    const event = withoutEarlierWording(await getEvent(db, eventId), ticket);
     const message = address.thread ? threadUpdate(event) : threadOpening(ticket, event);
     try {
       return await bot.send({ ...address, ...message });

@@ -1,22 +1,20 @@
-import { OperatorError } from '../problems.js';
+import { OperatorError, Problem } from '../problems.js';
 import { pause } from '../time.js';
 import { createChatLookups } from './chat-lookups.js';
 import { createLookups } from './lookups.js';
-import { migrate, requireKnownSchema } from './migrate.js';
-import { openPostgres } from './postgres.js';
+import { hasLatestSchema, migrate } from './migrate.js';
+import { openPostgres } from './postgres/engine.js';
 import { readScope, writeScope } from './scope.js';
-import { openSqlite } from './sqlite.js';
+import { openSqlite } from './sqlite/engine.js';
 
 const JOB_RETRY_MS = 1000;
 
-async function openEngine({ databaseUrl, dataDir }, create, log) {
+async function openEngine({ databaseUrl, dataDir }, { create, log, progress }) {
   let engine;
   try {
-    engine = databaseUrl
-      ? openPostgres({ databaseUrl, log })
-      : openSqlite({ dataDir, create, log });
-    await (create ? migrate(engine) : requireKnownSchema(engine));
-    return engine;
+    engine = databaseUrl ? openPostgres({ databaseUrl, log }) : openSqlite({ dataDir, create });
+    if (create) await migrate(engine, progress);
+    return { engine, isUpToDate: create || (await hasLatestSchema(engine)) };
   } catch (error) {
     await engine?.close();
     if (error instanceof OperatorError) throw error;
@@ -38,20 +36,27 @@ function createQueues() {
   return { add, finished: () => Promise.all(lastOf.values()) };
 }
 
-/** `create` also migrates; without it the database must exist. `onCommit` gets announcements. */
-export async function openDatabase(settings, { create, clock, log, onCommit = () => {} }) {
-  const engine = await openEngine(settings, create, log);
+/**
+ * `create` also migrates, and tells `progress` of an upgrade; without it the database must exist.
+ * `onCommit` gets announcements.
+ */
+export async function openDatabase(settings, options) {
+  const { clock, log, onCommit = () => {} } = options;
+  const { engine, isUpToDate } = await openEngine(settings, options);
   // Waiting here rather than on the row lock keeps one busy organisation from filling the pool.
   const writes = createQueues();
   const stopping = new AbortController();
   const jobs = [];
 
-  async function commit(orgId, work, prepare) {
+  async function commit(orgId, work, { prepare, evenIfDeleted } = {}) {
     const { result, announcements } = await engine.transaction(async (trx) => {
       await prepare?.(trx);
       const organisation = await engine
         .lockRow(trx.selectFrom('organisations').selectAll().where('id', '=', orgId))
-        .executeTakeFirstOrThrow();
+        .executeTakeFirst();
+      if (!organisation || (organisation.deletedAt && !evenIfDeleted)) {
+        throw new Problem('organisation_deleted', 'This organisation has been deleted');
+      }
       const { tx, finish } = writeScope(engine, trx, organisation, Math.floor(clock()));
       return { result: await work(tx), announcements: await finish() };
     });
@@ -65,7 +70,8 @@ export async function openDatabase(settings, { create, clock, log, onCommit = ()
       try {
         await engine.whileLeader(name, job, signal);
       } catch (err) {
-        if (!signal.aborted) log.warn({ err }, `The ${name} job stopped and will start again`);
+        if (!signal.aborted)
+          log.warn({ err }, `Background work stopped and will start again: ${name}`);
       }
       await pause(JOB_RETRY_MS, signal);
     }
@@ -73,14 +79,17 @@ export async function openDatabase(settings, { create, clock, log, onCommit = ()
 
   return {
     location: engine.location,
+    isUpToDate,
     lookups: { ...createLookups(engine.kysely), ...createChatLookups(engine.kysely) },
     read: (orgId) => readScope(engine, orgId),
 
     /** Runs `work(tx)` under the organisation's lock, and resolves once it is on disk. */
-    write: (orgId, work) => writes.add(orgId, () => commit(orgId, work)),
+    write: (orgId, work, how) => writes.add(orgId, () => commit(orgId, work, how)),
 
     createOrganisation: (row, work) =>
-      commit(row.id, work, (trx) => trx.insertInto('organisations').values(row).execute()),
+      commit(row.id, work, {
+        prepare: (trx) => trx.insertInto('organisations').values(row).execute(),
+      }),
 
     /** Keeps `job(signal)` running in exactly one process. It must end when `signal` aborts. */
     lead: (name, job) => void jobs.push(keepLeading(name, job)),

@@ -2,6 +2,11 @@
 export function createLookups(kysely) {
   const rowWhere = (table, column) => (value) =>
     kysely.selectFrom(table).selectAll().where(column, '=', value).executeTakeFirst();
+  const liveOrganisations = kysely
+    .selectFrom('organisations')
+    .select('id')
+    .where('deletedAt', 'is', null);
+  const running = kysely.selectFrom('jobs').where('state', '=', 'running');
 
   return {
     organisationById: rowWhere('organisations', 'id'),
@@ -22,9 +27,15 @@ export function createLookups(kysely) {
         .innerJoin('organisations', 'organisations.id', 'sessions.orgId')
         .selectAll('members')
         .select(['lastUsedAt', 'timeZone', 'countsGeneration', 'lastResponseSeq'])
-        .select(['lastReceivedAt', 'lastTicketNumber'])
         .where('tokenHash', '=', tokenHash)
         .executeTakeFirst(),
+
+    runningJobs: () => running.select(['orgId', 'id', 'kind', 'state', 'done', 'total']).execute(),
+
+    organisationsWithoutJob: (kind) =>
+      liveOrganisations
+        .where('id', 'not in', running.select('orgId').where('kind', '=', kind))
+        .execute(),
 
     enabledRulesOfTypes: (types) =>
       kysely
@@ -32,6 +43,7 @@ export function createLookups(kysely) {
         .select(['orgId', 'id'])
         .where('enabled', '=', 1)
         .where('type', 'in', types)
+        .where('orgId', 'in', liveOrganisations)
         .orderBy('orgId')
         .orderBy('number')
         .execute(),

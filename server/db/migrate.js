@@ -2,9 +2,10 @@ import { sql } from 'kysely';
 import { OperatorError } from '../problems.js';
 import { core } from './migrations/001-core.js';
 import { chat } from './migrations/002-chat.js';
+import { answerTimes } from './migrations/003-answer-times.js';
 
 /** Each gives SQL statements for an engine's `schema` words. A released one never changes. */
-const MIGRATIONS = [core, chat];
+const MIGRATIONS = [core, chat, answerTimes];
 
 async function appliedCount(kysely, location) {
   const { length } = await kysely.selectFrom('migrations').select('number').execute();
@@ -15,25 +16,27 @@ async function appliedCount(kysely, location) {
 }
 
 /** All or nothing, and safe for several processes to run at once. */
-export const migrate = (engine) =>
+export const migrate = (engine, progress) =>
   engine.transaction(async (trx) => {
     await engine.lockSchema(trx);
     await sql`create table if not exists migrations (number integer primary key)`.execute(trx);
     const applied = await appliedCount(trx, engine.location);
-    for (const [index, migration] of MIGRATIONS.slice(applied).entries()) {
-      for (const statement of migration(engine.schema)) await sql.raw(statement).execute(trx);
-      await trx
-        .insertInto('migrations')
-        .values({ number: applied + index + 1 })
-        .execute();
+    const statements = MIGRATIONS.slice(applied).flatMap((migration, index) => [
+      ...migration(engine.schema),
+      `insert into migrations (number) values (${applied + index + 1})`,
+    ]);
+    const show = (done) => applied > 0 && progress?.('Upgrading tables', done, statements.length);
+    for (const [index, statement] of statements.entries()) {
+      await sql.raw(statement).execute(trx);
+      show(index + 1);
     }
   });
 
-/** For commands that use a database without owning it. */
-export async function requireKnownSchema({ kysely, location }) {
+/** For commands that use a database without owning it. Refuses one that is not ours, or newer. */
+export async function hasLatestSchema({ kysely, location }) {
   const tables = await kysely.introspection.getTables();
   if (!tables.some((table) => table.name === 'migrations')) {
     throw new OperatorError(`There is no survey-feedback data in ${location}`);
   }
-  await appliedCount(kysely, location);
+  return (await appliedCount(kysely, location)) === MIGRATIONS.length;
 }

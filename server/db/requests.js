@@ -1,6 +1,7 @@
 // What makes a write with a requestId safe to repeat.
 import { digest } from '../digest.js';
-import { conflict } from '../problems.js';
+import { Problem } from '../problems.js';
+import { rowsWhereIn } from './rows.js';
 
 const withSortedKeys = (_key, value) =>
   value?.constructor === Object
@@ -16,10 +17,7 @@ export const describeRequest = (ownerId, requestId, content) => ({
 /** Loads what is known of these requests. Call `save` before the transaction ends. */
 export async function openRequestLog(tx, requests) {
   const keys = requests.map((request) => request.requestKey);
-  const rows =
-    keys.length > 0
-      ? await tx.select('requests').selectAll().where('requestKey', 'in', keys).execute()
-      : [];
+  const rows = await rowsWhereIn(tx.select('requests').selectAll(), 'requestKey', keys);
   const known = new Map(rows.map((row) => [row.requestKey, row]));
   const added = [];
 
@@ -28,7 +26,7 @@ export async function openRequestLog(tx, requests) {
     earlierRecordId({ requestKey, fingerprint }) {
       const earlier = known.get(requestKey);
       if (!earlier || earlier.fingerprint === fingerprint) return earlier?.recordId;
-      throw conflict('This requestId was already used with different content');
+      throw new Problem('request_reused', 'This requestId was already used with different content');
     },
     remember(request, recordId) {
       added.push({ ...request, recordId });

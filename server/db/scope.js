@@ -1,28 +1,32 @@
-// The only way that feature code reaches data: every query starts out bound to one organisation.
-// Names from other tables come from subqueries, which are bound in the same way, never from joins.
-import { blocksAround, blocksCovering } from './terms.js';
+// How feature code reaches data: every query starts out bound to one organisation. Names from other
+// tables come from subqueries, which are bound in the same way, never from joins.
+
+/** @typedef {ReturnType<typeof readScope>} Db One organisation's data, to read. Named `db`. */
 
 export const readScope = (engine, orgId, kysely = engine.kysely) => ({
   orgId,
   select: (table) => kysely.selectFrom(table).where(`${table}.orgId`, '=', orgId),
 
   /**
-   * The keys in `after < key <= through` whose terms meet all the needs (see terms.js), ascending.
-   * Null if there are no needs, or more than `max` keys.
+   * The keys in a search index that meet all the needs, each need by any one of its terms. Null if
+   * there are no needs, or more than `max` keys.
    */
-  async keysWith(table, needs, range, max) {
+  async keysWith(table, needs, max) {
     if (needs.length === 0) return null;
-    // Blocks cost more than they save unless they rule out most of the keys.
-    const inRange =
-      range.after > range.through / 2 ? [...needs, blocksCovering(orgId, range)] : needs;
-    const query = engine.terms.find(kysely, table, orgId, inRange, range);
+    const query = engine.terms.find(kysely, table, orgId, needs);
     const rows = await query.limit(max + 1).execute();
-    if (rows.length > max) return null;
-    return [...new Set(rows.map((row) => row.key))].sort((a, b) => a - b);
+    return rows.length > max ? null : rows.map((row) => row.key);
   },
 });
 
-/** `organisation` is the locked row. `finish` saves what was changed on it. */
+/**
+ * @typedef {Db & object} Tx One write under the organisation's lock, with the methods below. Named
+ *   `tx`. Await each statement before the next.
+ * @property {object} organisation The locked row.
+ * @property {number} now The time of everything in this write.
+ */
+
+/** `finish` saves what was changed on the organisation, and gives the announcements. */
 export function writeScope(engine, trx, organisation, now) {
   const orgId = organisation.id;
   const changes = {};
@@ -38,11 +42,9 @@ export function writeScope(engine, trx, organisation, now) {
     organisation,
     now,
     changeOrganisation,
+    removeOrganisation: () => trx.deleteFrom('organisations').where('id', '=', orgId).execute(),
     update: (table) => trx.updateTable(table).where(`${table}.orgId`, '=', orgId),
     remove: (table) => trx.deleteFrom(table).where(`${table}.orgId`, '=', orgId),
-
-    /** Runs a change whose result is not needed. If it fails, so does the transaction. */
-    send: (query) => engine.send(trx, query),
 
     /** The rows must all have the same columns. Resolves to how many were written. */
     async insert(table, rows, onConflict) {
@@ -51,14 +53,12 @@ export function writeScope(engine, trx, organisation, now) {
       return engine.insertRows(trx, table, own, onConflict);
     },
 
-    /** Puts entries, `{ key, terms }`, in a search index. */
-    addTerms(table, entries) {
-      const placed = entries.map(({ key, terms }) => ({
-        key,
-        terms: [...terms, ...blocksAround(orgId, key)],
-      }));
-      return engine.terms.add(trx, table, orgId, placed);
+    /** Puts entries, `{ key, terms }`, in a search index, in place of any with those keys. */
+    async putTerms(table, entries) {
+      if (entries.length > 0) await engine.terms.put(trx, table, orgId, entries);
     },
+
+    removeTerms: (table, keys) => engine.terms.remove(trx, table, orgId, keys),
 
     /** Counters are taken under the lock, so they have no gaps and rise in commit order. */
     next(counter) {
@@ -66,15 +66,15 @@ export function writeScope(engine, trx, organisation, now) {
       return organisation[counter];
     },
 
-    /** Heard after the commit. `alsoTo` names members who hear it whatever their role. */
-    announce(name, payload, alsoTo = []) {
-      announcements.push({ name, payload, alsoTo: alsoTo.filter(Boolean) });
+    /** Heard after the commit. See announcements.js for the audience. */
+    announce(name, payload, audience) {
+      announcements.push({ name, payload, audience });
     },
   };
 
   async function finish() {
     if (Object.keys(changes).length > 0) {
-      await tx.send(trx.updateTable('organisations').set(changes).where('id', '=', orgId));
+      await trx.updateTable('organisations').set(changes).where('id', '=', orgId).execute();
     }
     return announcements;
   }

@@ -4,8 +4,6 @@ import { keywordsOf } from '../../domain/keywords.js';
 
 const FIRST_WIDE_CHARACTER = 0x2e80; // Chinese, Japanese and Korean, and emoji.
 const MAX_QUERY_TERMS = 12;
-const BLOCK_SIZES = [2 ** 11, 2 ** 14, 2 ** 17];
-const MAX_BLOCKS = 8;
 
 /** FNV-1a, kept to 31 bits. */
 function hash(seed, text, start = 0, end = text.length) {
@@ -18,21 +16,6 @@ const saltOf = (orgId) => hash(2166136261, orgId);
 
 /** A term for a fact about a row, such as its site. Its spaces keep it apart from any text's. */
 export const factTerm = (orgId, ...fact) => hash(saltOf(orgId), ` ${fact.join(' ')}`);
-
-// Neither engine stops intersecting lists at the end of a range of keys. So a row also has a term
-// for each block of keys that it lies in, and a search needs one of the blocks of its range.
-const blockTerm = (orgId, size, key) => factTerm(orgId, 'block', size, Math.floor(key / size));
-
-export const blocksAround = (orgId, key) => BLOCK_SIZES.map((size) => blockTerm(orgId, size, key));
-
-export function blocksCovering(orgId, { after, through }) {
-  const size = BLOCK_SIZES.find((one) => through - after <= one * MAX_BLOCKS) ?? BLOCK_SIZES.at(-1);
-  const terms = [];
-  for (let key = after - (after % size); key <= through; key += size) {
-    terms.push(blockTerm(orgId, size, key));
-  }
-  return terms;
-}
 
 /**
  * The terms of folded text: each run of three characters, or of two in scripts whose words are
@@ -50,9 +33,9 @@ export function textTerms(orgId, text) {
   return [...terms];
 }
 
-/** What a text that matches `q` must have: a list of needs, each met by any one of its terms. */
-export function keywordNeeds(orgId, q) {
+/** Terms that a text which matches `q` must have. */
+export function keywordTerms(orgId, q) {
   const terms = textTerms(orgId, keywordsOf(q).join(' '));
   const count = Math.min(terms.length, MAX_QUERY_TERMS);
-  return Array.from({ length: count }, (_, n) => [terms[Math.floor((n * terms.length) / count)]]);
+  return Array.from({ length: count }, (_, n) => terms[Math.floor((n * terms.length) / count)]);
 }

@@ -1,10 +1,11 @@
 import * as z from 'zod';
 import { may } from '../../domain/roles.js';
 import { storable } from '../../domain/text.js';
-import { bearerToken, identify } from '../accounts/sessions.js';
 import { describeRequest, openRequestLog } from '../db/requests.js';
 import { forbidden, notFound } from '../problems.js';
 import { problem } from './replies.js';
+
+export const bearerToken = (headers) => /^bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1];
 
 /** Runs `work` unless the body's requestId has been seen, when `reload` gives its record. */
 async function writeOnce(tx, { request, reply, member }, work, reload) {
@@ -25,13 +26,19 @@ async function writeOnce(tx, { request, reply, member }, work, reload) {
 }
 
 /** What a handler gets. Its `db` and `write` are bound to the caller's organisation. */
-function describeCall({ database, clock }, request, reply) {
+function describeCall({ database, clock, sessions }, access, request, reply) {
   const { body, query, params, session } = request;
   if (Object.values(params).some((id) => id !== storable(id))) throw notFound('Record');
   const call = { body, query, params, reply, ip: request.ip, now: clock() };
   if (!session) return call;
   const { member, organisation } = session;
-  const write = (work) => database.write(member.orgId, work);
+  // The caller may have been removed, or given another role, while the request was on its way.
+  const write = (work) =>
+    database.write(member.orgId, async (tx) => {
+      Object.assign(member, await sessions.confirmMember(tx, session));
+      if (!may(member, access)) throw forbidden();
+      return work(tx);
+    });
   return {
     ...call,
     session,
@@ -44,11 +51,11 @@ function describeCall({ database, clock }, request, reply) {
   };
 }
 
-/** The one place where a route's token and role are checked, before its body is read. */
+/** Checks a route's token and role before its body is read. */
 const guard =
-  ({ database, clock }, access) =>
+  ({ database, clock, sessions }, access) =>
   async (request) => {
-    request.session = await identify(database, bearerToken(request.headers), clock());
+    request.session = await sessions.identify(database, bearerToken(request.headers), clock());
     if (!may(request.session.member, access)) throw forbidden();
   };
 
@@ -79,7 +86,7 @@ export function addRoutes(app, services, routes) {
       schema,
       onRequest: isPublic ? [] : [guard(services, access)],
       handler: async (request, reply) => {
-        const result = await handler(describeCall(services, request, reply.code(status)));
+        const result = await handler(describeCall(services, access, request, reply.code(status)));
         return reply.send(status === 204 ? undefined : result);
       },
     });

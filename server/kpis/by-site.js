@@ -1,4 +1,3 @@
-import { LRUCache } from 'lru-cache';
 import { kpiValue } from '../../domain/kpi.js';
 import { range } from '../../domain/range.js';
 import { NUMBER, readCursor, TEXT, toPage } from '../db/paging.js';
@@ -7,14 +6,11 @@ import { sourcesFor } from './figures.js';
 
 const NO_VALUE_RANK = 101;
 
-// No answer is ever dated before the latest one, so the totals of earlier days cannot go stale.
-const pastTotals = new LRUCache({ maxSize: 50_000, sizeCalculation: (totals) => totals.size + 10 });
-
 /** Adds the rows of `table` on these days to `totals`, which maps a site to its count and points. */
 async function addCounts(totals, { db, organisation, source }, table, days) {
   if (days.length === 0) return totals;
   const counts = countsIn(db, table, organisation)
-    .where('day', 'in', days)
+    .where('period', 'in', days)
     .where('source', '=', source)
     .where('siteId', '!=', ALL_SITES);
   for (const { siteId, count, points } of await sumsBy(counts, 'siteId')) {
@@ -25,33 +21,23 @@ async function addCounts(totals, { db, organisation, source }, table, days) {
 }
 
 /** Whole blocks where they fit, and single days at the ends. */
-async function totalsOfPastDays(series, days) {
+async function totalsBySite(series, days) {
   const [first, last] = [days[0], days.at(-1)];
-  const key = [series.db.orgId, series.organisation.countsGeneration, series.source, first, last];
-  const known = pastTotals.get(key.join());
-  if (known) return known;
   const inWholeBlock = (day) => blockOf(day) >= first && blockOf(day) + BLOCK_DAYS - 1 <= last;
   const singleDays = days.filter((day) => !inWholeBlock(day));
   const blocks = days.filter((day) => inWholeBlock(day) && day === blockOf(day));
   const totals = new Map();
   await Promise.all([
-    addCounts(totals, series, 'score_counts', singleDays),
+    addCounts(totals, series, 'day_counts', singleDays),
     addCounts(totals, series, 'block_counts', blocks),
   ]);
-  pastTotals.set(key.join(), totals);
-  return totals;
-}
-
-async function totalsBySite(series, days) {
-  const latest = localDay(series.organisation.lastReceivedAt, series.organisation);
-  const past = days.filter((day) => day < latest);
-  const totals = new Map(await totalsOfPastDays(series, past));
-  return addCounts(totals, series, 'score_counts', days.slice(past.length));
+  // Erasing leaves counts of nought behind.
+  return [...totals].filter(([, { count }]) => count > 0);
 }
 
 /** The sites that can be on the page, whatever their names: only those names are then read. */
 function contenders(totals, afterRank = -Infinity, limit) {
-  const sites = Array.from(totals, ([id, site]) => {
+  const sites = totals.map(([id, site]) => {
     const value = kpiValue(site);
     return { id, value, count: site.count, rank: value ?? NO_VALUE_RANK };
   });
@@ -76,13 +62,13 @@ export async function listSiteKpis(db, organisation, query, now) {
   const figureOf = new Map(contenders(totals, after?.[0], query.limit).map((one) => [one.id, one]));
   const sites = await db
     .select('sites')
-    .select(['id', 'name', 'nameKey'])
+    .select(['id', 'name', 'sortKey'])
     .where('id', 'in', [...figureOf.keys()])
     .execute();
   const ranked = sites
-    .map(({ id, name, nameKey }) => {
+    .map(({ id, name, sortKey }) => {
       const { value, count, rank } = figureOf.get(id);
-      return { position: [rank, nameKey, id], item: { siteId: id, siteName: name, value, count } };
+      return { position: [rank, sortKey, id], item: { siteId: id, siteName: name, value, count } };
     })
     .filter(({ position }) => !after || comparePositions(position, after) > 0)
     .sort((a, b) => comparePositions(a.position, b.position));

@@ -1,15 +1,16 @@
-// KPIs are read from score counts that intake keeps up to date, never from the responses.
-// A row counts one source (a survey, or a whole kind) at one site or all, over one local day.
-import { dayAt, dayNumber } from '../../domain/calendar.js';
+// KPIs and rule windows are read from counts, never from all the responses. A row counts one source
+// (a survey, or a whole kind) at one site or all, over one period: a local day, ten days or an hour.
+import { dayAt, dayNumber, HOUR_MS } from '../../domain/calendar.js';
 import { pointsFor, scoresOf } from '../../domain/kpi.js';
+import { tableNamed } from '../db/tables.js';
 
 export const ALL_SITES = '';
-/** Once a block of this many days is over it is summed, which keeps a site breakdown short. */
+/** Counts over this many days keep a site ranking short. */
 export const BLOCK_DAYS = 10;
-export const COUNT_TABLES = ['score_counts', 'block_counts'];
 
 export const localDay = (time, { timeZone }) => dayNumber(dayAt(time, timeZone));
-export const blockOf = (day) => day - (day % BLOCK_DAYS);
+export const blockOf = (day) => Math.floor(day / BLOCK_DAYS) * BLOCK_DAYS;
+export const hourOf = (time) => Math.floor(time / HOUR_MS);
 export const scoreColumn = (score) => `score${score}`;
 
 export const countsIn = (db, table, { countsGeneration }) =>
@@ -21,67 +22,71 @@ export const sumsBy = (counts, ...columns) =>
     .groupBy(columns)
     .execute();
 
-const KEY = ['orgId', 'generation', 'day', 'source', 'siteId'];
-const TOTALS = ['count', 'points', ...scoresOf('nps').map(scoreColumn)];
-const NO_TOTALS = Object.fromEntries(TOTALS.map((column) => [column, 0]));
+const NO_SCORES = Object.fromEntries(scoresOf('nps').map((score) => [scoreColumn(score), 0]));
 
-const addToExisting = (clash) =>
-  clash
-    .columns(KEY)
-    .doUpdateSet((eb) =>
-      Object.fromEntries(
-        TOTALS.map((total) => [
-          total,
-          eb(`score_counts.${total}`, '+', eb.ref(`excluded.${total}`)),
-        ]),
-      ),
-    );
+const TALLIES = {
+  day_counts: { periodOf: (day) => day, sources: ['surveyId', 'kind'], scores: NO_SCORES },
+  block_counts: { periodOf: blockOf, sources: ['surveyId', 'kind'] },
+  hour_counts: { periodOf: (_day, time) => hourOf(time), sources: ['surveyId'] },
+};
+export const COUNT_TABLES = Object.keys(TALLIES).map(tableNamed);
 
-async function sumBlock(tx, calendar, day) {
-  const days = countsIn(tx, 'score_counts', calendar)
-    .where('day', '>=', day)
-    .where('day', '<', day + BLOCK_DAYS)
-    .where('siteId', '!=', ALL_SITES);
-  const sums = await sumsBy(days, 'source', 'siteId');
-  const generation = calendar.countsGeneration;
-  await tx.insert(
-    'block_counts',
-    sums.map((row) => ({ ...row, generation, day })),
-  );
+function tally({ periodOf, sources, scores }, generation, dated, times) {
+  const rows = new Map();
+  for (const { response, day } of dated) {
+    const { kind, score, answeredAt } = response;
+    const period = periodOf(day, answeredAt);
+    for (const siteId of response.siteId === null ? [ALL_SITES] : [ALL_SITES, response.siteId]) {
+      for (const source of sources.map((field) => response[field])) {
+        const key = `${period} ${source} ${siteId}`;
+        const row = rows.get(key) ?? {
+          generation,
+          period,
+          source,
+          siteId,
+          count: 0,
+          points: 0,
+          ...scores,
+        };
+        rows.set(key, row);
+        row.count += times;
+        row.points += times * pointsFor(kind, score);
+        if (scores) row[scoreColumn(score)] += times;
+      }
+    }
+  }
+  return [...rows.values()];
 }
 
-/**
- * Adds responses, oldest first, to the counts of a `{ countsGeneration, timeZone }` calendar.
- * `countedUntil` is the time of the last one that it has counted, or 0.
- */
-export async function countScores(tx, calendar, countedUntil, responses) {
-  const generation = calendar.countsGeneration;
-  const rows = new Map();
-  const endedBlocks = [];
-  let time = countedUntil;
-  let day = localDay(time, calendar);
+const addingTo =
+  ({ name, key }) =>
+  (clash) => {
+    const totals = ['count', 'points', ...Object.keys(TALLIES[name].scores ?? {})];
+    const sum = (eb, total) => [total, eb(`${name}.${total}`, '+', eb.ref(`excluded.${total}`))];
+    return clash
+      .columns(['orgId', ...key])
+      .doUpdateSet((eb) => Object.fromEntries(totals.map((total) => sum(eb, total))));
+  };
 
-  function add({ kind, score }, source, siteId) {
-    const key = `${day} ${source} ${siteId}`;
-    if (!rows.has(key)) rows.set(key, { generation, day, source, siteId, ...NO_TOTALS });
-    const row = rows.get(key);
-    row.count += 1;
-    row.points += pointsFor(kind, score);
-    row[scoreColumn(score)] += 1;
+/** Counts each response `times` more, in any order, in one generation of the counts. */
+export async function countInto(tx, calendar, responses, times) {
+  const dated = responses.map((response) => ({
+    response,
+    day: localDay(response.answeredAt, calendar),
+  }));
+  for (const table of COUNT_TABLES) {
+    const rows = tally(TALLIES[table.name], calendar.countsGeneration, dated, times);
+    await tx.insert(table.name, rows, addingTo(table));
   }
+}
 
-  for (const response of responses) {
-    if (response.receivedAt !== time) {
-      const block = blockOf(day);
-      time = response.receivedAt;
-      day = localDay(time, calendar);
-      if (blockOf(day) > block) endedBlocks.push(block);
-    }
-    for (const source of [response.surveyId, response.kind]) {
-      add(response, source, ALL_SITES);
-      if (response.siteId !== null) add(response, source, response.siteId);
-    }
-  }
-  await tx.insert('score_counts', [...rows.values()], addToExisting);
-  for (const block of endedBlocks) await sumBlock(tx, calendar, block);
+/** Adds responses to the counts, or with `times` −1 takes them off. */
+export async function countResponses(tx, responses, times) {
+  await countInto(tx, tx.organisation, responses, times);
+  // A recount under way will not come back to the times that it has passed.
+  const recount = JSON.parse(tx.organisation.recount);
+  if (!recount?.position) return;
+  const [time, seq] = recount.position;
+  const isPassed = (response) => (response.answeredAt - time || response.seq - seq) <= 0;
+  await countInto(tx, recount, responses.filter(isPassed), times);
 }

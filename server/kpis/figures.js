@@ -1,7 +1,7 @@
 import { dayAt, dayFromNumber, dayNumber, daysEnding, groupDays } from '../../domain/calendar.js';
 import { KINDS, kpiChange, kpiValue, scoresOf } from '../../domain/kpi.js';
 import { range } from '../../domain/range.js';
-import { rowById } from '../db/names.js';
+import { rowById } from '../db/rows.js';
 import { ALL_SITES, countsIn, localDay, scoreColumn, sumsBy } from './counts.js';
 
 const sum = (rows, column) => rows.reduce((total, row) => total + row[column], 0);
@@ -20,9 +20,9 @@ export async function sourcesFor(db, surveyId) {
 
 // Days are listed, not given as a range, so that each row is one step in the index.
 const dailyCounts = (db, organisation, sources, days, siteId = ALL_SITES) =>
-  countsIn(db, 'score_counts', organisation)
+  countsIn(db, 'day_counts', organisation)
     .where('source', 'in', sources)
-    .where('day', 'in', days)
+    .where('period', 'in', days)
     .where('siteId', '=', siteId);
 
 export async function readKpis(db, organisation, { period, surveyId, siteId }, now) {
@@ -54,9 +54,9 @@ export async function readTrend(db, organisation, query, now) {
   const days = daysEnding(dayAt(now, organisation.timeZone), period);
   const source = (await sourcesFor(db, surveyId))(kind);
   const rows = await dailyCounts(db, organisation, [source], days.map(dayNumber), siteId)
-    .select(['day', 'count', 'points', ...scoresOf(kind).map(scoreColumn)])
+    .select(['period', 'count', 'points', ...scoresOf(kind).map(scoreColumn)])
     .execute();
-  const rowOf = new Map(rows.map((row) => [dayFromNumber(row.day), row]));
+  const rowOf = new Map(rows.map((row) => [dayFromNumber(row.period), row]));
   return {
     points: groupDays(days, interval).map((group) => ({
       date: group[0],

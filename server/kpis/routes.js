@@ -1,5 +1,6 @@
 import { kpiQuery, siteKpiQuery, trendQuery } from '../../domain/inputs/queries.js';
-import { kpis, pageOf, siteKpi, trend } from '../http/replies.js';
+import { pageOf } from '../http/replies.js';
+import { kpis, siteKpi, trend } from './replies.js';
 import { listSiteKpis } from './by-site.js';
 import { readKpis, readTrend } from './figures.js';
 

@@ -1,16 +1,10 @@
 import { Server } from 'socket.io';
 import { ABILITIES, may } from '../../domain/roles.js';
-import { ACCESS_CHANGED, bearerToken, identify } from '../accounts/sessions.js';
+import { identify } from '../accounts/sessions.js';
+import { ACCESS_CHANGED } from '../announcements.js';
+import { bearerToken } from '../http/routing.js';
 import { Problem, unavailable } from '../problems.js';
 
-/** Who hears each event, besides the members that its announcement names. */
-const AUDIENCES = {
-  'response:new': 'monitor',
-  'ticket:updated': 'manageTickets',
-  'event:new': 'manageTickets',
-  'alert:new': 'manageTickets',
-  'session:changed': 'work',
-};
 const RECHECK_MS = 60_000;
 const BACKLOG_CHECK_MS = 1000;
 const MAX_BACKLOG = 10_000;
@@ -81,23 +75,28 @@ export async function startSockets(httpServer, { database, bus, clock, log }) {
   });
   io.on('connection', (socket) => seat(socket, socket.data.member));
 
-  function changeAccess(userId) {
+  function changeAccess(orgId, userId) {
     accessChanges += 1;
     for (const socket of everySocket()) {
-      if (socket.data.member.userId !== userId) continue;
+      const { member } = socket.data;
+      if (member.orgId !== orgId || (userId && member.userId !== userId)) continue;
       unseat(socket);
       recheck(socket, { tell: true });
     }
   }
 
+  function emit(name, payload, { rooms, except = [] }) {
+    if (!rooms.some((room) => io.sockets.adapter.rooms.has(room))) return;
+    io.local.to(rooms).except(except).emit(name, payload);
+  }
+
   bus.subscribe((orgId, announcements) => {
-    for (const { name, payload, alsoTo } of announcements) {
-      if (name === ACCESS_CHANGED) changeAccess(payload.userId);
-      if (!(name in AUDIENCES)) continue;
-      const rooms = [abilityRoom(orgId, AUDIENCES[name]), ...alsoTo.map(memberRoom)];
-      if (rooms.some((room) => io.sockets.adapter.rooms.has(room))) {
-        io.local.to(rooms).emit(name, payload);
-      }
+    for (const { name, payload, audience = {} } of announcements) {
+      if (name === ACCESS_CHANGED) changeAccess(orgId, payload.userId);
+      const { ability, memberIds = [], theirPayload = payload } = audience;
+      const able = ability ? [abilityRoom(orgId, ability)] : [];
+      emit(name, payload, { rooms: able });
+      emit(name, theirPayload, { rooms: memberIds.map(memberRoom), except: able });
     }
   });
 

@@ -1,28 +1,7 @@
-import { intakeInput } from '../../domain/inputs/intake.js';
 import { responseQuery } from '../../domain/inputs/queries.js';
-import { pageOf, receipt, response } from '../http/replies.js';
-import { createIntake } from './intake.js';
+import { pageOf } from '../http/replies.js';
 import { getResponse, listResponses } from './queries.js';
-
-export function intakeRoutes({ database, limits }) {
-  const intake = createIntake(database);
-  return [
-    {
-      route: 'POST /intake',
-      summary: 'Submit a survey response, as JSON or as an HTML form',
-      access: 'public',
-      body: intakeInput,
-      reply: { 201: receipt, 200: receipt },
-      handler: async ({ body, ip, reply }) => {
-        const orgId = await intake.organisationOf(body.intakeKey);
-        await limits.intakePost(ip, body.intakeKey);
-        const { id, repeated } = await intake.submit(orgId, body);
-        if (repeated) reply.code(200);
-        return { id };
-      },
-    },
-  ];
-}
+import { response } from './replies.js';
 
 export const responseRoutes = [
   {

@@ -1,6 +1,7 @@
 import { siteQuery } from '../../domain/inputs/queries.js';
 import { siteChanges, siteInput } from '../../domain/inputs/sites.js';
-import { pageOf, site } from '../http/replies.js';
+import { pageOf } from '../http/replies.js';
+import { site } from './replies.js';
 import { createSite, getSite, listSites, updateSite } from './sites.js';
 
 export const siteRoutes = [

@@ -1,6 +1,8 @@
-import { nameColumns, pageByName, rowById } from '../db/names.js';
+import { announceChange } from '../announcements.js';
+import { nameColumns, pageByName } from '../db/names.js';
+import { rowById } from '../db/rows.js';
 import { newId } from '../ids.js';
-import { notFound } from '../problems.js';
+import { fieldProblem, notFound } from '../problems.js';
 
 const toSite = ({ id, orgId, name, archived }) => ({ id, orgId, name, archived: archived === 1 });
 
@@ -10,26 +12,59 @@ export async function getSite(db, id) {
   return toSite(row);
 }
 
+/** A column for a query on surveys: null for one that takes answers from any site. */
+export const listsSites = (db) =>
+  db
+    .select('survey_sites')
+    .select('siteId')
+    .whereRef('surveyId', '=', 'surveys.id')
+    .limit(1)
+    .as('listsSites');
+
 /** With a `surveyId`, only the sites that the survey takes answers for. */
 export async function listSites(db, { archived = false, surveyId, ...page }) {
   let query = db.select('sites').selectAll().where('archived', '=', Number(archived));
-  if (surveyId && (await rowById(db, 'surveys', surveyId))?.listsSites !== 0) {
+  const survey =
+    surveyId &&
+    (await db
+      .select('surveys')
+      .select(listsSites(db))
+      .where('id', '=', surveyId)
+      .executeTakeFirst());
+  if (surveyId && survey?.listsSites !== null) {
     const listed = db.select('survey_sites').select('siteId').where('surveyId', '=', surveyId);
     query = query.where('id', 'in', listed);
   }
   return pageByName(query, page, toSite);
 }
 
+async function requireFreeName(tx, id, name) {
+  const twin = await tx
+    .select('sites')
+    .select(['name', 'archived'])
+    .where('nameKey', '=', nameColumns(name).nameKey)
+    .where('id', '!=', id)
+    .limit(1)
+    .executeTakeFirst();
+  if (!twin) return;
+  const which = twin.archived ? 'An archived site' : 'Another site';
+  throw fieldProblem('name_taken', 'name', `${which} is already named “${twin.name}”`);
+}
+
 export async function createSite(tx, { name }) {
   const row = { id: newId('s'), orgId: tx.orgId, ...nameColumns(name), archived: 0 };
+  await requireFreeName(tx, row.id, name);
   await tx.insert('sites', [row]);
+  announceChange(tx, 'sites');
   return toSite(row);
 }
 
 export async function updateSite(tx, id, changes) {
   const site = await getSite(tx, id);
   const { name = site.name, archived = site.archived } = changes;
+  if (name.trim() !== site.name.trim()) await requireFreeName(tx, id, name);
   const columns = { ...nameColumns(name), archived: Number(archived) };
   await tx.update('sites').set(columns).where('id', '=', id).execute();
+  announceChange(tx, 'sites');
   return { ...site, name, archived };
 }

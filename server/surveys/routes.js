@@ -1,6 +1,7 @@
 import { archivableQuery } from '../../domain/inputs/queries.js';
 import { surveyChanges, surveyInput } from '../../domain/inputs/surveys.js';
-import { pageOf, survey, surveyWithSites } from '../http/replies.js';
+import { pageOf } from '../http/replies.js';
+import { survey, surveyWithSites } from './replies.js';
 import { createSurvey, getSurvey, listSurveys, rotateIntakeKey, updateSurvey } from './surveys.js';
 
 export const surveyRoutes = [

@@ -1,5 +1,6 @@
 import { may } from '../../domain/roles.js';
-import { nameColumns, pageByName, rowById } from '../db/names.js';
+import { announceChange } from '../announcements.js';
+import { nameColumns, pageByName } from '../db/names.js';
 import { newId } from '../ids.js';
 import { invalid, notFound, unknownId } from '../problems.js';
 import { isoTime } from '../time.js';
@@ -11,14 +12,27 @@ const toSurvey = (row, viewer) => ({
   orgId: row.orgId,
   name: row.name,
   kind: row.kind,
-  siteIds: JSON.parse(row.siteIds),
+  siteIds: row.siteIds?.split(' ') ?? [],
   ...(may(viewer, 'administer') && { intakeKey: row.intakeKey }),
   archived: row.archived === 1,
   createdAt: isoTime(row.createdAt),
 });
 
+const siteIdsOf = (db) =>
+  db
+    .select('survey_sites')
+    .select((eb) =>
+      eb.fn
+        .agg('string_agg', ['siteId', eb.val(' ')])
+        .orderBy('position')
+        .as('ids'),
+    )
+    .whereRef('surveyId', '=', 'surveys.id');
+
+const selectSurveys = (db) => db.select('surveys').selectAll().select(siteIdsOf(db).as('siteIds'));
+
 async function getSurveyRow(db, id) {
-  const row = await rowById(db, 'surveys', id);
+  const row = await selectSurveys(db).where('id', '=', id).executeTakeFirst();
   if (!row) throw notFound('Survey');
   return row;
 }
@@ -34,7 +48,7 @@ export async function getSurvey(db, id, viewer) {
 }
 
 export function listSurveys(db, { archived = false, ...page }, viewer) {
-  const query = db.select('surveys').selectAll().where('archived', '=', Number(archived));
+  const query = selectSurveys(db).where('archived', '=', Number(archived));
   return pageByName(query, page, (row) => toSurvey(row, viewer));
 }
 
@@ -42,15 +56,10 @@ async function replaceSites(tx, surveyId, givenIds) {
   const siteIds = [...new Set(givenIds)];
   const known = await sitesWith(tx, siteIds);
   if (known.length < siteIds.length) throw unknownId('siteIds', 'Site');
-  await tx
-    .update('surveys')
-    .set({ siteIds: JSON.stringify(siteIds), listsSites: Number(siteIds.length > 0) })
-    .where('id', '=', surveyId)
-    .execute();
   await tx.remove('survey_sites').where('surveyId', '=', surveyId).execute();
   await tx.insert(
     'survey_sites',
-    siteIds.map((siteId) => ({ surveyId, siteId })),
+    siteIds.map((siteId, position) => ({ surveyId, siteId, position })),
   );
 }
 
@@ -60,13 +69,12 @@ export async function createSurvey(tx, { name, kind, siteIds = [] }, viewer) {
     ...nameColumns(name),
     kind,
     intakeKey: newIntakeKey(),
-    siteIds: '[]',
-    listsSites: 0,
     archived: 0,
     createdAt: tx.now,
   };
   await tx.insert('surveys', [row]);
   await replaceSites(tx, row.id, siteIds);
+  announceChange(tx, 'surveys');
   return getSurvey(tx, row.id, viewer);
 }
 
@@ -76,10 +84,12 @@ export async function updateSurvey(tx, id, { name, kind, siteIds, archived }, vi
   if (siteIds) await replaceSites(tx, id, siteIds);
   const columns = { ...nameColumns(name), archived: Number(archived ?? row.archived) };
   await tx.update('surveys').set(columns).where('id', '=', id).execute();
+  announceChange(tx, 'surveys');
   return getSurvey(tx, id, viewer);
 }
 
 export async function rotateIntakeKey(tx, id, viewer) {
   await tx.update('surveys').set({ intakeKey: newIntakeKey() }).where('id', '=', id).execute();
+  announceChange(tx, 'surveys');
   return getSurvey(tx, id, viewer);
 }

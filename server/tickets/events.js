@@ -1,17 +1,30 @@
-import { queueForChat } from '../chat/outbox.js';
+import { isRewording } from '../../domain/ticket-events.js';
+import { ticketAudience } from '../announcements.js';
 import { newRisingId } from '../ids.js';
-import { selectEvents, toEvent } from './timeline.js';
+import { queueForChat } from './chat-queue.js';
+import { selectEvents, toEvent, withoutEarlierWording } from './timeline.js';
 
 /**
- * Every ticket change passes through here, whether from the app, a rule or chat.
+ * @typedef {object} Author Who changes a ticket.
+ * @property {string} [userId] A member.
+ * @property {string} [requestId] That member's request.
+ * @property {string} [source] A chat platform, if not the app.
+ * @property {string} [chatAuthor] The display name there.
+ */
+
+/** @type {Author} */
+export const BY_RULE = {};
+
+/**
+ * Every ticket change passes through here, whether from the app, a rule, a job or chat.
  * An entry is `{ ticket, kind, text?, from?, to? }` with `ticket` as it is after the change.
- * `author` is `{ userId, requestId? }`, `{ source, chatAuthor }`, or `{}` for a rule.
  */
 export async function recordEvents(tx, entries, author) {
   const rows = entries.map(({ ticket, kind, text = null, from = null, to = null }) => ({
     id: newRisingId('e', tx.now),
     seq: tx.next('lastEventSeq'),
     ticketId: ticket.id,
+    ticketVersion: ticket.version,
     kind,
     authorId: author.userId ?? null,
     chatAuthor: author.chatAuthor ?? null,
@@ -22,18 +35,29 @@ export async function recordEvents(tx, entries, author) {
     to,
     at: tx.now,
   }));
-  await tx.insert('ticket_events', rows);
+  // Events are permanent, so wordings, which may have to be erased, are kept beside them.
+  await tx.insert(
+    'ticket_events',
+    rows.map((row) => (isRewording(row) ? { ...row, from: null, to: null } : row)),
+  );
+  await tx.insert(
+    'ticket_wordings',
+    rows.filter(isRewording).map(({ id, ticketId, from, to }) => ({ id, ticketId, from, to })),
+  );
   await queueForChat(tx, rows);
 
   const events = (await withNames(tx, rows)).map(toEvent);
   for (const [index, event] of events.entries()) {
-    tx.announce('event:new', event, [entries[index].ticket.assigneeId]);
+    const { ticket } = entries[index];
+    const theirs = isRewording(event) ? withoutEarlierWording(event, ticket) : undefined;
+    tx.announce('event:new', event, ticketAudience([ticket.assigneeId], theirs));
   }
   return events;
 }
 
-function withNames(tx, rows) {
+async function withNames(tx, rows) {
   if (!rows.some((row) => row.authorId || row.from || row.to)) return rows;
   const ids = rows.map((row) => row.id);
-  return selectEvents(tx).where('id', 'in', ids).orderBy('seq').execute();
+  const named = await selectEvents(tx).where('id', 'in', ids).execute();
+  return named.sort((a, b) => a.seq - b.seq);
 }

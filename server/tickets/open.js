@@ -1,7 +1,11 @@
-import { referencedName, rowById } from '../db/names.js';
+import { linkAlerts } from '../alerts/store.js';
+import { ticketAudience } from '../announcements.js';
+import { referencedName } from '../db/references.js';
+import { rowById } from '../db/rows.js';
 import { newRisingId } from '../ids.js';
 import { unknownId } from '../problems.js';
-import { changeableColumns } from './columns.js';
+import { linkToTickets } from '../responses/record.js';
+import { toRow } from './columns.js';
 import { recordEvents } from './events.js';
 import { toTicket } from './queries.js';
 import { indexTickets } from './search.js';
@@ -17,17 +21,6 @@ const UNSET = {
   alertId: null,
   resolvedAt: null,
 };
-
-const toRow = (ticket) => ({
-  ...changeableColumns(ticket),
-  id: ticket.id,
-  number: ticket.number,
-  surveyId: ticket.surveyId,
-  responseId: ticket.responseId,
-  alertId: ticket.alertId,
-  createdBy: ticket.createdBy,
-  createdAt: ticket.createdAt,
-});
 
 /** Drafts have an id, and carry the names of their site and assignee. */
 export async function openTickets(tx, drafts, author) {
@@ -47,24 +40,15 @@ export async function openTickets(tx, drafts, author) {
   await tx.insert('tickets', rows);
   await indexTickets(tx, rows);
   const records = tickets.map(toTicket);
-  for (const record of records) tx.announce('ticket:updated', record, [record.assigneeId]);
+  for (const record of records) {
+    tx.announce('ticket:updated', record, ticketAudience([record.assigneeId]));
+  }
   const entries = tickets.flatMap((ticket) => [
     { ticket, kind: 'created' },
     ...(ticket.assigneeId ? [{ ticket, kind: 'assign', to: ticket.assigneeId }] : []),
   ]);
   await recordEvents(tx, entries, author);
   return records;
-}
-
-/** A response and its alerts lead to the first ticket that is made about it. */
-async function linkResponse(tx, { id: ticketId, responseId, assigneeId }) {
-  await tx.update('responses').set({ ticketId }).where('id', '=', responseId).execute();
-  await tx
-    .update('alerts')
-    .set({ ticketId, assigneeId })
-    .where('responseId', '=', responseId)
-    .where('ticketId', 'is', null)
-    .execute();
 }
 
 export async function createTicket(tx, input, member) {
@@ -85,6 +69,8 @@ export async function createTicket(tx, input, member) {
   };
   const author = { userId: member.userId, requestId: input.requestId };
   const [ticket] = await openTickets(tx, [draft], author);
-  if (response?.ticketId === null) await linkResponse(tx, ticket);
+  const isItsFirst =
+    response && (await linkToTickets(tx, [{ responseId: response.id, ticketId: ticket.id }]));
+  if (isItsFirst) await linkAlerts(tx, ticket);
   return ticket;
 }

@@ -1,6 +1,7 @@
 import { pageQuery, ticketQuery } from '../../domain/inputs/queries.js';
 import { commentInput, ticketChanges, ticketInput } from '../../domain/inputs/tickets.js';
-import { event, pageOf, ticket } from '../http/replies.js';
+import { pageOf } from '../http/replies.js';
+import { event, ticket } from './replies.js';
 import { addComment, changeTicket } from './change.js';
 import { createTicket } from './open.js';
 import { getTicket, listTickets } from './queries.js';
@@ -13,7 +14,7 @@ export const ticketRoutes = [
     access: 'work',
     query: ticketQuery,
     reply: { 200: pageOf(ticket) },
-    handler: ({ db, organisation, query, member }) => listTickets(db, organisation, query, member),
+    handler: ({ db, query, member }) => listTickets(db, query, member),
   },
   {
     route: 'POST /tickets',

@@ -2,8 +2,10 @@
 // common word needs. For a rarer one, the search index says which tickets are worth a look.
 import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import { keywordsOf } from '../../domain/keywords.js';
-import { rowsAt, valueAtRow, withKeywords } from '../db/paging.js';
-import { keywordNeeds, textTerms } from '../db/terms.js';
+import { rowsAt } from '../db/candidates.js';
+import { withKeywords } from '../db/filters.js';
+import { positionAtRow } from '../db/positions.js';
+import { keywordTerms, textTerms } from '../db/terms.js';
 
 // A query blocks the whole process on SQLite, so each covers a bounded number of tickets.
 const FIRST_STEP = 500;
@@ -12,20 +14,15 @@ const STEP = 5000;
 const MAX_CANDIDATES = 1000;
 
 export const indexTickets = (tx, rows) =>
-  tx.addTerms(
+  tx.putTerms(
     'ticket_terms',
     rows.map(({ number, searchText }) => ({ key: number, terms: textTerms(tx.orgId, searchText) })),
   );
 
 /** The list positions in the range that may match, in order; null if the index cannot tell. */
-async function likelyPositions(db, { lastTicketNumber }, q, { after, through }) {
-  const every = { after: 0, through: lastTicketNumber };
-  const numbers = await db.keysWith(
-    'ticket_terms',
-    keywordNeeds(db.orgId, q),
-    every,
-    MAX_CANDIDATES,
-  );
+async function likelyPositions(db, q, { after, through }) {
+  const needs = keywordTerms(db.orgId, q).map((term) => [term]);
+  const numbers = await db.keysWith('ticket_terms', needs, MAX_CANDIDATES);
   if (!numbers) return null;
   const tickets = await rowsAt(
     db.select('tickets').select(['number', 'position']),
@@ -40,19 +37,19 @@ const inRange = (query, { after, through }) =>
   query.where('position', '>', after).where('position', '<=', through).orderBy('position');
 
 /** The first `wanted` rows of `tickets` that match `q`, in `after < position <= through`. */
-export async function findTickets(db, organisation, tickets, q, { after, through }, wanted) {
+export async function findTickets(db, tickets, q, { after, through }, wanted) {
   if (keywordsOf(q).length === 0)
     return inRange(tickets, { after, through }).limit(wanted).execute();
-  const matching = withKeywords(tickets, 'searchText', q);
+  const matching = withKeywords(tickets, ['searchText'], q);
   const rows = [];
   for (let step = 0, from = after; from < through && rows.length < wanted; step += 1) {
     const rest = { after: from, through };
     const missing = wanted - rows.length;
     if (step > 0) await yieldToOthers();
-    const positions = step === 1 && (await likelyPositions(db, organisation, q, rest));
+    const positions = step === 1 && (await likelyPositions(db, q, rest));
     if (positions) return [...rows, ...(await rowsAt(matching, 'position', positions, missing))];
     const count = step === 0 ? FIRST_STEP : STEP;
-    from = (await valueAtRow(inRange(tickets, rest), 'position', count)) ?? through;
+    [from] = (await positionAtRow(inRange(tickets, rest), ['position'], count)) ?? [through];
     rows.push(
       ...(await inRange(matching, { ...rest, through: from })
         .limit(missing)

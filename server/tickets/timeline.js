@@ -1,6 +1,7 @@
-import { FORMER_MEMBER } from '../../domain/roles.js';
-import { nameOf } from '../db/names.js';
+import { FORMER_MEMBER, may } from '../../domain/roles.js';
+import { isRewording } from '../../domain/ticket-events.js';
 import { keysetPage, NEWEST_FIRST } from '../db/paging.js';
+import { columnOf, nameOf } from '../db/rows.js';
 import { isoTime } from '../time.js';
 import { getTicketRow } from './queries.js';
 
@@ -20,15 +21,21 @@ export const toEvent = (row) => ({
   authorName: row.chatAuthor ?? memberName(row.authorId, row.memberAuthor),
   source: row.source,
   text: row.text,
-  from: row.from,
+  from: row.fromWording ?? row.from,
   fromName: nameOfEnd(row, 'from'),
-  to: row.to,
+  to: row.toWording ?? row.to,
   toName: nameOfEnd(row, 'to'),
   requestId: row.requestId,
   at: isoTime(row.at),
 });
 
-/** Names are looked up when read, so that a former member's is nowhere to be found. */
+/** What staff and chat see of an event: never words that have been edited out of the ticket. */
+export function withoutEarlierWording(event, ticket) {
+  if (!isRewording(event)) return event;
+  return { ...event, from: null, to: event.to === ticket[event.text] ? event.to : null };
+}
+
+/** Names and wordings are looked up when read, so that they can be removed. */
 export const selectEvents = (db) =>
   db
     .select('ticket_events')
@@ -39,12 +46,22 @@ export const selectEvents = (db) =>
       nameOf(db, 'members', 'ticket_events.to').as('toMember'),
       nameOf(db, 'sites', 'ticket_events.from').as('fromSite'),
       nameOf(db, 'sites', 'ticket_events.to').as('toSite'),
+      columnOf(db, 'ticket_wordings', 'from', 'ticket_events.id').as('fromWording'),
+      columnOf(db, 'ticket_wordings', 'to', 'ticket_events.id').as('toWording'),
     ]);
 
 export const getEvent = async (db, id) =>
   toEvent(await selectEvents(db).where('id', '=', id).executeTakeFirstOrThrow());
 
 export async function listEvents(db, ticketId, page, viewer) {
-  await getTicketRow(db, ticketId, viewer);
-  return keysetPage(selectEvents(db).where('ticketId', '=', ticketId), NEWEST_FIRST, page, toEvent);
+  const ticket = await getTicketRow(db, ticketId, viewer);
+  const toRecord = may(viewer, 'manageTickets')
+    ? toEvent
+    : (row) => withoutEarlierWording(toEvent(row), ticket);
+  return keysetPage(
+    selectEvents(db).where('ticketId', '=', ticketId),
+    NEWEST_FIRST,
+    page,
+    toRecord,
+  );
 }

@@ -77,7 +77,9 @@ test('the catalogue names every field that a route takes', async () => {
   }
 });
 
-for (const [name, { roles, status = 200, id, endsSession }] of Object.entries(ROUTES)) {
+for (const [name, { roles, status = 200, id, endsSession, refusal = 403 }] of Object.entries(
+  ROUTES,
+)) {
   async function expectServed(client) {
     const reply = await call(client, await requestFor(name, ours));
     expectStatus(reply, status, client.member?.role);
@@ -93,7 +95,8 @@ for (const [name, { roles, status = 200, id, endsSession }] of Object.entries(RO
     for (const role of ['staff', 'manager', 'admin']) {
       const client = endsSession ? await ours.admin.invite(role) : ours[role];
       if (roles.includes(role)) await expectServed(client);
-      else expectRefusal(await call(client, await requestFor(name, ours)), 403, undefined, role);
+      else
+        expectRefusal(await call(client, await requestFor(name, ours)), refusal, undefined, role);
     }
   });
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { storeResponses } from '../../server/responses/store.js';
+import { storeResponses } from '../../server/intake/store.js';
 import { addSurvey } from '../support/fixtures.js';
 import { startTestServer } from '../support/server.js';
 

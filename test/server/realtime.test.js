@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { DAY_MS, HOUR_MS } from '../../domain/calendar.js';
 import { changeRole } from '../../server/accounts/members.js';
-import { storeResponses } from '../../server/responses/store.js';
+import { storeResponses } from '../../server/intake/store.js';
 import {
   addComment,
   addRule,

@@ -6,8 +6,8 @@ import fc from 'fast-check';
 import { containsKeywords, fold } from '../../domain/keywords.js';
 import { matchesResponseFilter } from '../../domain/responses.js';
 import { listPosition, matchesTicketFilter, PRIORITIES } from '../../domain/tickets.js';
-import { keywordNeeds, textTerms } from '../../server/db/terms.js';
-import { storeResponses } from '../../server/responses/store.js';
+import { keywordTerms, textTerms } from '../../server/db/terms.js';
+import { storeResponses } from '../../server/intake/store.js';
 import { newTicketId, openTickets } from '../../server/tickets/open.js';
 import { addSite, addSurvey } from '../support/fixtures.js';
 import { phrases, sometimes, WORDS } from '../support/history.js';
@@ -15,7 +15,7 @@ import { KEYWORD_CASES } from '../support/keyword-cases.js';
 import { seeded } from '../support/seeded.js';
 import { startTestServer } from '../support/server.js';
 
-const server = await startTestServer({ after });
+const server = await startTestServer({ after }, { now: '2026-03-10T12:00:00Z' });
 
 const times = (length, make) => Array.from({ length }, (_, index) => make(index));
 const idsOf = (records) => records.map(({ id }) => id);
@@ -24,7 +24,15 @@ const idsOf = (records) => records.map(({ id }) => id);
 async function store(admin, records) {
   const write = (tx) => storeResponses(tx, records);
   const outcomes = await server.database.write(admin.organisation.id, write);
-  return records.map((record, index) => ({ ...record, id: outcomes[index].id })).reverse();
+  const stored = records.map(
+    ({ answeredAt = server.clock.now(), answers = [], ...record }, index) => ({
+      ...record,
+      id: outcomes[index].id,
+      answers: Object.fromEntries(answers),
+      answeredAt: new Date(answeredAt).toISOString(),
+    }),
+  );
+  return stored.reverse().sort((a, b) => b.answeredAt.localeCompare(a.answeredAt));
 }
 
 const open = (admin, drafts) =>
@@ -44,7 +52,7 @@ test('a text has every term that a search for any part of it needs', () => {
     const q = [...whole].slice(start, start + length).join('');
     fc.pre(containsKeywords(whole, q));
     const terms = textTerms('o_1', fold(whole));
-    return keywordNeeds('o_1', q).every((need) => need.some((term) => terms.includes(term)));
+    return keywordTerms('o_1', q).every((term) => terms.includes(term));
   });
   fc.assert(property, seeded(2000));
 });
@@ -85,6 +93,10 @@ test('keywords mixed with filters page like a plain answer, whether rare or comm
       surveyId: surveys[index % 2].id,
       siteId: siteIds[index % 3] ?? null,
       score: index % 11,
+      // Ten minutes apart, but every tenth is late, among them some that the index has yet to take.
+      answeredAt: server.clock.now() - (index % 10 ? 4000 - index : (index * 37) % 4000) * 600_000,
+      answers:
+        index % 17 ? [] : [['Why', rare[index / 17] + ' and so on'.repeat(index % 2 ? 60 : 0)]],
       comment: index % 13 === 0 ? rare[index / 13] : index < 1300 ? 'common' : null,
     })),
   );
@@ -95,6 +107,9 @@ test('keywords mixed with filters page like a plain answer, whether rare or comm
     minScore: sometimes(fc.nat(10)),
     maxScore: sometimes(fc.nat(10)),
     hasComment: sometimes(fc.boolean()),
+    inAnswers: sometimes(fc.boolean()),
+    from: sometimes(fc.constantFrom('2026-02-14', '2026-02-20T10:00:00+09:00')),
+    to: sometimes(fc.constantFrom('2026-03-08', '2026-03-05T10:00:00Z')),
     limit: fc.constantFrom(20, 200),
   });
   for (const filter of [

@@ -37,12 +37,10 @@ test('the site ranking equals a recount at every page size, as answers and days 
   const survey = await addSurvey(admin);
   const sites = await together(SITES, (index) => addSite(admin, `Site ${100 + index}`));
   const posted = [];
-  let latest = 0;
 
   async function post([index, score]) {
     const siteId = sites[index].id;
-    latest = Math.max(latest, server.clock.now());
-    posted.push({ siteId, score, day: dayAt(latest, TIME_ZONE) });
+    posted.push({ siteId, score, day: dayAt(server.clock.now(), TIME_ZONE) });
     await answer(server, survey, score, { siteId });
   }
 

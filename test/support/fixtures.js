@@ -1,3 +1,5 @@
+import assert from 'node:assert/strict';
+import { eventually } from './eventually.js';
 import { expectStatus } from './http.js';
 
 export const addSite = (admin, name = 'Lobby') => admin.create('/sites', { name });
@@ -29,6 +31,22 @@ export async function answerAll(server, survey, scores, details) {
   for (const score of scores) ids.push(await answer(server, survey, score, details));
   return ids;
 }
+
+/** Waits for a job to succeed, and gives it as it ended. */
+export async function finished(member, { id }) {
+  const job = await eventually(
+    async () => {
+      const now = await member.read(`/jobs/${id}`);
+      return now.state !== 'running' && now;
+    },
+    { timeout: 120_000 },
+  );
+  assert.equal(job.state, 'done', job.message);
+  return job;
+}
+
+export const erase = async (admin, filter) =>
+  finished(admin, expectStatus(await admin.post('/responses/erase', { filter }), 202, 'Erase'));
 
 /** A new organisation with one member of each role. */
 export async function createTeam(server, details) {

@@ -51,9 +51,9 @@ export async function createHistory(server, admin, count) {
 
   async function postOne() {
     const { survey, score, ...details } = records[next++ % count];
-    const receivedAt = new Date(server.clock.now()).toISOString();
+    const answeredAt = new Date(server.clock.now()).toISOString();
     const id = await answer(server, survey, score, details);
-    posted.push({ id, surveyId: survey.id, kind: survey.kind, score, receivedAt, ...details });
+    posted.push({ id, surveyId: survey.id, kind: survey.kind, score, answeredAt, ...details });
   }
 
   return { sites, surveys, posted, postOne };

@@ -1,5 +1,5 @@
 import { newPerson } from './client.js';
-import { addRule, addSurvey } from './fixtures.js';
+import { addRule, addSurvey, answer } from './fixtures.js';
 
 const EVERYONE = ['admin', 'manager', 'staff'];
 const MANAGERS = ['admin', 'manager'];
@@ -38,6 +38,9 @@ const ruleFields = {
 };
 const surveyFields = { name: 'Stay', kind: 'nps', siteIds: [site], requestId };
 
+let sitesNamed = 0;
+const newSiteName = () => `Pool ${++sitesNamed}`;
+
 const throwawayMember = async ({ admin }) => (await admin.invite('staff')).userId;
 
 /**
@@ -56,6 +59,7 @@ export const ROUTES = {
       comment: 'Fine',
       siteId: site,
       answers: { q1: 'No' },
+      answeredAt: undefined,
       requestId,
     }),
   },
@@ -98,8 +102,10 @@ export const ROUTES = {
   'DELETE /me': { roles: EVERYONE, status: 204, endsSession: true },
   'PATCH /organisation': {
     roles: ADMINS,
-    body: () => ({ name: 'Renamed', timeZone: 'Asia/Tokyo' }),
+    body: () => ({ name: 'Renamed', timeZone: 'Asia/Tokyo', wait: undefined }),
   },
+  // A wrong password shows who gets as far as being told so.
+  'DELETE /organisation': { roles: ADMINS, status: 422, body: () => ({ password: 'not it' }) },
   'POST /invites': { roles: ADMINS, status: 201, body: () => ({ role: 'staff' }) },
   'GET /members': { roles: MANAGERS, query: { ...page, q: undefined } },
   'PATCH /members/:id': { roles: ADMINS, id: 'member', body: () => ({ role: 'staff' }) },
@@ -110,12 +116,12 @@ export const ROUTES = {
     roles: EVERYONE,
     query: { ...page, q: undefined, archived: false, surveyId: survey },
   },
-  'POST /sites': { roles: ADMINS, status: 201, body: () => ({ name: 'Pool', requestId }) },
+  'POST /sites': { roles: ADMINS, status: 201, body: () => ({ name: newSiteName(), requestId }) },
   'GET /sites/:id': { roles: EVERYONE, id: 'site' },
   'PATCH /sites/:id': {
     roles: ADMINS,
     id: 'site',
-    body: () => ({ name: 'Pool', archived: undefined, requestId }),
+    body: () => ({ name: newSiteName(), archived: undefined, requestId }),
   },
 
   'GET /surveys': { roles: MANAGERS, query: { ...page, q: undefined, archived: false } },
@@ -153,9 +159,23 @@ export const ROUTES = {
       to: '2999-12-31',
       hasComment: true,
       q: undefined,
+      inAnswers: undefined,
     },
   },
   'GET /responses/:id': { roles: MANAGERS, id: 'response' },
+  'DELETE /responses/:id': {
+    roles: ADMINS,
+    status: 204,
+    id: 'response',
+    fresh: (world) => answer(world.server, world, 9),
+  },
+  'POST /responses/erase': {
+    roles: ADMINS,
+    status: 202,
+    body: () => ({ filter: { q: 'nowhere' }, dryRun: false, requestId }),
+  },
+  // Others see only the jobs that they started, which the tests of jobs cover.
+  'GET /jobs/:id': { roles: ADMINS, id: 'job', refusal: 404 },
 
   'GET /alert-rules': { roles: ADMINS, query: page },
   'POST /alert-rules': { roles: ADMINS, status: 201, body: () => ruleFields },
@@ -178,6 +198,7 @@ export const ROUTES = {
       segment: 'open',
       siteId: site,
       assigneeId: member,
+      responseId: response,
       priority: undefined,
       q: undefined,
     },

@@ -5,6 +5,7 @@ import {
   addTicket,
   answerAll,
   createTeam,
+  erase,
   repeat,
 } from './fixtures.js';
 import { Reference, ROUTES } from './route-catalogue.js';
@@ -35,8 +36,9 @@ export async function createWorld(server, mark) {
     ticket: ticket.id,
     alert: alert.id,
     member: staff.userId,
+    job: (await erase(admin, { q: 'nowhere' })).id,
   };
-  return { ...team, ids, intakeKey: survey.intakeKey };
+  return { ...team, server, ids, intakeKey: survey.intakeKey };
 }
 
 /** The catalogue's name for an entry of the server's route table. */

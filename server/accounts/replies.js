@@ -1,0 +1,26 @@
+import * as z from 'zod';
+import { ROLES } from '../../domain/roles.js';
+import { count, flag, text, time } from '../http/replies.js';
+
+const role = z.enum(ROLES);
+
+export const member = z.strictObject({
+  userId: text,
+  orgId: text,
+  name: text,
+  email: text,
+  role,
+  pushEnabled: flag,
+  joinedAt: time,
+});
+export const organisation = z.strictObject({
+  id: text,
+  name: text,
+  timeZone: text,
+  ownerId: text,
+  erasures: count.describe('Rises when responses are erased, so that devices drop their copies'),
+  createdAt: time,
+});
+export const session = z.strictObject({ token: text, member, organisation });
+export const code = z.strictObject({ code: text, expiresAt: time });
+export const invite = code.extend({ role });

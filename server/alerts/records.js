@@ -1,0 +1,27 @@
+import { isoTime } from '../time.js';
+
+/** A ticket's title is never stored in an alert, so rewording the ticket leaves no copy. */
+const messageOf = ({ type, message, ticketTitle }) =>
+  type === 'unresolved_ticket_over' ? `${message}: ${ticketTitle}` : message;
+
+export const toAlert = (row) => ({
+  id: row.id,
+  orgId: row.orgId,
+  seq: row.seq,
+  ruleId: row.ruleId,
+  type: row.type,
+  message: messageOf(row),
+  responseId: row.responseId,
+  ticketId: row.ticketId,
+  surveyId: row.surveyId,
+  surveyName: row.surveyName,
+  kind: row.kind,
+  siteId: row.siteId,
+  siteName: row.siteName,
+  firedAt: isoTime(row.firedAt),
+  read: Boolean(row.read),
+});
+
+/** Staff read their ticket as it is now, not a comment that may have been edited out of it. */
+export const toStaffAlert = (row) =>
+  toAlert(row.responseId ? { ...row, message: row.ticketTitle } : row);

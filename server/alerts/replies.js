@@ -1,0 +1,20 @@
+import * as z from 'zod';
+import { RULE_TYPES } from '../../domain/alert-rules.js';
+import { count, flag, kind, maybeText, pageOf, stored, text, time } from '../http/replies.js';
+
+export const alert = stored({
+  seq: count,
+  ruleId: text,
+  type: z.enum(RULE_TYPES),
+  message: text,
+  responseId: maybeText,
+  ticketId: maybeText,
+  surveyId: maybeText,
+  surveyName: maybeText,
+  kind: kind.nullable(),
+  siteId: maybeText,
+  siteName: maybeText,
+  firedAt: time,
+  read: flag,
+});
+export const alertPage = pageOf(alert).extend({ unreadCount: count });

@@ -1,0 +1,96 @@
+import cors from '@fastify/cors';
+import swagger from '@fastify/swagger';
+import Fastify, { LogController } from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { accountRoutes } from './accounts/routes.js';
+import { alertRoutes } from './alerts/routes.js';
+import { integrationRoutes } from './chat/routes.js';
+import { erasingRoutes } from './erasing/routes.js';
+import { acceptJson, acceptJsonAndForms } from './http/bodies.js';
+import { errorHandler, validateWith } from './http/errors.js';
+import { health } from './http/replies.js';
+import { addRoutes } from './http/routing.js';
+import { SECURITY_HEADERS } from './http/security-headers.js';
+import { serveWebApp } from './http/web-app.js';
+import { intakeRoutes } from './intake/routes.js';
+import { jobRoutes } from './jobs/routes.js';
+import { kpiRoutes } from './kpis/routes.js';
+import { notFound } from './problems.js';
+import { responseRoutes } from './responses/routes.js';
+import { ruleRoutes } from './rules/routes.js';
+import { siteRoutes } from './sites/routes.js';
+import { surveyRoutes } from './surveys/routes.js';
+import { ticketRoutes } from './tickets/routes.js';
+import { version } from './version.js';
+
+const API_DESCRIPTION = {
+  openapi: '3.1.0',
+  info: { title: 'Survey Feedback', version },
+  components: { securitySchemes: { token: { type: 'http', scheme: 'bearer' } } },
+};
+
+const healthRoute = {
+  route: 'GET /health',
+  summary: 'Answers once the server is ready',
+  access: 'public',
+  reply: { 200: health },
+  handler: () => ({ status: 'ok' }),
+};
+
+const withHeaders = (headers) => (_request, reply, done) => {
+  reply.headers(headers);
+  done();
+};
+
+export async function buildApp(services, webRoot) {
+  const handleError = errorHandler(services);
+  const app = Fastify({
+    loggerInstance: services.log,
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: 256 * 1024,
+    requestTimeout: 60_000,
+    trustProxy: services.settings.trustProxy,
+    frameworkErrors: handleError,
+    routerOptions: { maxParamLength: 20_000 },
+  });
+  app.decorate('routeTable', []);
+  app.decorateRequest('session', null);
+  app.setValidatorCompiler(validateWith);
+  app.setSerializerCompiler(() => JSON.stringify);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(() => {
+    throw notFound('Route');
+  });
+  acceptJson(app);
+
+  app.addHook('onRequest', withHeaders(SECURITY_HEADERS));
+  await app.register(swagger, { openapi: API_DESCRIPTION, transform: jsonSchemaTransform });
+  app.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger());
+  await serveWebApp(app, webRoot);
+
+  await app.register(async (api) => {
+    // One member's data must not stay in a shared browser's or a proxy's cache.
+    api.addHook('onRequest', withHeaders({ 'cache-control': 'no-store' }));
+    addRoutes(api, services, [
+      healthRoute,
+      ...accountRoutes(services),
+      ...siteRoutes,
+      ...surveyRoutes,
+      ...responseRoutes,
+      ...kpiRoutes,
+      ...alertRoutes,
+      ...ruleRoutes,
+      ...ticketRoutes,
+      ...jobRoutes,
+      ...erasingRoutes(services),
+      ...integrationRoutes(services),
+    ]);
+  });
+
+  await app.register(async (forms) => {
+    await forms.register(cors, { methods: ['POST'], maxAge: 86_400 });
+    acceptJsonAndForms(forms);
+    addRoutes(forms, services, intakeRoutes(services));
+  });
+  return app;
+}

@@ -1,0 +1,18 @@
+import { sql } from 'kysely';
+import { keywordsOf } from '../../domain/keywords.js';
+
+/** Narrows to rows that have every word of `q` in one of their folded `columns`. */
+export const withKeywords = (query, columns, q) =>
+  keywordsOf(q).reduce((narrowed, word) => {
+    const pattern = `%${word.replace(/[%_!]/g, '!$&')}%`;
+    const has = (column) => sql`${sql.ref(column)} like ${pattern} escape '!'`;
+    return narrowed.where((eb) => eb.or(columns.map(has)));
+  }, query);
+
+/** Narrows by each of `values` that is set. */
+export const withEqual = (query, values) =>
+  Object.entries(values).reduce(
+    (narrowed, [column, value]) =>
+      value === undefined ? narrowed : narrowed.where(column, '=', value),
+    query,
+  );

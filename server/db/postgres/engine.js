@@ -1,0 +1,53 @@
+import { Kysely, PostgresDialect, sql } from 'kysely';
+import pg from 'pg';
+import { OperatorError } from '../../problems.js';
+import { PostgresCompiler } from '../compilers.js';
+import { connectionOptions, createQueryPool, isUnavailable } from './connections.js';
+import { whileLeader } from './leader.js';
+import { linkProcesses } from './link.js';
+import { postgresSchema } from './schema.js';
+import { postgresTerms } from './terms.js';
+
+class Dialect extends PostgresDialect {
+  createQueryCompiler = () => new PostgresCompiler();
+}
+
+/** The rows travel as one JSON value, so the statement is short however many there are. */
+async function insertRows(trx, table, rows, onConflict) {
+  const columns = Object.keys(rows[0]);
+  const records = sql`json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(rows)})`;
+  const insert = trx
+    .insertInto(table)
+    .columns(columns)
+    .expression(trx.selectFrom(records.as('given')).select(columns));
+  const query = onConflict ? insert.onConflict(onConflict) : insert;
+  return Number((await query.executeTakeFirst()).numInsertedOrUpdatedRows);
+}
+
+export function openPostgres({ databaseUrl, log }) {
+  const options = connectionOptions(databaseUrl);
+  const { host, port, database } = new pg.Client(options);
+  const pool = createQueryPool(options);
+  const kysely = new Kysely({ dialect: new Dialect({ pool }) });
+  const terms = postgresTerms({ kysely, insertRows, log });
+
+  return {
+    kysely,
+    insertRows,
+    terms,
+    location: `PostgreSQL database ${database} at ${host}:${port}`,
+    transaction: (work) => kysely.transaction().execute(work),
+    lockRow: (query) => query.forNoKeyUpdate(),
+    lockSchema: (trx) =>
+      sql`select pg_advisory_xact_lock(hashtext('survey-feedback schema'))`.execute(trx),
+    schema: postgresSchema,
+    isUnavailable,
+    isMissingParent: (error) => error.code === '23503',
+    whileLeader: (name, job, signal) => whileLeader(options, name, job, signal),
+    linkProcesses: () => linkProcesses(options, log),
+    backup() {
+      throw new OperatorError('DATABASE_URL is set: back PostgreSQL up with pg_dump');
+    },
+    close: () => pool.end(),
+  };
+}

@@ -1,0 +1,44 @@
+// The words that migrations use where the engines differ. Released migrations rely on these too.
+
+/** Fixed statistics give every database the same plans, whatever its age. */
+const plannerHints = ({ responsesPerKey }) => [
+  'analyze sqlite_schema', // Makes the table of statistics, and later reads it.
+  ...Object.entries(responsesPerKey).map(([index, rows]) => {
+    const figures = [100 * rows[0], ...rows].join(' ');
+    return `insert into sqlite_stat1 values ('responses', '${index}', '${figures}')`;
+  }),
+  'analyze sqlite_schema',
+];
+
+const termTable = (name) => `create virtual table ${name} using fts5 (
+  terms, content = '', contentless_delete = 1, detail = none, tokenize = ascii)`;
+
+const refusal = (table, action, condition = '') =>
+  `create trigger ${table}_no_${action} before ${action} on ${table} ${condition}
+    begin select raise(abort, '${table} is append-only'); end`;
+
+export const sqliteSchema = {
+  text: 'text',
+  compact: 'without rowid',
+  indexOf: 'instr',
+  appendOnly: (table) => [refusal(table, 'update'), refusal(table, 'delete')],
+  liftAppendOnly: (table) => [`drop trigger ${table}_no_update`, `drop trigger ${table}_no_delete`],
+  appendOnlyUnless: (table, mayGo) => [
+    refusal(table, 'update'),
+    refusal(table, 'delete', `when not ${mayGo}`),
+  ],
+  plannerHints,
+  replacePlannerHints: (hints) => ['delete from sqlite_stat1', ...plannerHints(hints)],
+  termTables: (names) => [
+    `create table organisation_numbers (number integer primary key, "orgId" text not null unique)`,
+    `create trigger number_organisation after insert on organisations
+      begin insert into organisation_numbers ("orgId") values (new.id); end`,
+    ...names.map(termTable),
+  ],
+  emptyErasableTerms: (names) => [
+    `create trigger unnumber_organisation after delete on organisations
+      begin delete from organisation_numbers where "orgId" = old.id; end`,
+    ...names.flatMap((name) => [`drop table ${name}`, termTable(name)]),
+  ],
+  extras: [],
+};

@@ -1,0 +1,35 @@
+const table = (name, key, terms) => ({ name, key, terms });
+
+/**
+ * Every table of organisations' rows, each after those that it refers to. `key` puts one
+ * organisation's rows in order, and `terms` names the search index that holds them by that key.
+ */
+export const TABLES = [
+  table('jobs', ['id']),
+  table('member_ids', ['id']),
+  table('sites', ['id']),
+  table('surveys', ['id']),
+  table('survey_sites', ['surveyId', 'siteId']),
+  table('alert_rules', ['id']),
+  table('requests', ['requestKey']),
+  table('day_counts', ['generation', 'period', 'source', 'siteId']),
+  table('block_counts', ['generation', 'period', 'source', 'siteId']),
+  table('hour_counts', ['generation', 'period', 'siteId', 'source']),
+  table('responses', ['seq'], 'response_terms'),
+  table('tickets', ['number'], 'ticket_terms'),
+  table('response_tickets', ['responseId']),
+  table('ticket_events', ['id']),
+  table('ticket_wordings', ['id']),
+  table('alerts', ['seq']),
+  table('integrations', ['platform']),
+  table('chat_outbox', ['platform', 'seq']),
+  table('chat_threads', ['platform', 'ticketId']),
+  table('chat_messages', ['platform', 'remoteId']),
+  table('members', ['id']),
+  table('alert_reads', ['memberId', 'alertSeq']),
+  table('sessions', ['memberId', 'tokenHash']),
+  table('invites', ['issuedBy', 'codeHash']),
+  table('reset_codes', ['memberId', 'codeHash']),
+];
+
+export const tableNamed = (name) => TABLES.find((one) => one.name === name);

@@ -1,0 +1,68 @@
+import { timeSpanOf } from '../../domain/responses.js';
+import { removeAlertsAbout } from '../alerts/store.js';
+import { announceChange } from '../announcements.js';
+import { kindOf } from '../db/rows.js';
+import { startJob } from '../jobs/jobs.js';
+import { notFound } from '../problems.js';
+import { removeResponses } from '../responses/record.js';
+import { countMatches, describeSearch } from '../responses/search.js';
+import { feedPosition, newestIn, spanOf, splitSpan } from '../responses/spans.js';
+import { unlinkResponses } from '../tickets/unlink.js';
+
+const selectForErasing = (db) =>
+  db
+    .select('responses')
+    .select(['id', 'seq', 'surveyId', 'siteId', 'score', 'answeredAt', kindOf(db, 'responses')])
+    .select((eb) => eb('hasComment', '=', 1).or('answers', '!=', '{}').as('hasWords'));
+
+async function erase(tx, responses, { userId }) {
+  if (responses.length === 0) return;
+  await removeAlertsAbout(
+    tx,
+    responses.map(({ id }) => id),
+  );
+  await unlinkResponses(tx, responses, { userId });
+  await removeResponses(tx, responses);
+  tx.next('erasures');
+}
+
+function tellDevices(tx) {
+  for (const kind of ['responses', 'alerts']) announceChange(tx, kind);
+}
+
+export async function eraseResponse(tx, id, member) {
+  const found = await selectForErasing(tx).where('id', '=', id).execute();
+  if (found.length === 0) throw notFound('Response');
+  await erase(tx, found, member);
+  tellDevices(tx);
+}
+
+/** Fixes what a filter means now, so that neither later answers nor a new zone can widen it. */
+export const describeErasure = ({ timeZone, lastResponseSeq }, filter, { userId }) => ({
+  filter,
+  times: timeSpanOf(filter, timeZone),
+  lastResponseSeq,
+  userId,
+});
+
+const searchOf = (db, { filter, lastResponseSeq }) =>
+  describeSearch(selectForErasing(db).where(arrivedBy(lastResponseSeq)), filter);
+
+// The sum keeps the planner from walking the whole index of arrivals.
+const arrivedBy = (seq) => (eb) => eb(eb('seq', '+', eb.lit(0)), '<=', seq);
+
+export const countErasure = (db, task) => countMatches(db, searchOf(db, task), spanOf(task.times));
+
+export const startErasure = (tx, task, total) =>
+  startJob(tx, { kind: 'erase', total, task, startedBy: task.userId });
+
+async function eraseSome(tx, { task, position, size }) {
+  const { query, step } = searchOf(tx, task);
+  const { part, rest } = await splitSpan(tx, spanOf(task.times, position), step);
+  const responses = await newestIn(query, part).limit(size).execute();
+  await erase(tx, responses, task);
+  const done = responses.length;
+  return { done, position: done === size ? feedPosition(responses.at(-1)) : rest?.before };
+}
+
+export const ERASE_STAGES = [eraseSome, tellDevices];

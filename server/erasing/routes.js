@@ -1,0 +1,46 @@
+import { deleteOrganisationInput, eraseInput } from '../../domain/inputs/erasing.js';
+import { requirePassword } from '../accounts/members.js';
+import { createIntegrations } from '../chat/integrations.js';
+import { nothing } from '../http/replies.js';
+import { getJob } from '../jobs/jobs.js';
+import { dryRun, job } from '../jobs/replies.js';
+import { deleteOrganisation } from './organisation.js';
+import { countErasure, describeErasure, eraseResponse, startErasure } from './responses.js';
+
+export const erasingRoutes = (services) => [
+  {
+    route: 'DELETE /responses/:id',
+    summary: 'Erase a response for good',
+    access: 'administer',
+    reply: nothing,
+    handler: ({ write, params, member }) => write((tx) => eraseResponse(tx, params.id, member)),
+  },
+  {
+    route: 'POST /responses/erase',
+    summary: "Erase every response that matches the feed's filter, or count them with dryRun",
+    access: 'administer',
+    body: eraseInput,
+    reply: { 202: job, 200: dryRun.or(job) },
+    handler: async ({ db, writeOnce, organisation, member, body, reply }) => {
+      const task = describeErasure(organisation, body.filter, member);
+      const total = await countErasure(db, task);
+      if (!body.dryRun) return writeOnce((tx) => startErasure(tx, task, total), getJob);
+      reply.code(200);
+      return { total };
+    },
+  },
+  {
+    route: 'DELETE /organisation',
+    summary: 'Delete the organisation and all its data',
+    access: 'administer',
+    body: deleteOrganisationInput,
+    reply: nothing,
+    handler: async ({ db, write, member, body, ip }) => {
+      await services.limits.passwordAttempt(ip, member.email, () =>
+        requirePassword(db, member.userId, body, 'password'),
+      );
+      const channels = await write(deleteOrganisation);
+      await Promise.all(channels.map(createIntegrations(services).leave));
+    },
+  },
+];

@@ -1,0 +1,77 @@
+// Long work goes in short writes. Each stores how far it got, so any process can carry on.
+import { may } from '../../domain/roles.js';
+import { rowById } from '../db/rows.js';
+import { newId } from '../ids.js';
+import { notFound, serverFault } from '../problems.js';
+import { pause } from '../time.js';
+
+/**
+ * @callback Stage One step of one part of a job. A kind of job is a list of stages.
+ * @param {Tx} tx
+ * @param {{ task: object, position: any, size: number }} step What the job was started with, where
+ *   this stage got to (null at first), and how many rows to take.
+ * @returns {Promise<{ done?: number, rows?: number, position?: any } | void>} `done` counts towards
+ *   the job's total, and `rows` is how many it took, if not the same. With no `position` it ends.
+ */
+
+export const JOB_STARTED = 'job:started';
+const LOOK_AGAIN_MS = 25;
+
+const toJob = ({ id, kind, state, done, total, message }) => ({
+  id,
+  kind,
+  state,
+  done,
+  total,
+  message,
+});
+
+export async function startJob(tx, { kind, total, task = null, startedBy = null }) {
+  const job = { id: newId('j'), kind, state: 'running', done: 0, total, message: null };
+  await tx.insert('jobs', [{ ...job, startedBy, task: JSON.stringify(task) }]);
+  tx.announce(JOB_STARTED);
+  return job;
+}
+
+export async function getJob(db, id, viewer) {
+  const row = await rowById(db, 'jobs', id);
+  if (!row || (row.startedBy !== viewer.userId && !may(viewer, 'administer')))
+    throw notFound('Job');
+  return toJob(row);
+}
+
+export async function waitForJob(db, id, viewer) {
+  for (;;) {
+    await pause(LOOK_AGAIN_MS);
+    const { state } = await getJob(db, id, viewer);
+    if (state === 'done') return;
+    if (state === 'failed') throw serverFault();
+  }
+}
+
+const updateJob = (tx, id, columns) =>
+  tx.update('jobs').set(columns).where('id', '=', id).execute();
+
+// A task can hold the very words that the job has erased.
+const FORGOTTEN = { task: null, position: null };
+
+export const failJob = (tx, id, message) =>
+  updateJob(tx, id, { ...FORGOTTEN, state: 'failed', message });
+
+/** Takes the job's next step. Gives the job as it now stands, with the `rows` that this step did. */
+export async function stepJob(tx, id, stagesOf, size) {
+  const row = await rowById(tx, 'jobs', id);
+  if (row?.state !== 'running') return null;
+  const stages = stagesOf[row.kind];
+  const step = { task: JSON.parse(row.task), position: JSON.parse(row.position), size };
+  const { done = 0, rows = done, position = null } = (await stages[row.stage](tx, step)) ?? {};
+  const stage = position === null ? row.stage + 1 : row.stage;
+  const columns =
+    stage === stages.length
+      ? { ...FORGOTTEN, state: 'done', done: row.total }
+      : { stage, position: JSON.stringify(position), done: Math.min(row.done + done, row.total) };
+  await updateJob(tx, id, columns);
+  return { ...row, ...columns, rows };
+}
+
+export const removeJobs = (tx) => tx.remove('jobs').execute();

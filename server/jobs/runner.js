@@ -1,0 +1,82 @@
+import { setImmediate as yieldToOthers } from 'node:timers/promises';
+import { Problem, serverFault } from '../problems.js';
+import { pause } from '../time.js';
+import { failJob, JOB_STARTED, stepJob } from './jobs.js';
+
+// A step holds its organisation's lock, and on SQLite the whole process.
+const STEP_BESIDE_REQUESTS_MS = 12;
+const STEP_ALONE_MS = 300;
+const [FEWEST_ROWS, MOST_ROWS] = [25, 2000];
+// Covers an announcement that was lost between processes.
+const LOOK_FOR_JOBS_MS = 5000;
+const RETRY_MS = 1000;
+
+/** Gives a function that takes one step of the job, of as many rows as fit in `stepMs`. */
+function stepperFor({ database, jobKinds }, { orgId, id }, stepMs) {
+  let [size, stage] = [FEWEST_ROWS, 0];
+
+  async function timedStep(tx) {
+    const started = performance.now();
+    const job = await stepJob(tx, id, jobKinds, size);
+    const room = Math.sqrt(stepMs / (performance.now() - started));
+    // A step that found few rows says nothing of what a full one would cost.
+    if (room < 1 || job?.rows === size) size = Math.round(size * room);
+    if (job?.stage !== stage) [size, stage] = [FEWEST_ROWS, job?.stage];
+    size = Math.min(Math.max(size, FEWEST_ROWS), MOST_ROWS);
+    return job;
+  }
+
+  return () => database.write(orgId, timedStep, { evenIfDeleted: true });
+}
+
+/** A job outlasts an outage. Any other error ends it. */
+async function giveUp({ database, log }, { orgId, id }, err) {
+  if (database.isUnavailable(err)) throw err;
+  log.error({ err, jobId: id }, 'A job failed');
+  const { message } = err instanceof Problem ? err : serverFault();
+  // A deleted organisation takes no such write: its rows must go, so that job is tried again.
+  await database.write(orgId, (tx) => failJob(tx, id, message)).catch(() => pause(RETRY_MS));
+}
+
+/** Steps every running job in turn, until the signal. */
+export async function keepRunningJobs(services, signal) {
+  let woken = new AbortController();
+  const wake = () => woken.abort();
+  signal.addEventListener('abort', wake);
+  const unsubscribe = services.bus.subscribe((_orgId, announcements) => {
+    if (announcements.some(({ name }) => name === JOB_STARTED)) wake();
+  });
+  try {
+    for (let steppers = new Map(); !signal.aborted;) {
+      woken = new AbortController();
+      const jobs = await services.database.lookups.runningJobs();
+      const stepperOf = (job) =>
+        steppers.get(job.id) ?? stepperFor(services, job, STEP_BESIDE_REQUESTS_MS);
+      steppers = new Map(jobs.map((job) => [job.id, stepperOf(job)]));
+      for (const job of jobs) {
+        const step = steppers.get(job.id);
+        await step().catch((error) => giveUp(services, job, error));
+        await yieldToOthers();
+      }
+      if (jobs.length === 0) await pause(LOOK_FOR_JOBS_MS, woken.signal);
+    }
+  } finally {
+    signal.removeEventListener('abort', wake);
+    unsubscribe();
+  }
+}
+
+/** Runs the jobs of one kind to their end, for an operator. One that throws is left to run again. */
+export async function finishJobs(services, kind, showProgress) {
+  const jobs = (await services.database.lookups.runningJobs()).filter((job) => job.kind === kind);
+  const total = jobs.reduce((sum, job) => sum + job.total, 0);
+  let finished = 0;
+  for (const job of jobs) {
+    const step = stepperFor(services, job, STEP_ALONE_MS);
+    for (let now = job; now?.state === 'running'; now = await step()) {
+      showProgress(finished + now.done, total);
+    }
+    finished += job.total;
+  }
+  showProgress(total, total);
+}

@@ -1,0 +1,18 @@
+import * as z from 'zod';
+import { count, kind, maybeText, stored, text, time } from '../http/replies.js';
+
+export const response = stored({
+  seq: count.describe('The order of arrival'),
+  surveyId: text,
+  surveyName: text,
+  kind,
+  siteId: maybeText,
+  siteName: maybeText,
+  score: count,
+  comment: maybeText,
+  answers: z.record(text, text),
+  questions: z.array(text),
+  ticketId: maybeText,
+  answeredAt: time,
+  receivedAt: time,
+});

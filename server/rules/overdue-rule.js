@@ -1,0 +1,54 @@
+import { ruleCovers } from '../../domain/alert-rules.js';
+import { HOUR_MS } from '../../domain/calendar.js';
+import { atSite } from '../../domain/responses.js';
+import { plural } from '../../domain/text.js';
+import { inOrderAfter } from '../db/positions.js';
+import { originOf } from '../db/rows.js';
+
+const TICKETS_PER_STEP = 50;
+
+function describeOverdue(rule, ticket) {
+  const { id: ticketId, number, title, surveyId, surveyName, kind, siteId, siteName } = ticket;
+  const age = plural(rule.threshold, 'hour');
+  return {
+    rule,
+    message: `Ticket #${number}${atSite(siteName)} is unresolved after ${age}`,
+    about: {
+      ticketId,
+      ticketTitle: title,
+      assigneeId: ticket.assigneeId,
+      surveyId,
+      surveyName,
+      kind,
+      siteId,
+      siteName,
+    },
+  };
+}
+
+/** Looks at the next overdue tickets after `state.checked`, and sets `state.more` if others wait. */
+export async function judgeOverdueRule(tx, rule, state) {
+  const alerted = tx
+    .select('alerts')
+    .select('alerts.seq')
+    .whereRef('alerts.ticketId', '=', 'tickets.id')
+    .where('alerts.ruleId', '=', rule.id)
+    .where('alerts.type', '=', rule.type)
+    .limit(1);
+  const overdue = tx
+    .select('tickets')
+    .select(['id', 'number', 'title', 'assigneeId', 'surveyId', 'siteId', 'createdAt'])
+    .select([alerted.as('alerted'), ...originOf(tx, 'tickets')])
+    .where('done', '=', 0)
+    .where('createdAt', '<', Math.ceil(tx.now - rule.threshold * HOUR_MS));
+  const tickets = await inOrderAfter(overdue, ['createdAt', 'number'], 'asc', state.checked)
+    .limit(TICKETS_PER_STEP)
+    .execute();
+
+  const last = tickets.at(-1);
+  if (last) state.checked = [last.createdAt, last.number];
+  state.more = tickets.length === TICKETS_PER_STEP;
+  return tickets
+    .filter((ticket) => ticket.alerted === null && ruleCovers(rule, ticket))
+    .map((ticket) => describeOverdue(rule, ticket));
+}

@@ -1,0 +1,16 @@
+import * as z from 'zod';
+import { RULE_TYPES } from '../../domain/alert-rules.js';
+import { count, flag, kind, maybeText, stored, text } from '../http/replies.js';
+
+export const rule = stored({
+  type: z.enum(RULE_TYPES),
+  surveyId: text,
+  surveyName: maybeText,
+  surveyKind: kind.nullable(),
+  siteId: text,
+  siteName: maybeText,
+  threshold: z.number(),
+  windowHours: count,
+  autoTicket: flag,
+  enabled: flag,
+});

@@ -1,0 +1,39 @@
+import * as z from 'zod';
+import { EVENT_KINDS, PLATFORMS } from '../../domain/ticket-events.js';
+import { PRIORITIES, STATUSES } from '../../domain/tickets.js';
+import { count, maybeText, stored, text, time } from '../http/replies.js';
+
+export const ticket = stored({
+  number: count,
+  title: text,
+  description: text,
+  priority: z.enum(PRIORITIES),
+  status: z.enum(STATUSES),
+  assigneeId: maybeText,
+  assigneeName: maybeText,
+  siteId: maybeText,
+  siteName: maybeText,
+  responseId: maybeText,
+  alertId: maybeText,
+  createdBy: maybeText,
+  createdAt: time,
+  updatedAt: time,
+  resolvedAt: time.nullable(),
+  version: count,
+});
+export const event = z.strictObject({
+  id: text,
+  seq: count,
+  ticketId: text,
+  kind: z.enum(EVENT_KINDS),
+  authorId: maybeText,
+  authorName: maybeText,
+  source: z.enum(['app', ...PLATFORMS]),
+  text: maybeText,
+  from: maybeText,
+  fromName: maybeText,
+  to: maybeText,
+  toName: maybeText,
+  requestId: maybeText,
+  at: time,
+});
