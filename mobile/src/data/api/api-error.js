@@ -1,9 +1,10 @@
 export class ApiError extends Error {
-  /** A `status` of 0 means that our server gave no answer. */
-  constructor(status, { message, fields = {} }) {
+  /** `code` is the server's, or `no_answer` with a `status` of 0 when our server gave none. */
+  constructor(status, { code, message, fields = {} }) {
     super(message);
     this.name = 'ApiError';
     this.status = status;
+    this.code = code;
     this.fields = fields;
   }
 

@@ -8,7 +8,7 @@ const READ_TIMEOUT_MS = 8_000;
 // Some writes wait for a chat platform.
 const WRITE_TIMEOUT_MS = 30_000;
 
-const NO_ANSWER = { status: 0, body: { message: "Can't connect, try again" } };
+const NO_ANSWER = { status: 0, body: { code: 'no_answer', message: "Can't connect, try again" } };
 
 function queryString(query) {
   const pairs = Object.entries(compact(query)).map(([name, value]) => [name, String(value)]);
@@ -44,7 +44,7 @@ async function request(method, path, { query, body, serverUrl, timeoutMs = WRITE
 
   // What was asked for one member must never land in the next member's cache.
   if (answer.body && session.token !== useSession.getState().token) {
-    throw new ApiError(401, { message: 'You have been signed out' });
+    throw new ApiError(401, { code: 'not_signed_in', message: 'You have been signed out' });
   }
   const error =
     answer.status >= 200 && answer.status < 300 ? null : new ApiError(answer.status, answer.body);
@@ -62,5 +62,5 @@ export const http = {
   post: (route, body, serverUrl) => request('POST', route, { body, serverUrl }),
   put: (route, body) => request('PUT', route, { body }),
   patch: (route, body, timeoutMs) => request('PATCH', route, { body, timeoutMs }),
-  delete: (route) => request('DELETE', route, {}),
+  delete: (route, body) => request('DELETE', route, { body }),
 };
