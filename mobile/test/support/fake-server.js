@@ -6,6 +6,8 @@ import mockEmitter from 'mitt';
 import { queryClient } from '@/data/queries/client';
 import { beginSession, endSession } from '@/data/session';
 import { currentOwner } from '@/stores/session';
+import { STATUS_OF } from '../../../server/problems';
+import { anOrganisation } from './records';
 
 const mockSocketEvents = mockEmitter();
 
@@ -38,7 +40,11 @@ export const SERVER_URL = 'https://feedback.test';
 
 export const pageOf = (items, nextCursor = null) => ({ items, nextCursor });
 
-export const refusal = (status, message, fields) => ({ refusal: { status, message, fields } });
+/** `cause` is one of the server's codes, or a status, which stands for its first code. */
+export function refusal(cause, message, fields) {
+  const [code, status] = Object.entries(STATUS_OF).find((entry) => entry.includes(cause));
+  return { refusal: { status, body: { code, message, fields } } };
+}
 
 export const server = {
   /** 'GET /tickets' to a body, a `refusal`, or a function of `{ query, body }` that gives one. */
@@ -64,7 +70,7 @@ async function answerRequest(address, options) {
   const route = request.route in server.routes ? server.routes[request.route] : unset;
   const body = typeof route === 'function' ? await route(request) : route;
   const status = body === null ? 204 : (body.refusal?.status ?? 200);
-  return { status, ok: status < 300, json: async () => body.refusal ?? body };
+  return { status, ok: status < 300, json: async () => body.refusal?.body ?? body };
 }
 
 export async function signInAs(role, details) {
@@ -77,7 +83,7 @@ export async function signInAs(role, details) {
       pushEnabled: true,
       ...details,
     },
-    organisation: { id: 'o_1', name: 'Harbour Hotel', timeZone: 'Asia/Tokyo' },
+    organisation: anOrganisation(),
   };
   server.answer({ 'GET /me': account, 'GET /alerts': { ...pageOf([]), unreadCount: 0 } });
   await beginSession({ serverUrl: SERVER_URL, token: `token-${role}`, ...account });

@@ -1,7 +1,16 @@
 const AT = '2025-05-31T15:30:00.000Z';
 
-export const aResponse = (details) => ({
+export const anOrganisation = (details) => ({
+  id: 'o_1',
+  name: 'Harbour Hotel',
+  timeZone: 'Asia/Tokyo',
+  erasures: 0,
+  ...details,
+});
+
+export const aResponse = ({ answers = { 'Was it clean?': 'Not very' }, ...details } = {}) => ({
   id: 'r_1',
+  seq: 1,
   surveyId: 'v_1',
   surveyName: 'Guest stay',
   kind: 'nps',
@@ -9,7 +18,9 @@ export const aResponse = (details) => ({
   siteName: 'Lobby',
   score: 3,
   comment: 'No soap',
-  answers: { 'Was it clean?': 'Not very' },
+  answers,
+  questions: Object.keys(answers),
+  answeredAt: AT,
   receivedAt: AT,
   ticketId: null,
   ...details,
@@ -48,6 +59,7 @@ export const anEvent = (details) => ({
 
 export const anAlert = (details) => ({
   id: 'a_1',
+  seq: 1,
   type: 'single_score_below',
   message: 'NPS score 3/10 at Lobby',
   responseId: 'r_1',
