@@ -1,3 +1,5 @@
+import { test } from 'node:test';
+import { setTimeout as pause } from 'node:timers/promises';
 import { eventually } from '../../support/eventually.js';
 
 /** How Socket.IO's packet that accepts a connection begins. */
@@ -14,33 +16,84 @@ export function watchSocket(page) {
 
 const isApi = ({ pathname }) => pathname !== '/' && !pathname.startsWith('/app');
 
+export const SLOW_MS = 500;
+
+const SERVER_FAULT = {
+  status: 500,
+  json: { code: 'server_fault', message: 'Something went wrong' },
+};
+
+const addressOf = (request) => request.url().slice(new URL(request.url()).origin.length);
+
 /**
  * Switches for a page's API calls and its socket. The app's own files stay reachable, as they do
- * on a phone. The page is reloaded, since only sockets opened from now on can be cut.
+ * on a phone. The page is reloaded, since only sockets opened from now on can be reached.
+ * `latency` is a round trip in milliseconds, half of it spent each way.
  */
-export async function networkOf(page) {
-  const up = { api: true, socket: true };
+export async function networkOf(page, { latency = 0 } = {}) {
+  const line = { api: true, socket: true, latency: 0, failing: null, losing: null };
   const sockets = new Set();
-  await page.route(isApi, (route) => (up.api ? route.fallback() : route.abort()));
+  const requests = [];
+  const travel = () => pause(line.latency / 2);
+
+  async function carry(route) {
+    const request = `${route.request().method()} ${addressOf(route.request())}`;
+    requests.push(request);
+    if (!line.api) return route.abort();
+    const loss = line.losing?.pattern.test(request) && line.losing;
+    if (loss) line.losing = null;
+    const fails = request.startsWith('GET') && line.failing?.test(request);
+    if (!loss && !fails && !line.latency) return route.fallback();
+
+    await travel();
+    const reply = fails ? SERVER_FAULT : { response: await route.fetch() };
+    await travel();
+    await (loss || !line.api ? route.abort() : route.fulfill(reply));
+    if (loss) loss.done();
+  }
+
+  // The server may have stopped, or the page closed, while a request was on its way.
+  await page.route(isApi, (route) => carry(route).catch(() => route.abort().catch(() => {})));
   await page.routeWebSocket(/socket\.io/, (socket) => {
-    if (!up.socket) return socket.close();
+    if (!line.socket) return socket.close();
     const server = socket.connectToServer();
-    server.onMessage((message) => {
+    const relay = (from, deliver) => {
+      let last;
+      from.onMessage((message) => {
+        last = Promise.all([last, travel()]).then(() => deliver(message));
+      });
+    };
+    relay(socket, (message) => server.send(message));
+    relay(server, (message) => {
       socket.send(message);
       if (message.startsWith(CONNECTED)) sockets.add(socket).add(server);
     });
   });
   await page.reload();
   await eventually(() => sockets.size > 0);
+  line.latency = latency;
 
   return {
+    /** Every API call so far, such as 'GET /tickets?segment=mine'. Patterns below match these. */
+    requests,
+    setLatency: (roundTripMs) => Object.assign(line, { latency: roundTripMs }),
+    /** Matching reads answer 500 until `mend`. */
+    failReads: (pattern = /./) => Object.assign(line, { failing: pattern }),
+    /** The next matching call reaches the server, and its reply is lost. Resolves once it is. */
+    loseReply: (pattern) => new Promise((done) => (line.losing = { pattern, done })),
     async cut({ api = true } = {}) {
-      Object.assign(up, { api: !api, socket: false });
+      Object.assign(line, { api: !api, socket: false });
       await Promise.all([...sockets].map((socket) => socket.close()));
       sockets.clear();
     },
-    mend: () => Object.assign(up, { api: true, socket: true }),
+    mend: () => Object.assign(line, { api: true, socket: true, failing: null }),
   };
+}
+
+/** Declares a test twice, for a fast and a slow network. `body` takes `t` and `{ latency }`. */
+export function testAtBothSpeeds(name, body) {
+  test(name, (t) => body(t, { latency: 0 }));
+  test(`${name}, at ${SLOW_MS} ms`, (t) => body(t, { latency: SLOW_MS }));
 }
 
 export const storageOf = (page) => page.evaluate(() => JSON.stringify(localStorage));
