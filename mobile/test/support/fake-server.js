@@ -6,7 +6,6 @@ import mockEmitter from 'mitt';
 import { queryClient } from '@/data/queries/client';
 import { beginSession, endSession } from '@/data/session';
 import { currentOwner } from '@/stores/session';
-import { STATUS_OF } from '../../../server/problems';
 import { anOrganisation } from './records';
 
 const mockSocketEvents = mockEmitter();
@@ -40,9 +39,23 @@ export const SERVER_URL = 'https://feedback.test';
 
 export const pageOf = (items, nextCursor = null) => ({ items, nextCursor });
 
+const CODES = [
+  [401, 'not_signed_in', 'wrong_credentials', 'organisation_deleted'],
+  [403, 'forbidden', 'signup_closed'],
+  [404, 'not_found'],
+  [409, 'last_admin', 'email_taken', 'name_taken', 'request_reused', 'record_removed'],
+  [409, 'status_move', 'ticket_reopened', 'wording_changed', 'too_many_rules'],
+  [422, 'invalid'],
+  [429, 'too_many_requests'],
+  [500, 'server_fault'],
+  [502, 'chat_failed'],
+  [503, 'unavailable'],
+];
+
 /** `cause` is one of the server's codes, or a status, which stands for its first code. */
 export function refusal(cause, message, fields) {
-  const [code, status] = Object.entries(STATUS_OF).find((entry) => entry.includes(cause));
+  const [status, usual] = CODES.find((row) => row.includes(cause));
+  const code = cause === status ? usual : cause;
   return { refusal: { status, body: { code, message, fields } } };
 }
 
