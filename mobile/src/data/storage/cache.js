@@ -6,7 +6,8 @@ import { keysUnder, parseRecord, readUnder, removeKeys } from '@/data/storage/re
 export const CACHE_LIMITS = { entries: 200, characters: 1_200_000, entryCharacters: 300_000 };
 
 const ROOT = 'cache/';
-const FORMAT = 1;
+/** Raise this when a record's shape changes. Entries in another format are removed unread. */
+const FORMAT = 2;
 const WRITE_DELAY_MS = 500;
 
 let prefix = null;
