@@ -1,17 +1,20 @@
+import { useEffect } from 'react';
 import { ticketsApi } from '@/data/api/tickets';
-import { compact, queryClient } from '@/data/queries/client';
+import { compact, queryClient, refresh } from '@/data/queries/client';
 import { startingFromRow } from '@/data/queries/pages';
 import {
+  responseTicketsQuery,
   showTickets,
   ticketBelongsIn,
   ticketListQuery,
   ticketQuery,
   timelineQuery,
 } from '@/data/queries/tickets';
+import { onHint } from '@/data/realtime/hints';
 import { useLiveList } from '@/hooks/use-live-list';
 import { usePagedList } from '@/hooks/use-paged-list';
 import { useRead } from '@/hooks/use-read';
-import { useRepeatableWrite } from '@/hooks/use-write';
+import { useSave } from '@/hooks/use-write';
 import { useMember } from '@/stores/session';
 
 export function useTickets(query) {
@@ -25,11 +28,24 @@ export function useTickets(query) {
 
 export const useTicket = (id) => useRead(startingFromRow(ticketQuery(id), ['tickets'], id));
 
+/** Its `data` is the tickets made from a response, resolved ones included, oldest first. */
+export function useResponseTickets(responseId) {
+  useEffect(
+    () =>
+      onHint('ticket:updated', (tickets) => {
+        if (!tickets.some((ticket) => ticket.responseId === responseId)) return;
+        refresh(responseTicketsQuery(responseId).queryKey);
+      }),
+    [responseId],
+  );
+  return useRead(responseTicketsQuery(responseId));
+}
+
 export const useTimeline = (id) => usePagedList(timelineQuery(id));
 
 /** Creates a ticket or changes its details. Status changes go through the queue instead. */
 export const useSaveTicket = () =>
-  useRepeatableWrite(ticketsApi.save, {
+  useSave(ticketsApi, {
     refreshes: ['timeline'],
     onSuccess(ticket) {
       queryClient.setQueryData(['ticket', ticket.id], (known) => known ?? ticket);

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
-import { newRequestId } from '@/data/api/request-id';
+import { useState } from 'react';
+import { repeatable, repeatableSave } from '@/data/api/repeatable';
 import { queryClient, refresh } from '@/data/queries/client';
 
 /** A mutation that refetches whatever is shown under the query key `refreshes`. */
@@ -13,23 +13,21 @@ export const useWrite = (mutationFn, { refreshes, onSuccess } = {}) =>
     },
   });
 
-/** Sending the same thing again after a failure reuses its requestId, in case the first arrived. */
+/** A write that can be tried again after a failure without being made twice. */
 export function useRepeatableWrite(send, options) {
-  const unanswered = useRef(null);
-  return useWrite(async (input) => {
-    const content = JSON.stringify(input);
-    if (unanswered.current?.content !== content) {
-      unanswered.current = { content, requestId: newRequestId() };
-    }
-    const result = await send({ ...input, requestId: unanswered.current.requestId });
-    unanswered.current = null;
-    return result;
-  }, options);
+  const [sendOnce] = useState(() => repeatable(send));
+  return useWrite(sendOnce, options);
+}
+
+/** The same for a collection's `save`, where a form can be changed between the tries. */
+export function useSave(api, options) {
+  const [saveOnce] = useState(() => repeatableSave(api.save));
+  return useWrite(saveOnce, options);
 }
 
 /** Saves a record that `useRecord` reads under the same name. */
 export const useSaveRecord = (name, api) =>
-  useRepeatableWrite(api.save, {
+  useSave(api, {
     refreshes: [name],
     onSuccess: (saved) => showRecord(name, saved),
   });

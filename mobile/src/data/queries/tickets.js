@@ -3,7 +3,7 @@ import { matchesTicketFilter } from '@domain/tickets';
 import { ticketsApi } from '@/data/api/tickets';
 import { queryClient } from '@/data/queries/client';
 import { keptOffline } from '@/data/queries/offline';
-import { editRows, pagedQuery } from '@/data/queries/pages';
+import { editRows, pagedQuery, rowsOf } from '@/data/queries/pages';
 import { useSession } from '@/stores/session';
 
 export function ticketListQuery(filter) {
@@ -24,6 +24,19 @@ export function ticketQuery(id) {
     async queryFn() {
       const ticket = await ticketsApi.get(id);
       return newer(queryClient.getQueryData(queryKey), ticket);
+    },
+    ...keptOffline(queryKey),
+  };
+}
+
+export function responseTicketsQuery(responseId) {
+  const queryKey = ['response-tickets', responseId];
+  const fetchSegment = (segment) => ticketsApi.list({ responseId, segment });
+  return {
+    queryKey,
+    async queryFn() {
+      const pages = await Promise.all(['open', 'resolved'].map(fetchSegment));
+      return rowsOf({ pages }).sort((a, b) => a.number - b.number);
     },
     ...keptOffline(queryKey),
   };
