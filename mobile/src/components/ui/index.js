@@ -10,6 +10,7 @@ export { Field } from './field';
 export { Form, FormControl, FormField, SubmitButton, useSchemaForm } from './form';
 export { Gradient, HeroCard, Ripples } from './gradient';
 export { Icon, IconTile, Spinner } from './icon';
+export { JobProgress } from './job-progress';
 export { ListRow } from './list-row';
 export { Failure, Notice } from './notice';
 export { Picker } from './picker';
