@@ -6,30 +6,52 @@ export const PERIODS = [7, 30, 90];
 export const DEFAULT_PERIOD = 30;
 export const HOUR_MS = 3_600_000;
 export const DAY_MS = 24 * HOUR_MS;
+const MINUTE_MS = 60_000;
 
-const formatters = new Map();
-
-function formatterFor(timeZone) {
-  const key = timeZone.toLowerCase();
-  if (!formatters.has(key)) {
-    const fields = { year: 'numeric', month: '2-digit', day: '2-digit' };
-    formatters.set(key, new Intl.DateTimeFormat('en-US', { timeZone, ...fields }));
-  }
-  return formatters.get(key);
+/**
+ * Gives a function of a time (epoch milliseconds or ISO 8601) and a zone. The zone is an IANA name
+ * or, where the runtime lacks that name, a number of minutes ahead of UTC.
+ */
+function zonedFormat(locale, fields) {
+  // Making a formatter costs a hundred times more than using one.
+  const formatters = new Map();
+  return (time, zone) => {
+    const [timeZone, ahead] = typeof zone === 'number' ? ['UTC', zone] : [zone, 0];
+    const key = timeZone.toLowerCase();
+    if (!formatters.has(key)) {
+      formatters.set(key, new Intl.DateTimeFormat(locale, { timeZone, ...fields }));
+    }
+    return formatters.get(key).format(new Date(time).getTime() + ahead * MINUTE_MS);
+  };
 }
 
+const americanDate = zonedFormat('en-US', { year: 'numeric', month: '2-digit', day: '2-digit' });
+
+/** "14:05" */
+export const clockAt = zonedFormat('en-GB', {
+  hour: '2-digit',
+  minute: '2-digit',
+  hourCycle: 'h23',
+});
+
+/** Whether this runtime knows the name. A phone can know fewer than the server. */
 export function isTimeZone(name) {
   try {
-    return Boolean(formatterFor(name));
+    return Boolean(americanDate(0, String(name)));
   } catch {
     return false;
   }
 }
 
-/** `time` is epoch milliseconds or an ISO 8601 string. */
 export function dayAt(time, timeZone) {
-  const [month, day, year] = formatterFor(timeZone).format(new Date(time)).split('/');
+  const [month, day, year] = americanDate(time, timeZone).split('/');
   return `${year.padStart(4, '0')}-${month}-${day}`;
+}
+
+/** How many minutes the zone is ahead of UTC at `time`, in epoch milliseconds. */
+export function utcOffsetAt(time, timeZone) {
+  const onTheWall = Date.parse(`${dayAt(time, timeZone)}T${clockAt(time, timeZone)}Z`);
+  return onTheWall / MINUTE_MS - Math.floor(time / MINUTE_MS);
 }
 
 /** Days since 1970-01-01. */
@@ -58,15 +80,14 @@ export function parseInstant(text) {
 
 /** The day's first millisecond. Found by search, as some zones skip or repeat midnight. */
 export function startOfDay(day, timeZone) {
-  const minute = 60_000;
   let before = (dayNumber(day) - 1) * 1440;
   let within = before + 2 * 1440;
   while (within - before > 1) {
     const middle = Math.floor((before + within) / 2);
-    if (dayAt(middle * minute, timeZone) < day) before = middle;
+    if (dayAt(middle * MINUTE_MS, timeZone) < day) before = middle;
     else within = middle;
   }
-  return within * minute;
+  return within * MINUTE_MS;
 }
 
 export const daysEnding = (lastDay, count) =>

@@ -1,4 +1,6 @@
+import { isTimeZone } from '@domain/calendar';
 import { may } from '@domain/roles';
+import { useMemo } from 'react';
 import { create } from 'zustand';
 import { DEFAULT_SERVER_URL } from '@/data/constants/server';
 
@@ -18,7 +20,17 @@ export const useMember = () => useSession((session) => session.member);
 
 export const useOrganisation = () => useSession((session) => session.organisation);
 
-export const useTimeZone = () => useSession((session) => session.organisation?.timeZone);
+/**
+ * The zone to work out days and times in. A phone's list of zones is as old as its system, so a name
+ * that it lacks gives way to the offset that the server last reported, or failing that its own.
+ */
+export const zoneOf = ({ timeZone, utcOffset = -new Date().getTimezoneOffset() }) =>
+  isTimeZone(timeZone) ? timeZone : utcOffset;
+
+export function useTimeZone() {
+  const organisation = useOrganisation();
+  return useMemo(() => organisation && zoneOf(organisation), [organisation]);
+}
 
 export const useMay = (ability) =>
   useSession(({ member }) => member !== null && may(member, ability));

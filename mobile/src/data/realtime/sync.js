@@ -12,7 +12,7 @@ import { openSocket } from '@/data/realtime/socket';
 import { updateAccount } from '@/data/session';
 import { flushCache } from '@/data/storage/cache';
 import { useConnection } from '@/stores/connection';
-import { currentOwner, useSession } from '@/stores/session';
+import { currentOwner, useSession, zoneOf } from '@/stores/session';
 import { useToday } from '@/stores/today';
 import { throttle } from '@/utils/throttle';
 
@@ -29,7 +29,7 @@ const checkSession = throttle(async () => {
 }, 0);
 
 function checkDay() {
-  const { timeZone } = useSession.getState().organisation;
+  const timeZone = zoneOf(useSession.getState().organisation);
   useToday.setState(dayAt(Date.now() - CLOCK_SLACK_MS, timeZone));
 }
 
