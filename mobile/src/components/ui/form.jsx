@@ -1,24 +1,16 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { createContext, useContext } from 'react';
-import {
-  FormProvider,
-  useController,
-  useForm,
-  useFormContext,
-  useFormState,
-} from 'react-hook-form';
+import { FormProvider, useController, useFormContext, useFormState } from 'react-hook-form';
 import { View } from 'react-native';
+import { editedOf } from '@/hooks/use-schema-form';
 import { Button } from './button';
 import { useConfirm } from './confirm';
 import { Notice } from './notice';
 import { TextField } from './text-field';
 
-const Submit = createContext(null);
+export { useSchemaForm } from '@/hooks/use-schema-form';
 
-/** A form that checks itself with the same `domain/` schema as the server. */
-export const useSchemaForm = (schema, defaultValues) =>
-  useForm({ resolver: zodResolver(schema), defaultValues });
+const Submit = createContext(null);
 
 /** Puts each of the server's reasons beside its field, and anything else above the form. */
 function showRefusal(form, error) {
@@ -44,12 +36,15 @@ function DiscardGuard() {
   return dialog;
 }
 
-/** `onSubmit` gets the parsed values. If it throws, the form says why and keeps what was typed. */
+/**
+ * `onSubmit` gets the parsed values, then only the edited ones: saving just those leaves a
+ * colleague's change to another field standing. If it throws, the form says why and keeps its text.
+ */
 export function Form({ form, onSubmit, guard = true, children }) {
   const { errors, isSubmitting } = useFormState({ control: form.control });
   const submit = form.handleSubmit(async (values) => {
     try {
-      await onSubmit(values);
+      await onSubmit(values, editedOf(form, values));
       form.reset(form.getValues());
     } catch (error) {
       showRefusal(form, error);
