@@ -36,6 +36,10 @@ const filter = exactly('filter', {
 export const eraseInput = exactly('The body', {
   filter,
   dryRun: flag('dryRun').optional(),
+  throughSeq: z
+    .int({ error: 'throughSeq must be the number that a dry run gave' })
+    .optional()
+    .describe('From a dry run: spares what has arrived since'),
   requestId,
 });
 

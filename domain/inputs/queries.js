@@ -33,7 +33,9 @@ export const pageQuery = record({
 
 export const nameQuery = pageQuery.extend({ q });
 
-export const archivableQuery = nameQuery.extend({ archived: optional(yesOrNo('archived')) });
+export const archivableQuery = nameQuery.extend({
+  archived: withDefault(choice('archived', ['true', 'false', 'any']), 'false'),
+});
 
 export const siteQuery = archivableQuery.extend({ surveyId });
 

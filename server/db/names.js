@@ -10,3 +10,7 @@ export const nameColumns = (name) =>
 
 export const pageByName = (query, page, toRecord, alsoSearched = []) =>
   keysetPage(withKeywords(query, ['nameKey', ...alsoSearched], page.q), BY_NAME, page, toRecord);
+
+/** `archived` is 'true', 'false' or 'any'. */
+export const whereArchived = (query, archived) =>
+  archived === 'any' ? query : query.where('archived', '=', Number(archived === 'true'));

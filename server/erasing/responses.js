@@ -38,15 +38,19 @@ export async function eraseResponse(tx, id, member) {
 }
 
 /** Fixes what a filter means now, so that neither later answers nor a new zone can widen it. */
-export const describeErasure = ({ timeZone, lastResponseSeq }, filter, { userId }) => ({
+export const describeErasure = (
+  { timeZone, lastResponseSeq },
+  { filter, throughSeq = Infinity },
+  { userId },
+) => ({
   filter,
   times: timeSpanOf(filter, timeZone),
-  lastResponseSeq,
+  throughSeq: Math.min(throughSeq, lastResponseSeq),
   userId,
 });
 
-const searchOf = (db, { filter, lastResponseSeq }) =>
-  describeSearch(selectForErasing(db).where(arrivedBy(lastResponseSeq)), filter);
+const searchOf = (db, { filter, throughSeq }) =>
+  describeSearch(selectForErasing(db).where(arrivedBy(throughSeq)), filter);
 
 // The sum keeps the planner from walking the whole index of arrivals.
 const arrivedBy = (seq) => (eb) => eb(eb('seq', '+', eb.lit(0)), '<=', seq);

@@ -1,7 +1,7 @@
 import { deleteOrganisationInput, eraseInput } from '../../domain/inputs/erasing.js';
 import { requirePassword } from '../accounts/members.js';
 import { createIntegrations } from '../chat/integrations.js';
-import { nothing } from '../http/replies.js';
+import { count, nothing } from '../http/replies.js';
 import { getJob } from '../jobs/jobs.js';
 import { dryRun, job } from '../jobs/replies.js';
 import { deleteOrganisation } from './organisation.js';
@@ -20,13 +20,13 @@ export const erasingRoutes = (services) => [
     summary: "Erase every response that matches the feed's filter, or count them with dryRun",
     access: 'administer',
     body: eraseInput,
-    reply: { 202: job, 200: dryRun.or(job) },
+    reply: { 202: job, 200: dryRun.extend({ throughSeq: count }).or(job) },
     handler: async ({ db, writeOnce, organisation, member, body, reply }) => {
-      const task = describeErasure(organisation, body.filter, member);
+      const task = describeErasure(organisation, body, member);
       const total = await countErasure(db, task);
       if (!body.dryRun) return writeOnce((tx) => startErasure(tx, task, total), getJob);
       reply.code(200);
-      return { total };
+      return { total, throughSeq: task.throughSeq };
     },
   },
   {

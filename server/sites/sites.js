@@ -1,5 +1,5 @@
 import { announceChange } from '../announcements.js';
-import { nameColumns, pageByName } from '../db/names.js';
+import { nameColumns, pageByName, whereArchived } from '../db/names.js';
 import { rowById } from '../db/rows.js';
 import { newId } from '../ids.js';
 import { fieldProblem, notFound } from '../problems.js';
@@ -22,8 +22,8 @@ export const listsSites = (db) =>
     .as('listsSites');
 
 /** With a `surveyId`, only the sites that the survey takes answers for. */
-export async function listSites(db, { archived = false, surveyId, ...page }) {
-  let query = db.select('sites').selectAll().where('archived', '=', Number(archived));
+export async function listSites(db, { archived, surveyId, ...page }) {
+  let query = whereArchived(db.select('sites').selectAll(), archived);
   const survey =
     surveyId &&
     (await db

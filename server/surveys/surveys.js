@@ -1,6 +1,6 @@
 import { may } from '../../domain/roles.js';
 import { announceChange } from '../announcements.js';
-import { nameColumns, pageByName } from '../db/names.js';
+import { nameColumns, pageByName, whereArchived } from '../db/names.js';
 import { newId } from '../ids.js';
 import { invalid, notFound, unknownId } from '../problems.js';
 import { isoTime } from '../time.js';
@@ -47,8 +47,8 @@ export async function getSurvey(db, id, viewer) {
   return { ...survey, sites: survey.siteIds.map((siteId) => siteOf.get(siteId)) };
 }
 
-export function listSurveys(db, { archived = false, ...page }, viewer) {
-  const query = selectSurveys(db).where('archived', '=', Number(archived));
+export function listSurveys(db, { archived, ...page }, viewer) {
+  const query = whereArchived(selectSurveys(db), archived);
   return pageByName(query, page, (row) => toSurvey(row, viewer));
 }
 

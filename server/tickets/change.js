@@ -1,5 +1,5 @@
 import { mayChangeTicket } from '../../domain/roles.js';
-import { authorOf, isRewording } from '../../domain/ticket-events.js';
+import { authorOf } from '../../domain/ticket-events.js';
 import { isDone } from '../../domain/tickets.js';
 import { referencedName } from '../db/references.js';
 import { fieldProblem, forbidden } from '../problems.js';
@@ -12,7 +12,7 @@ import { selectEvents, toEvent } from './timeline.js';
 async function refuseUnseen(tx, ticket, changes, seenVersion, { userId }) {
   const since = await selectEvents(tx)
     .where('ticketId', '=', ticket.id)
-    .where('kind', 'in', ['status', 'edit'])
+    .where('kind', 'in', ['status', 'edit', 'erase'])
     .where('ticketVersion', '>', seenVersion)
     .orderBy('seq', 'desc')
     .execute();
@@ -21,8 +21,10 @@ async function refuseUnseen(tx, ticket, changes, seenVersion, { userId }) {
     if (event.kind === 'status' && event.to === 'open' && 'status' in changes) {
       throw fieldProblem('ticket_reopened', 'status', unseen('reopened this ticket'));
     }
-    if (isRewording(event) && event.text in changes) {
-      throw fieldProblem('wording_changed', event.text, unseen(`changed the ${event.text}`));
+    for (const field of ['title', 'description'].filter((wording) => wording in changes)) {
+      const refuse = (act) => fieldProblem('wording_changed', field, unseen(act));
+      if (event.kind === 'erase') throw refuse("erased this ticket's response");
+      if (event.text === field) throw refuse(`changed the ${field}`);
     }
   }
 }

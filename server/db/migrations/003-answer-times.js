@@ -8,6 +8,7 @@ const organisations = ({ text, compact }) => [
   `alter table organisations add column erasures bigint not null default 0`,
   `alter table organisations add column "lastReadRound" bigint not null default 0`,
   `alter table organisations add column "deletedAt" bigint`,
+  `alter table reset_codes add column "usedBy" ${text}`,
   `create table requests_with_parent (
     ${orgColumn(text)},
     "requestKey" ${text} not null,
