@@ -13,6 +13,7 @@ const response = {
   surveyName: 'Stay',
   siteId: 'lobby',
   score: 3,
+  lateByMs: 0,
 };
 const scoreRule = (details) => ({
   ...RULE_DEFAULTS,

@@ -29,7 +29,7 @@ test('over a long history, KPI rules fire exactly when a recount of their window
     const now = server.clock.now();
     for (const rule of rules.filter(({ enabled }) => enabled)) {
       const start = new Date(now - rule.windowHours * HOUR_MS).toISOString();
-      const inWindow = posted.filter((row) => row.receivedAt > start && ruleCovers(rule, row));
+      const inWindow = posted.filter((row) => row.answeredAt > start && ruleCovers(rule, row));
       for (const { id, kind } of surveys) {
         const scores = inWindow.filter(({ surveyId }) => surveyId === id).map(({ score }) => score);
         rule.states[id] = stepKpiRule(rule, rule.states[id] ?? {}, exactKpi(kind, scores), now);

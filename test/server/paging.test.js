@@ -12,14 +12,17 @@ import {
 import { expectRefusal } from '../support/http.js';
 import { startTestServer } from '../support/server.js';
 
-// The clock stands still and the names are equal, so nothing but the cursor can break a tie.
+// The clock stands still and the names sort alike, so nothing but the cursor can break a tie.
 const server = await startTestServer({ after }, { now: '2026-03-10T12:00:00Z' });
 const admin = await server.signUp();
 const [survey, ticket] = [await addSurvey(admin), await addTicket(admin)];
 await addRule(admin);
 
+let zeros = 0;
+const addFloor = () => addSite(admin, `Floor ${'0'.repeat(zeros++)}1`);
+
 const LISTS = {
-  sites: ['/sites', () => addSite(admin)],
+  sites: ['/sites', addFloor],
   surveys: ['/surveys', () => addSurvey(admin)],
   members: ['/members', () => admin.invite('staff', 'Sam')],
   responses: ['/responses', () => answer(server, survey, 9)],
@@ -29,7 +32,7 @@ const LISTS = {
   events: [`/tickets/${ticket.id}/events`, () => addComment(admin, ticket)],
   'site KPIs': [
     '/kpis/sites?kind=nps',
-    async () => answer(server, survey, 9, { siteId: (await addSite(admin)).id }),
+    async () => answer(server, survey, 9, { siteId: (await addFloor()).id }),
   ],
 };
 

@@ -114,7 +114,13 @@ test('admins and managers hear everything, and staff and other organisations non
   );
   await addRule(admin, { autoTicket: true });
   await answer(server, await addSurvey(admin), 2);
-  const everything = ['alert:new', 'event:new', 'response:new', 'ticket:updated'];
+  const everything = [
+    'alert:new',
+    'event:new',
+    'records:changed',
+    'response:new',
+    'ticket:updated',
+  ];
   assert.deepEqual([...new Set(await drain(sockets[0], admin, admin))].sort(), everything);
   assert.deepEqual([...new Set(await drain(sockets[1], manager, admin))].sort(), everything);
   assert.deepEqual(await drain(sockets[2], staff, admin), []);
@@ -136,7 +142,7 @@ test('staff hear of their own ticket and its alerts, and get one last update on 
   await change({ priority: 'urgent' });
   await addComment(admin, ticket);
   assert.deepEqual(await socket.waitFor('ticket:updated'), lost);
-  assert.deepEqual(await drain(socket, staff, admin), ['ticket:updated']);
+  assert.deepEqual(await drain(socket, staff, admin), ['records:changed', 'ticket:updated']);
 });
 
 test('a manager hears of their own ticket once, on each of their devices', async () => {
@@ -159,8 +165,12 @@ test('a change of role reaches open sockets at once', async () => {
   await admin.change(`/members/${manager.userId}`, { role: 'staff' });
   await answer(server, survey, 9);
   await demoted.waitFor('session:changed');
-  assert.deepEqual(await drain(promoted, staff, admin), ['session:changed', 'response:new']);
-  assert.deepEqual(await drain(demoted, manager, admin), ['session:changed']);
+  assert.deepEqual(await drain(promoted, staff, admin), [
+    'session:changed',
+    'records:changed',
+    'response:new',
+  ]);
+  assert.deepEqual(await drain(demoted, manager, admin), ['records:changed', 'session:changed']);
 });
 
 test('a demoted manager does not even hear what was committed along with the demotion', async () => {

@@ -78,7 +78,7 @@ test('it keeps to its survey and site', async () => {
   const admin = await server.signUp();
   const [[survey, other], [site, elsewhere]] = [
     await together(2, () => addSurvey(admin)),
-    await together(2, () => addSite(admin)),
+    await together(2, (index) => addSite(admin, `Floor ${index}`)),
   ];
   await addRule(admin, { surveyId: survey.id, siteId: site.id });
   await answer(server, other, 0, { siteId: site.id });

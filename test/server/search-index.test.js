@@ -7,9 +7,8 @@ import { containsKeywords, fold } from '../../domain/keywords.js';
 import { matchesResponseFilter } from '../../domain/responses.js';
 import { listPosition, matchesTicketFilter, PRIORITIES } from '../../domain/tickets.js';
 import { keywordTerms, textTerms } from '../../server/db/terms.js';
-import { storeResponses } from '../../server/intake/store.js';
-import { newTicketId, openTickets } from '../../server/tickets/open.js';
-import { addSite, addSurvey } from '../support/fixtures.js';
+import { openMany, storeMany, times } from '../support/bulk.js';
+import { addSite, addSurvey, idsOf } from '../support/fixtures.js';
 import { phrases, sometimes, WORDS } from '../support/history.js';
 import { KEYWORD_CASES } from '../support/keyword-cases.js';
 import { seeded } from '../support/seeded.js';
@@ -17,13 +16,9 @@ import { startTestServer } from '../support/server.js';
 
 const server = await startTestServer({ after }, { now: '2026-03-10T12:00:00Z' });
 
-const times = (length, make) => Array.from({ length }, (_, index) => make(index));
-const idsOf = (records) => records.map(({ id }) => id);
-
-/** Stores by intake's own code, without the cost of a request each. Gives them newest first. */
+/** Gives them in the feed's order. */
 async function store(admin, records) {
-  const write = (tx) => storeResponses(tx, records);
-  const outcomes = await server.database.write(admin.organisation.id, write);
+  const outcomes = await storeMany(server, admin, records);
   const stored = records.map(
     ({ answeredAt = server.clock.now(), answers = [], ...record }, index) => ({
       ...record,
@@ -34,12 +29,6 @@ async function store(admin, records) {
   );
   return stored.reverse().sort((a, b) => b.answeredAt.localeCompare(a.answeredAt));
 }
-
-const open = (admin, drafts) =>
-  server.database.write(admin.organisation.id, (tx) => {
-    const complete = (draft) => ({ id: newTicketId(tx), description: '', ...draft });
-    return openTickets(tx, drafts.map(complete), {});
-  });
 
 test('a text has every term that a search for any part of it needs', () => {
   const text = fc.string({
@@ -125,7 +114,8 @@ test('keywords mixed with filters page like a plain answer, whether rare or comm
 test('tickets deep in a list are found in list order, by their present title', async () => {
   const admin = await server.signUp();
   const titleOf = (index) => (index % 97 === 0 ? WORDS[index % WORDS.length] : 'Common fault');
-  const tickets = await open(
+  const tickets = await openMany(
+    server,
     admin,
     times(6000, (index) => ({ title: titleOf(index), priority: PRIORITIES[index % 4] })),
   );

@@ -27,7 +27,7 @@ export const sometimes = (arbitrary) => fc.oneof(fc.constant(undefined), arbitra
 
 /**
  * Gives the organisation four surveys and three sites, and a seeded stream of answers to them.
- * `posted` is what was sent, oldest first: the plain answer that the server is checked against.
+ * `posted` is what was sent, in that order: the plain answer that the server is checked against.
  */
 export async function createHistory(server, admin, count) {
   const sites = await Promise.all(['Lobby', 'Pool', 'Spa'].map((name) => addSite(admin, name)));
@@ -49,12 +49,12 @@ export async function createHistory(server, admin, count) {
   const posted = [];
   let next = 0;
 
-  async function postOne() {
+  async function postLate(lateByMs) {
     const { survey, score, ...details } = records[next++ % count];
-    const answeredAt = new Date(server.clock.now()).toISOString();
-    const id = await answer(server, survey, score, details);
+    const answeredAt = new Date(server.clock.now() - lateByMs).toISOString();
+    const id = await answer(server, survey, score, { ...details, ...(lateByMs && { answeredAt }) });
     posted.push({ id, surveyId: survey.id, kind: survey.kind, score, answeredAt, ...details });
   }
 
-  return { sites, surveys, posted, postOne };
+  return { sites, surveys, posted, postLate, postOne: () => postLate(0) };
 }

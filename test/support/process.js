@@ -8,7 +8,7 @@ import { createStorage } from './storage.js';
 
 const CLI = fileURLToPath(new URL('../../server/cli.js', import.meta.url));
 
-function launch(args, env, cli = CLI) {
+export function launch(args, env, cli = CLI) {
   const child = spawn(process.execPath, [cli, ...args], { env, stdio: ['ignore', 'pipe', 'pipe'] });
   const printed = { stdout: '', stderr: '' };
   for (const stream of ['stdout', 'stderr']) {

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
@@ -81,5 +81,28 @@ export async function createStorage(t) {
     return everything;
   }
 
-  return { env: { DATA_DIR: dataDir, ...env }, dataDir, query, tables, rows, dump };
+  /** The names of the tables that hold this text, in any letter case. */
+  async function tablesWith(text) {
+    const holds = ([, found]) => JSON.stringify(found).toLowerCase().includes(text.toLowerCase());
+    return Object.entries(await dump())
+      .filter(holds)
+      .map(([table]) => table);
+  }
+
+  async function filesWith(text) {
+    const names = await readdir(dataDir);
+    const contents = await Promise.all(names.map((name) => readFile(join(dataDir, name))));
+    return names.filter((_, index) => contents[index].includes(text));
+  }
+
+  return {
+    env: { DATA_DIR: dataDir, ...env },
+    dataDir,
+    query,
+    tables,
+    rows,
+    dump,
+    tablesWith,
+    filesWith,
+  };
 }
