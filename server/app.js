@@ -7,8 +7,9 @@ import { alertRoutes } from './alerts/routes.js';
 import { integrationRoutes } from './chat/routes.js';
 import { erasingRoutes } from './erasing/routes.js';
 import { acceptJson, acceptJsonAndForms } from './http/bodies.js';
+import { BODY_LIMIT } from './http/body-text.js';
 import { errorHandler, validateWith } from './http/errors.js';
-import { health } from './http/replies.js';
+import { healthRoutes } from './http/health.js';
 import { addRoutes } from './http/routing.js';
 import { SECURITY_HEADERS } from './http/security-headers.js';
 import { serveWebApp } from './http/web-app.js';
@@ -29,14 +30,6 @@ const API_DESCRIPTION = {
   components: { securitySchemes: { token: { type: 'http', scheme: 'bearer' } } },
 };
 
-const healthRoute = {
-  route: 'GET /health',
-  summary: 'Answers once the server is ready',
-  access: 'public',
-  reply: { 200: health },
-  handler: () => ({ status: 'ok' }),
-};
-
 const withHeaders = (headers) => (_request, reply, done) => {
   reply.headers(headers);
   done();
@@ -47,7 +40,7 @@ export async function buildApp(services, webRoot) {
   const app = Fastify({
     loggerInstance: services.log,
     logController: new LogController({ disableRequestLogging: true }),
-    bodyLimit: 256 * 1024,
+    bodyLimit: BODY_LIMIT,
     requestTimeout: 60_000,
     trustProxy: services.settings.trustProxy,
     frameworkErrors: handleError,
@@ -72,7 +65,7 @@ export async function buildApp(services, webRoot) {
     // One member's data must not stay in a shared browser's or a proxy's cache.
     api.addHook('onRequest', withHeaders({ 'cache-control': 'no-store' }));
     addRoutes(api, services, [
-      healthRoute,
+      ...healthRoutes(services),
       ...accountRoutes(services),
       ...siteRoutes,
       ...surveyRoutes,

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { OperatorError, Problem } from '../problems.js';
 import { pause } from '../time.js';
 import { createChatLookups } from './chat-lookups.js';
@@ -81,6 +82,7 @@ export async function openDatabase(settings, options) {
     location: engine.location,
     isUpToDate,
     lookups: { ...createLookups(engine.kysely), ...createChatLookups(engine.kysely) },
+    ping: () => sql`select count(*) from migrations`.execute(engine.kysely),
     read: (orgId) => readScope(engine, orgId),
 
     /** Runs `work(tx)` under the organisation's lock, and resolves once it is on disk. */

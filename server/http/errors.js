@@ -1,7 +1,8 @@
 import { malformed, Problem, serverFault, STATUS_OF, unavailable } from '../problems.js';
+import { tooLarge } from './body-text.js';
 
 const FASTIFY_PROBLEMS = {
-  FST_ERR_CTP_BODY_TOO_LARGE: () => new Problem('too_large', 'The request is larger than 256 KB'),
+  FST_ERR_CTP_BODY_TOO_LARGE: tooLarge,
   FST_ERR_CTP_INVALID_MEDIA_TYPE: () =>
     new Problem('unsupported_type', 'Send the body as JSON, with Content-Type: application/json'),
   FST_ERR_BAD_URL: () => malformed('The address is malformed'),

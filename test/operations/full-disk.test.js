@@ -22,7 +22,7 @@ async function assertSurvives(t, server, { fill, free }) {
     await fill();
     await workload.seeMore('unavailable', 50);
     // Larger than any scrap of room that the other writes have left.
-    const answers = { long: 'x'.repeat(250_000) };
+    const answers = { long: '😀'.repeat(15_000) };
     expectRefusal(await server.intake({ intakeKey: survey.intakeKey, score: 0, answers }), 503);
     assert.ok((await admin.read('/kpis')).nps.count > 0, 'reading goes on');
     await free();

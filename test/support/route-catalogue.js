@@ -50,6 +50,7 @@ const throwawayMember = async ({ admin }) => (await admin.invite('staff')).userI
  */
 export const ROUTES = {
   'GET /health': { roles: PUBLIC },
+  'GET /ready': { roles: PUBLIC },
   'POST /intake': {
     roles: PUBLIC,
     status: 201,
@@ -213,7 +214,7 @@ export const ROUTES = {
   'PATCH /tickets/:id': {
     roles: MANAGERS,
     id: 'ticket',
-    body: () => ({ ...ticketFields, status: undefined }),
+    body: () => ({ ...ticketFields, status: undefined, seenVersion: undefined }),
   },
   'GET /tickets/:id/events': { roles: EVERYONE, id: 'ticket', query: page },
   'POST /tickets/:id/comments': {
