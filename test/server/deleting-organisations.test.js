@@ -13,7 +13,7 @@ const names = ['organisations', ...TABLES.map(({ name }) => name)];
 
 test('the list of tables lacks none that the schema has', async () => {
   const ofTheEngine =
-    /^(migrations|socket_io_attachments|organisation_numbers|sqlite_\w+|\w+_terms_\w+)$/;
+    /^(migrations|socket_io_attachments|organisation_numbers|scrub_due|sqlite_\w+|\w+_terms_\w+)$/;
   assert.deepEqual(
     (await storage.tables()).filter((name) => !ofTheEngine.test(name)),
     [...names, ...TABLES.flatMap(({ terms }) => terms ?? [])].sort(),

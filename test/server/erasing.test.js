@@ -119,7 +119,7 @@ test('a filter erases what it matched when asked, across a restart, and is then 
   assert.equal((await erase(stranger, filter)).total, 0);
   assert.deepEqual(
     expectStatus(await admin.post('/responses/erase', { filter, dryRun: true }), 200),
-    { total: 1200 },
+    { total: 1200, throughSeq: 1500 },
   );
   assert.equal((await admin.read('/kpis')).nps.count, 1500);
 

@@ -182,5 +182,6 @@ export const answerTimes = (schema) => [
   ...[organisations, jobs, names, surveySites, counts, responses, events, alerts].flatMap((part) =>
     part(schema),
   ),
+  ...schema.noteErasures,
   ...schema.replacePlannerHints(LARGE_ORGANISATION),
 ];

@@ -36,6 +36,7 @@ export const postgresSchema = {
       `truncate ${name}`,
       `alter table ${name} add primary key ("orgId", key)`,
     ]),
+  noteErasures: [],
   extras: [
     // The Socket.IO adapter sweeps this table, though our messages are too short to go there.
     `create table socket_io_attachments (

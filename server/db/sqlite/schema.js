@@ -40,5 +40,13 @@ export const sqliteSchema = {
       begin delete from organisation_numbers where "orgId" = old.id; end`,
     ...names.flatMap((name) => [`drop table ${name}`, termTable(name)]),
   ],
+  // A row here asks for the file to be rewritten when the server stops.
+  noteErasures: [
+    `create table scrub_due (due integer primary key)`,
+    ...Object.entries({ erasure: 'update of erasures', deletion: 'delete' }).map(
+      ([name, action]) => `create trigger scrub_after_${name} after ${action} on organisations
+        begin insert or ignore into scrub_due values (1); end`,
+    ),
+  ],
   extras: [],
 };

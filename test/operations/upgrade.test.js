@@ -1,0 +1,103 @@
+import assert from 'node:assert/strict';
+import { readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { test } from 'node:test';
+import { gunzipSync } from 'node:zlib';
+import { testEnvironment } from '../support/environment.js';
+import { eventually } from '../support/eventually.js';
+import { answer } from '../support/fixtures.js';
+import { expectStatus } from '../support/http.js';
+import { launch } from '../support/process.js';
+import { startTestServer } from '../support/server.js';
+import { createStorage, ENGINE } from '../support/storage.js';
+import { readEverything } from './upgrade/reads.js';
+
+const fixture = (name) =>
+  gunzipSync(readFileSync(new URL(`upgrade/0.1.0-${ENGINE}-${name}.gz`, import.meta.url)));
+const stored = JSON.parse(fixture('replies.json'));
+
+async function releasedStorage(t) {
+  const storage = await createStorage(t);
+  if (ENGINE === 'postgres') await storage.query(String(fixture('database')));
+  else writeFileSync(path.join(storage.dataDir, 'survey-feedback.db'), fixture('database'));
+  return storage;
+}
+
+async function upgrade(t, storage) {
+  const server = await startTestServer(t, {
+    storage: storage ?? (await releasedStorage(t)),
+    now: stored.now,
+  });
+  return { server, admin: server.as(stored.admin), staff: server.as(stored.staff) };
+}
+
+/** `value` less the fields that `earlier` did not have. */
+function asIn(earlier, value) {
+  if (Array.isArray(value)) return value.map((item, index) => asIn(earlier[index], item));
+  if (earlier?.constructor !== Object) return value;
+  return Object.fromEntries(
+    Object.keys(earlier).map((key) => [key, asIn(earlier[key], value[key])]),
+  );
+}
+
+test('a database of 0.1.0 reads as it did, and upgrading fires and queues nothing', async (t) => {
+  const { server, admin, staff } = await upgrade(t);
+  await server.sweepRules();
+  const replies = await readEverything(admin);
+  const names = replies['/sites'].map(({ name }) => name.trim().toLowerCase());
+  assert.deepEqual(names, ['floor 2', 'floor 2', 'floor 10', 'gate: east']);
+  for (const one of [replies, stored.replies])
+    one['/sites'].sort((a, b) => a.id.localeCompare(b.id));
+  assert.deepEqual(asIn(stored.replies, replies), stored.replies);
+  assert.ok(replies['/responses'].every(({ answeredAt, receivedAt }) => answeredAt === receivedAt));
+  assert.equal((await staff.read('/alerts')).unreadCount, 0);
+  for (const { state } of await server.storage.query(
+    `select state from alert_rules where type = 'kpi_below'`,
+  )) {
+    assert.deepEqual(Object.keys(JSON.parse(state)), ['firing']);
+  }
+});
+
+test('its passwords, keys, requests and twin names keep working, and its text is found anew', async (t) => {
+  const { server, admin } = await upgrade(t);
+  await server.signIn(stored.staff);
+  assert.deepEqual(expectStatus(await server.intake(stored.retried), 200), stored.receipt);
+  await answer(server, stored.retried, 9);
+  for (const { id, name } of stored.replies['/sites']) await admin.change(`/sites/${id}`, { name });
+  assert.equal((await admin.all('/responses', { q: "men's suite", inAnswers: true })).length, 6);
+  assert.equal((await admin.all('/tickets', { q: "women's" })).length, 1);
+});
+
+test('what it stored of a response can be erased', async (t) => {
+  const { server, admin } = await upgrade(t);
+  expectStatus(await admin.delete(`/responses/${stored.receipt.id}`), 204);
+  assert.deepEqual(await server.storage.tablesWith('Zebedee'), []);
+  await server.stop();
+  assert.deepEqual(await server.storage.filesWith('ebedee'), []);
+});
+
+test('an upgrade shows progress, and comes out right however often it is killed', async (t) => {
+  const copies = 100;
+  const storage = await releasedStorage(t);
+  await storage.query(`
+    with recursive copies (n) as (select 1 union all select n + 1 from copies where n < ${copies - 1})
+    insert into responses select "orgId", seq + n * 302, id || n, "surveyId", "siteId", score,
+      "hasComment", "receivedAt", null, "searchText", comment, answers from responses, copies`);
+  await storage.query(`update organisations set "lastResponseSeq" = "lastResponseSeq" * ${copies}`);
+
+  const hasDone = (share) => async () =>
+    (await storage.query(`select id from jobs where done > total * ${share}`)).length > 0;
+  const isUpgrading = ({ stderr }) => /Upgrading tables.*\d%/.test(stderr);
+  for (const isFarEnough of [isUpgrading, hasDone(0.1), hasDone(0.55)]) {
+    const { child, printed, ended } = launch([], testEnvironment(storage));
+    await eventually(() => isFarEnough(printed), { timeout: 120_000 }).finally(() =>
+      child.kill('SIGKILL'),
+    );
+    assert.doesNotMatch((await ended).stdout, /Listening/);
+  }
+
+  const { admin } = await upgrade(t, storage);
+  const [now, before] = [await admin.read('/kpis?period=90'), stored.replies['/kpis?period=90']];
+  assert.deepEqual(now.nps, { ...before.nps, count: before.nps.count * copies });
+  assert.equal((await admin.all('/responses', { q: "men's" })).length, 6 * copies);
+});
