@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { mayChangeTicket } from '@domain/roles';
 import { nextStatuses } from '@domain/tickets';
 import { Button, Failure, useConfirm } from '@/components/ui';
+import { useDebounced } from '@/hooks/use-debounced';
 import { useQueueChange } from '@/hooks/use-queue';
 import { useMember } from '@/stores/session';
 
@@ -18,12 +19,16 @@ const CLOSING = {
   action: 'Close for good',
 };
 
+const DOUBLE_TAP_MS = 600;
+
 /** The moves that this member may make from `status`, which counts any that are still unsent. */
 export function StatusButtons({ ticket, status }) {
   const member = useMember();
   const change = useQueueChange(ticket);
   const [confirm, dialog] = useConfirm();
   const moves = nextStatuses(status).filter((to) => mayChangeTicket(member, 'status', to));
+  // A move puts other buttons under the finger, where a tap meant for the old ones would land.
+  const isResting = useDebounced(status, DOUBLE_TAP_MS) !== status || change.isPending;
 
   async function move(to) {
     if (to !== 'closed' || (await confirm(CLOSING))) change.mutate({ status: to });
@@ -35,7 +40,14 @@ export function StatusButtons({ ticket, status }) {
       {moves.length > 0 && (
         <View className="flex-row flex-wrap gap-2">
           {moves.map((to) => (
-            <Button key={to} compact className="grow" {...MOVES[to]} onPress={() => move(to)} />
+            <Button
+              key={to}
+              compact
+              className="grow"
+              {...MOVES[to]}
+              disabled={isResting}
+              onPress={() => move(to)}
+            />
           ))}
         </View>
       )}
