@@ -7,6 +7,7 @@ import {
   Form,
   FormControl,
   FormField,
+  Notice,
   SegmentedControl,
   SubmitButton,
   useSchemaForm,
@@ -21,8 +22,17 @@ const ticketForm = ticketInput.extend({ siteId: chosenId, assigneeId: chosenId }
 
 export const chosen = (id, name) => (id ? { id, name } : null);
 
-/** `ticket` gives the starting values. `onSubmit` gets every field, and those that were changed. */
-export function TicketForm({ ticket, action, onSubmit }) {
+function TheirWording({ name, wording }) {
+  if (wording === undefined) return null;
+  const now = wording === '' ? `The ${name} is now empty.` : `The ${name} now reads:\n“${wording}”`;
+  return <Notice tone="caution">{`${now}\nSave again to replace it with yours.`}</Notice>;
+}
+
+/**
+ * `ticket` gives the starting values, and `theirs` any title or description that a colleague saved
+ * first. `onSubmit` gets every field, and those that were changed.
+ */
+export function TicketForm({ ticket, theirs = {}, action, onSubmit }) {
   const form = useSchemaForm(ticketForm, {
     title: ticket.title ?? '',
     description: ticket.description ?? '',
@@ -31,16 +41,12 @@ export function TicketForm({ ticket, action, onSubmit }) {
     siteId: chosen(ticket.siteId, ticket.siteName),
   });
 
-  function submit(values) {
-    const before = form.formState.defaultValues;
-    const isChanged = ([name, value]) => value !== (before[name]?.id ?? before[name]);
-    return onSubmit(values, Object.fromEntries(Object.entries(values).filter(isChanged)));
-  }
-
   return (
-    <Form form={form} onSubmit={submit}>
+    <Form form={form} onSubmit={onSubmit}>
       <FormField name="title" label="Title" placeholder="What needs doing?" next="description" />
+      <TheirWording name="title" wording={theirs.title} />
       <FormField name="description" label="Description" placeholder="Optional" multiline />
+      <TheirWording name="description" wording={theirs.description} />
       <Field label="Priority">
         <FormControl
           name="priority"
