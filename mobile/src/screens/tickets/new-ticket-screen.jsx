@@ -1,9 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import { View } from 'react-native';
 import { describeScore, ticketDraftFor } from '@domain/responses';
+import { plural } from '@domain/text';
+import { STATUS_LABELS } from '@domain/tickets';
 import { TicketForm } from '@/components/tickets/ticket-form';
-import { Loaded, Notice, Screen } from '@/components/ui';
+import { Button, Loaded, Notice, Screen } from '@/components/ui';
 import { useResponse } from '@/hooks/use-responses';
-import { useSaveTicket } from '@/hooks/use-tickets';
+import { useResponseTickets, useSaveTicket } from '@/hooks/use-tickets';
 import { ticketLink } from '@/utils/links';
 
 function NewTicket({ draft = {} }) {
@@ -17,12 +20,36 @@ function NewTicket({ draft = {} }) {
   return <TicketForm ticket={draft} action="Create ticket" onSubmit={create} />;
 }
 
+function EarlierTickets({ responseId }) {
+  const tickets = useResponseTickets(responseId).data ?? [];
+  if (tickets.length === 0) return null;
+  const count = tickets.length === 1 ? 'a ticket' : plural(tickets.length, 'ticket');
+  const links = tickets.map(({ id, number, status }) => (
+    <Button
+      key={id}
+      compact
+      variant="secondary"
+      label={`View #${number} · ${STATUS_LABELS[status]}`}
+      onPress={() => router.push(ticketLink(id))}
+    />
+  ));
+  return (
+    <Notice
+      tone="caution"
+      action={<View className="w-full flex-row flex-wrap gap-2">{links}</View>}
+    >
+      {`This response already has ${count}. Create another only for separate work.`}
+    </Notice>
+  );
+}
+
 function FromResponse({ id }) {
   return (
     <Loaded query={useResponse(id)}>
       {(response) => (
         <>
           <Notice icon="link-variant">{`Linked to the response: ${describeScore(response)}`}</Notice>
+          <EarlierTickets responseId={id} />
           <NewTicket draft={{ ...ticketDraftFor(response), siteName: response.siteName }} />
         </>
       )}
