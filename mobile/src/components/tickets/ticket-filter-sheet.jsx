@@ -19,6 +19,7 @@ export function TicketFilterSheet({ visible, onClose }) {
       {(draft, set) => (
         <>
           <SitePicker
+            withArchived
             label="Site"
             noneLabel="Any site"
             value={draft.site}

@@ -34,11 +34,9 @@ export const TicketRow = memo(function TicketRow({ ticket, timeZone }) {
             {opened}
           </Text>
         </View>
-        <Text variant="strong" numberOfLines={2}>
-          {title}
-        </Text>
+        <Text variant="strong">{title}</Text>
         <View className="flex-row items-center gap-2">
-          <Text variant="detail" tone="quiet" numberOfLines={1} className="flex-1">
+          <Text variant="detail" tone="quiet" className="flex-1">
             {who}
           </Text>
           <StatusBadge status={status} pending={pending} />
