@@ -1,5 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { CACHE_LIMITS, flushCache, openCache, readCached, saveCached } from '@/data/storage/cache';
+import {
+  CACHE_LIMITS,
+  clearCache,
+  flushCache,
+  openCache,
+  readCached,
+  saveCached,
+} from '@/data/storage/cache';
 
 const stored = async () => AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
 
@@ -65,4 +72,27 @@ test('a damaged entry is skipped', async () => {
   await AsyncStorage.setItem((await AsyncStorage.getAllKeys())[0], '{"data":');
   await restart();
   expect([readCached('feed'), readCached('tickets').data]).toEqual([null, 2]);
+});
+
+test('what release 0.1.0 cached, in the shapes of that time, is removed unread', async () => {
+  await AsyncStorage.setItem(
+    'cache/1/server/ada/["response","r_1"]',
+    '{"data":{"id":"r_1","receivedAt":"2025-05-31T15:30:00.000Z"},"savedAt":5,"pinned":false}',
+  );
+  await restart();
+  expect(readCached('["response","r_1"]')).toBeNull();
+  expect(await stored()).toEqual([]);
+});
+
+test('clearing removes another tab’s entries too, and keeps what is saved meanwhile', async () => {
+  saveCached('seen', 1);
+  saveCached('feed', 'erased words');
+  await flushCache();
+  const [key] = await AsyncStorage.getAllKeys();
+  await AsyncStorage.setItem(`${key}-of-another-tab`, '{"data":"erased words","savedAt":5}');
+  const clearing = clearCache({ except: ['seen'] });
+  expect(readCached('feed')).toBeNull();
+  saveCached('feed', 'fresh');
+  await clearing;
+  expect((await stored()).map(([, text]) => JSON.parse(text).data)).toEqual([1, 'fresh']);
 });

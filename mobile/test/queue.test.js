@@ -1,6 +1,6 @@
 import { refusal, server, signInAs } from './support/fake-server';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { addToQueue, reloadQueue } from '@/data/queue/queue';
+import { addToQueue, queueAlertRead, reloadQueue } from '@/data/queue/queue';
 import { sendQueue } from '@/data/queue/send-queue';
 import { endSession } from '@/data/session';
 import { useQueue } from '@/stores/queue';
@@ -101,8 +101,40 @@ test('signing out wipes the queue, also an item that is refused a moment later',
 
 test('an item in a later release’s format is neither sent nor removed', async () => {
   const key = `queue/${currentOwner()}/later`;
-  await AsyncStorage.setItem(key, JSON.stringify({ format: 2, ticketId: 't_1', text: 'Later' }));
+  await AsyncStorage.setItem(key, JSON.stringify({ format: 3, ticketId: 't_1', text: 'Later' }));
   await sendQueue();
   expect(sent()).toEqual([]);
   expect(await AsyncStorage.getItem(key)).toContain('Later');
+});
+
+test('what release 0.1.0 queued is sent as that release would have, ahead of new items', async () => {
+  const prefix = `queue/${currentOwner()}/`;
+  await AsyncStorage.multiSet([
+    [
+      `${prefix}first`,
+      '{"requestId":"first","position":1,"ticketId":"t_1","ticketNumber":1,"status":"resolved","refusal":null,"format":1}',
+    ],
+    [
+      `${prefix}second`,
+      '{"requestId":"second","position":2,"ticketId":"t_1","ticketNumber":1,"text":"Done","refusal":null,"format":1}',
+    ],
+  ]);
+  server.answer({ 'PATCH /tickets/t_1': aTicket() });
+  await addToQueue(aTicket({ version: 4 }), { status: 'open' });
+  await sendQueue();
+  expect(server.requests.map(({ body }) => body)).toEqual([
+    { requestId: 'first', status: 'resolved' },
+    { requestId: 'second', text: 'Done' },
+    { requestId: expect.any(String), status: 'open', seenVersion: 4 },
+  ]);
+  expect(await reloadQueue()).toEqual([]);
+});
+
+test('reading an alert that has since gone leaves nothing to review', async () => {
+  server.answer({ 'POST /alerts/a_1/read': refusal('not_found', 'Alert not found') });
+  await queueAlertRead('a_1');
+  await enqueue('One');
+  await sendQueue();
+  expect(sent()).toEqual(['One']);
+  expect(queued()).toEqual([]);
 });

@@ -1,41 +1,35 @@
-import { useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { alertsApi } from '@/data/api/alerts';
-import { settled } from '@/data/queries/client';
-import { keptOffline } from '@/data/queries/offline';
-import { editRows, pagedQuery } from '@/data/queries/pages';
+import {
+  alertListQuery,
+  newestAlertsQuery,
+  showAllAsRead,
+  unreadWithout,
+} from '@/data/queries/alerts';
+import { queueAlertRead } from '@/data/queue/queue';
 import { useLiveList } from '@/hooks/use-live-list';
+import { useQueuedWrite, useUnsentReads } from '@/hooks/use-queue';
+import { useStoredRows } from '@/hooks/use-stored-rows';
 import { useWrite } from '@/hooks/use-write';
 
-const ALERTS = ['alerts'];
-const UNREAD = ['unread'];
+const matches = () => true;
 
-export const useAlerts = () =>
-  useLiveList(
-    {
-      ...pagedQuery({ queryKey: ALERTS, fetchPage: alertsApi.list, keepsFirstPage: true }),
-      ...keptOffline(ALERTS, { pinned: true }),
-    },
-    { event: 'alert:new', matches: () => true, onlyGrows: true },
-  );
-
-export const useUnreadCount = () =>
-  useQuery({
-    queryKey: UNREAD,
-    queryFn: async () => (await alertsApi.list({ limit: 1 })).unreadCount,
-    ...keptOffline(UNREAD, { pinned: true }),
-  }).data ?? 0;
-
-async function showAsRead(isMeant) {
-  // A fetch under way may still say unread, so it has to land first.
-  await settled(ALERTS);
-  editRows(ALERTS, (rows) => rows.map((row) => (isMeant(row) ? { ...row, read: true } : row)));
+export function useAlerts() {
+  const list = useLiveList(alertListQuery(), { event: 'alert:new', matches, onlyGrows: true });
+  return useStoredRows(list, newestAlertsQuery(), matches);
 }
 
-export const useMarkRead = () =>
-  useWrite(alertsApi.markRead, {
-    refreshes: UNREAD,
-    onSuccess: (result, id) => showAsRead((alert) => alert.id === id),
-  });
+export function useUnreadCount() {
+  const page = useInfiniteQuery(newestAlertsQuery()).data?.pages[0];
+  const unsentReads = useUnsentReads();
+  return page ? unreadWithout(page, unsentReads) : 0;
+}
 
+export const useMarkRead = () => useQueuedWrite(queueAlertRead);
+
+/** Never queued: sent later, it would also mark alerts that the member has not seen. */
 export const useMarkAllRead = () =>
-  useWrite(alertsApi.markAllRead, { refreshes: UNREAD, onSuccess: () => showAsRead(() => true) });
+  useWrite(alertsApi.markAllRead, {
+    refreshes: newestAlertsQuery().queryKey,
+    onSuccess: showAllAsRead,
+  });

@@ -1,5 +1,5 @@
 import { useShallow } from 'zustand/react/shallow';
-import { addToQueue, markRefused, removeFromQueue } from '@/data/queue/queue';
+import { addToQueue, removeFromQueue, storeItem } from '@/data/queue/queue';
 import { sendQueue } from '@/data/queue/send-queue';
 import { useWrite } from '@/hooks/use-write';
 import { useQueue } from '@/stores/queue';
@@ -17,17 +17,25 @@ export const usePendingStatus = (ticketId) =>
       items.findLast((item) => item.ticketId === ticketId && item.status && !item.refusal)?.status,
   );
 
-/** Takes `{ text }` or `{ status }`, and succeeds once the device has stored it. */
-export const useQueueChange = (ticket) =>
-  useWrite(async (change) => {
-    await addToQueue(ticket, change).catch(() => {
+/** Ids of the alerts that were read here, of which the server has yet to hear. */
+export const useUnsentReads = () =>
+  useQueue(useShallow(({ items }) => items.flatMap((item) => item.alertId ?? [])));
+
+/** A write that succeeds once `enqueue` has stored it on the device. */
+export const useQueuedWrite = (enqueue) =>
+  useWrite(async (input) => {
+    await enqueue(input).catch(() => {
       throw new Error('This could not be saved on your device. Free some space and try again.');
     });
     sendQueue();
   });
 
-export async function retryUnsent(item) {
-  await markRefused(item, null);
+/** Takes `{ text }` or `{ status }`. */
+export const useQueueChange = (ticket) => useQueuedWrite((change) => addToQueue(ticket, change));
+
+/** The member has read the reason, and now means the item for `ticket` as it is shown, if it is. */
+export async function retryUnsent(item, ticket) {
+  await storeItem({ ...item, refusal: null, ...(ticket && { seenVersion: ticket.version }) });
   await sendQueue();
 }
 

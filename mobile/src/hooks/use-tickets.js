@@ -1,10 +1,12 @@
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { ticketsApi } from '@/data/api/tickets';
 import { compact, queryClient, refresh } from '@/data/queries/client';
 import { startingFromRow } from '@/data/queries/pages';
 import {
   responseTicketsQuery,
   showTickets,
+  storedTicketsQuery,
   ticketBelongsIn,
   ticketListQuery,
   ticketQuery,
@@ -14,16 +16,16 @@ import { onHint } from '@/data/realtime/hints';
 import { useLiveList } from '@/hooks/use-live-list';
 import { usePagedList } from '@/hooks/use-paged-list';
 import { useRead } from '@/hooks/use-read';
+import { useStoredRows } from '@/hooks/use-stored-rows';
 import { useSave } from '@/hooks/use-write';
 import { useMember } from '@/stores/session';
 
 export function useTickets(query) {
   const member = useMember();
-  const filter = compact(query);
-  return useLiveList(ticketListQuery(filter), {
-    event: 'ticket:updated',
-    matches: (ticket) => ticketBelongsIn(filter, ticket, member),
-  });
+  const filter = useShallow(compact)(query);
+  const matches = useCallback((row) => ticketBelongsIn(filter, row, member), [filter, member]);
+  const list = useLiveList(ticketListQuery(filter), { event: 'ticket:updated', matches });
+  return useStoredRows(list, storedTicketsQuery(filter.segment), matches);
 }
 
 export const useTicket = (id) => useRead(startingFromRow(ticketQuery(id), ['tickets'], id));

@@ -1,4 +1,4 @@
 import { create } from 'zustand';
 
-/** The member's comments and status changes that the server has not taken, oldest first. */
+/** The comments, status changes and read alerts that the server has not taken, oldest first. */
 export const useQueue = create(() => ({ items: [] }));

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { ListRow, Text } from '@/components/ui';
+import { useUnsentReads } from '@/hooks/use-queue';
 import { useToday } from '@/stores/today';
 import { formatMoment } from '@/utils/dates';
 import { alertLink } from '@/utils/links';
@@ -13,23 +14,23 @@ const TYPES = {
 
 export const AlertRow = memo(function AlertRow({ alert, timeZone, onRead }) {
   const { label, icon, tone } = TYPES[alert.type];
+  const isRead = useUnsentReads().includes(alert.id) || alert.read;
   useToday();
   const facts = `${label} · ${formatMoment(alert.firedAt, timeZone)}`;
 
   function open() {
-    if (!alert.read) onRead(alert.id);
+    if (!isRead) onRead(alert.id);
     router.push(alertLink(alert));
   }
 
   return (
     <ListRow
       icon={icon}
-      tone={alert.read ? 'quiet' : tone}
-      unread={!alert.read}
-      title={<Text variant={alert.read ? 'body' : 'strong'}>{alert.message}</Text>}
-      titleLines={3}
+      tone={isRead ? 'quiet' : tone}
+      unread={!isRead}
+      title={<Text variant={isRead ? 'body' : 'strong'}>{alert.message}</Text>}
       subtitle={facts}
-      aria-label={`${alert.read ? '' : 'Unread: '}${alert.message}, ${facts}`}
+      aria-label={`${isRead ? '' : 'Unread: '}${alert.message}, ${facts}`}
       onPress={open}
     />
   );

@@ -24,6 +24,7 @@ const ACTION_ICONS = {
   priority: 'swap-vertical',
   assign: 'account-arrow-right-outline',
   edit: 'pencil-outline',
+  erase: 'eraser',
 };
 
 function Bubble({ look, author, text, icon, note, children }) {
@@ -87,7 +88,7 @@ export const EventEntry = memo(function EventEntry({ event, isMine, timeZone }) 
 });
 
 /** A comment or status change that is still on this device: waiting, or refused with a reason. */
-export function UnsentEntry({ item }) {
+export function UnsentEntry({ item, ticket }) {
   const text = item.text ?? `Change the status to ${STATUS_LABELS[item.status]}`;
   if (!item.refusal)
     return <Bubble look="pending" text={text} icon="clock-outline" note="Pending" />;
@@ -100,7 +101,12 @@ export function UnsentEntry({ item }) {
     >
       <View className="-mb-1 -mr-2 flex-row flex-wrap justify-end">
         <Button compact variant="danger" label="Discard" onPress={() => discardUnsent(item)} />
-        <Button compact variant="plain" label="Try again" onPress={() => retryUnsent(item)} />
+        <Button
+          compact
+          variant="plain"
+          label="Try again"
+          onPress={() => retryUnsent(item, ticket)}
+        />
       </View>
     </Bubble>
   );

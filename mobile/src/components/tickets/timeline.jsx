@@ -21,7 +21,7 @@ function Events({ events }) {
 }
 
 /** Oldest first, like a chat, and then what this member has yet to send. */
-export function Timeline({ list, unsent }) {
+export function Timeline({ ticket, list, unsent }) {
   // The server can have taken an item whose reply is still on its way.
   const taken = new Set(list.items.map(({ requestId }) => requestId));
   return (
@@ -51,7 +51,7 @@ export function Timeline({ list, unsent }) {
       {unsent
         .filter(({ requestId }) => !taken.has(requestId))
         .map((item) => (
-          <UnsentEntry key={item.requestId} item={item} />
+          <UnsentEntry key={item.requestId} item={item} ticket={ticket} />
         ))}
     </View>
   );

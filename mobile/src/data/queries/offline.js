@@ -11,8 +11,6 @@ export const keptOffline = (queryKey, { pinned = false } = {}) => ({
   initialDataUpdatedAt: () => readCached(hashKey(queryKey))?.savedAt,
 });
 
-export const keepOffline = (queryKey, data) => saveCached(hashKey(queryKey), data);
-
 /** A page of very long rows is kept in part rather than not at all. */
 function withinEntryLimit(page) {
   const data = asPages(page);

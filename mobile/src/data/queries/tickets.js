@@ -1,4 +1,5 @@
-import { maySeeTicket } from '@domain/roles';
+import { LIMITS } from '@domain/limits';
+import { may, maySeeTicket } from '@domain/roles';
 import { matchesTicketFilter } from '@domain/tickets';
 import { ticketsApi } from '@/data/api/tickets';
 import { queryClient } from '@/data/queries/client';
@@ -6,24 +7,69 @@ import { keptOffline } from '@/data/queries/offline';
 import { editRows, pagedQuery, rowsOf } from '@/data/queries/pages';
 import { useSession } from '@/stores/session';
 
+/** Replies and socket events can cross, so the higher version wins. */
+const newer = (known, arrived) => (known && known.version > arrived.version ? known : arrived);
+
+export const ticketBelongsIn = (filter, ticket, member) =>
+  maySeeTicket(member, ticket) && matchesTicketFilter(ticket, filter, member);
+
+/** A list's rows after some tickets, given by id, have changed. */
+const withChanges = (rows, changed, filter) =>
+  rows.flatMap((row) => {
+    if (!changed.has(row.id)) return [row];
+    const ticket = newer(row, changed.get(row.id));
+    return ticketBelongsIn(filter, ticket, useSession.getState().member) ? [ticket] : [];
+  });
+
+/** For each read under way, the tickets that have changed since it was sent. */
+const readsUnderWay = new Set();
+
+/**
+ * Only a change that overtook a reply can be newer than it. Whatever was known before the request
+ * gives way, whatever its version: restoring a backup takes versions back.
+ */
+async function withOvertakers(read) {
+  const changed = new Map();
+  readsUnderWay.add(changed);
+  return [await read().finally(() => readsUnderWay.delete(changed)), changed];
+}
+
+/** Whether the segment lists only the member's own tickets, which are all kept on the device. */
+export const isOwnSegment = (segment) =>
+  segment === 'mine' ||
+  (segment === 'resolved' && !may(useSession.getState().member, 'manageTickets'));
+
 export function ticketListQuery(filter) {
   const queryKey = ['tickets', filter];
+  const isStored = isOwnSegment(filter.segment);
+  // As long as the stored page, so that one can take the other's place under the reader.
+  const limit = isStored ? LIMITS.page : undefined;
+  const fetchPage = (position) => ticketsApi.list({ ...filter, limit, ...position });
   return {
-    ...pagedQuery({ queryKey, fetchPage: (page) => ticketsApi.list({ ...filter, ...page }) }),
-    ...keptOffline(queryKey, { pinned: Object.keys(filter).length === 1 }),
+    ...pagedQuery({ queryKey, fetchPage }),
+    ...(!isStored && keptOffline(queryKey, { pinned: Object.keys(filter).length === 1 })),
   };
 }
 
-/** Replies and socket events can cross, so the higher version wins. */
-const newer = (known, arrived) => (known && known.version > arrived.version ? known : arrived);
+/** The page of an own segment that stands in offline for its list, under any search or filter. */
+export function storedTicketsQuery(segment) {
+  const filter = { segment };
+  const queryKey = ['tickets', 'stored', filter];
+  async function fetchPage() {
+    const read = () => ticketsApi.list({ segment, limit: LIMITS.page });
+    const [page, changed] = await withOvertakers(read);
+    return { ...page, items: withChanges(page.items, changed, filter) };
+  }
+  return { ...pagedQuery({ queryKey, fetchPage }), ...keptOffline(queryKey, { pinned: true }) };
+}
 
 export function ticketQuery(id) {
   const queryKey = ['ticket', id];
   return {
     queryKey,
     async queryFn() {
-      const ticket = await ticketsApi.get(id);
-      return newer(queryClient.getQueryData(queryKey), ticket);
+      const [ticket, changed] = await withOvertakers(() => ticketsApi.get(id));
+      return newer(changed.get(id), ticket);
     },
     ...keptOffline(queryKey),
   };
@@ -50,26 +96,18 @@ export function timelineQuery(id) {
   };
 }
 
-export const ticketBelongsIn = (filter, ticket, member) =>
-  maySeeTicket(member, ticket) && matchesTicketFilter(ticket, filter, member);
-
 /** Shows changed tickets wherever they are already loaded. Their order waits for a refetch. */
 export function showTickets(tickets) {
-  const { member } = useSession.getState();
   const latest = new Map();
   for (const ticket of tickets) {
-    latest.set(ticket.id, newer(latest.get(ticket.id), ticket));
+    for (const changed of [latest, ...readsUnderWay]) {
+      changed.set(ticket.id, newer(changed.get(ticket.id), ticket));
+    }
     if (queryClient.getQueryState(['ticket', ticket.id])) {
       queryClient.setQueryData(['ticket', ticket.id], (known) => newer(known, ticket));
     }
   }
-  editRows(['tickets'], (rows, { filter }) =>
-    rows.flatMap((row) => {
-      if (!latest.has(row.id)) return [row];
-      const ticket = newer(row, latest.get(row.id));
-      return ticketBelongsIn(filter, ticket, member) ? [ticket] : [];
-    }),
-  );
+  editRows(['tickets'], (rows, { filter }) => withChanges(rows, latest, filter));
 }
 
 export function showEvent(event) {

@@ -1,4 +1,4 @@
-// Comments and status changes are always stored first and sent second, online or not.
+// Comments, status changes and read alerts are stored first and sent second, online or not.
 import { newRequestId } from '@/data/api/request-id';
 import { queueStorage } from '@/data/storage/queue-storage';
 import { useQueue } from '@/stores/queue';
@@ -16,26 +16,24 @@ export async function reloadQueue() {
   return items;
 }
 
-/** `change` is `{ text }` or `{ status }`. Rejects if the device could not store it. */
-export async function addToQueue(ticket, change) {
-  const newest = useQueue.getState().items.at(-1)?.position ?? 0;
-  // The clock orders items across tabs, and the rest keeps the order if it is put back.
-  lastPosition = Math.max(Date.now(), lastPosition + 1, newest + 1);
-  await queueStorage.write(currentOwner(), {
-    requestId: newRequestId(),
-    position: lastPosition,
-    ticketId: ticket.id,
-    ticketNumber: ticket.number,
-    ...change,
-    refusal: null,
-  });
+export async function storeItem(item) {
+  await queueStorage.write(currentOwner(), item);
   await reloadQueue();
 }
 
-export async function markRefused(item, refusal) {
-  await queueStorage.write(currentOwner(), { ...item, refusal });
-  await reloadQueue();
+/** Rejects if the device could not store the item. */
+async function enqueue(content) {
+  const newest = useQueue.getState().items.at(-1)?.position ?? 0;
+  // The clock orders items across tabs, and the rest keeps the order if it is put back.
+  lastPosition = Math.max(Date.now(), lastPosition + 1, newest + 1);
+  await storeItem({ ...content, requestId: newRequestId(), position: lastPosition, refusal: null });
 }
+
+/** `change` is `{ text }` or `{ status }`, and `ticket` is as the member saw it. */
+export const addToQueue = ({ id, number, version }, change) =>
+  enqueue({ ticketId: id, ticketNumber: number, seenVersion: version, ...change });
+
+export const queueAlertRead = (alertId) => enqueue({ alertId });
 
 export async function removeFromQueue(item) {
   await queueStorage.remove(currentOwner(), item);

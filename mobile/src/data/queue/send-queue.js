@@ -1,28 +1,47 @@
+import { alertsApi } from '@/data/api/alerts';
 import { ticketsApi } from '@/data/api/tickets';
+import { newestAlertsQuery, showAsRead } from '@/data/queries/alerts';
 import { refresh } from '@/data/queries/client';
 import { showEvent, showTickets } from '@/data/queries/tickets';
-import { markRefused, reloadQueue, removeFromQueue } from '@/data/queue/queue';
+import { reloadQueue, removeFromQueue, storeItem } from '@/data/queue/queue';
 import { flushCache } from '@/data/storage/cache';
 import { throttle } from '@/utils/throttle';
 
-async function deliver({ ticketId: id, requestId, text, status }) {
-  if (status) showTickets([await ticketsApi.save({ id, status, requestId })]);
-  else showEvent(await ticketsApi.comment({ id, text, requestId }));
-  // The cache takes over showing it, so it must be stored before the queue lets go.
-  await flushCache();
-}
+const TICKET_CHANGE = {
+  async deliver({ ticketId: id, requestId, text, status, seenVersion }) {
+    if (status) showTickets([await ticketsApi.save({ id, status, seenVersion, requestId })]);
+    else showEvent(await ticketsApi.comment({ id, text, requestId }));
+  },
+  async onRefusal(item, error) {
+    await storeItem({ ...item, refusal: error.message });
+    refresh(['ticket', item.ticketId]);
+  },
+  shownUnder: ({ ticketId }) => ['timeline', ticketId],
+};
+
+const ALERT_READ = {
+  async deliver({ alertId }) {
+    await alertsApi.markRead(alertId);
+    await showAsRead(alertId);
+  },
+  // The alert is gone, or no longer the member's, which leaves them nothing to review.
+  onRefusal: removeFromQueue,
+  shownUnder: () => newestAlertsQuery().queryKey,
+};
 
 /** Resolves to whether the items behind this one may go. */
 async function send(item) {
+  const kind = item.alertId ? ALERT_READ : TICKET_CHANGE;
   try {
-    await deliver(item);
+    await kind.deliver(item);
+    // The cache takes over showing it, so it must be stored before the queue lets go.
+    await flushCache();
     await removeFromQueue(item);
   } catch (error) {
     if (!error.isRefusal) return false;
-    await markRefused(item, error.message);
-    refresh(['ticket', item.ticketId]);
+    await kind.onRefusal(item, error);
   }
-  refresh(['timeline', item.ticketId]);
+  refresh(kind.shownUnder(item));
   return true;
 }
 

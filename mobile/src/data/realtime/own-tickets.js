@@ -1,44 +1,75 @@
-import { queryClient } from '@/data/queries/client';
-import { keepOffline } from '@/data/queries/offline';
-import { ticketListQuery, ticketQuery, timelineQuery } from '@/data/queries/tickets';
+// Staff work where there is no signal, so their tickets are stored before they are opened.
+import { InfiniteQueryObserver } from '@tanstack/react-query';
+import { SEGMENTS } from '@domain/tickets';
+import { queryClient, refresh } from '@/data/queries/client';
+import { rowsOf } from '@/data/queries/pages';
+import {
+  isOwnSegment,
+  storedTicketsQuery,
+  ticketBelongsIn,
+  timelineQuery,
+} from '@/data/queries/tickets';
 import { onHint } from '@/data/realtime/hints';
 import { REFETCH_REST_MS } from '@/data/realtime/live-queries';
+import { CACHE_LIMITS } from '@/data/storage/cache';
 import { useSession } from '@/stores/session';
 import { throttle } from '@/utils/throttle';
 
-/** Staff work where there is no signal, so their tickets are stored before they are opened. */
+const STORED_TIMELINES = CACHE_LIMITS.entries / 2;
+
+/** A ticket that was opened earlier would otherwise open again, offline, as it was then. */
+function updateClosedScreens({ data, dataUpdatedAt }) {
+  const rows = new Map(rowsOf(data).map((row) => [row.id, row]));
+  const closed = queryClient.getQueryCache().findAll({ queryKey: ['ticket'], type: 'inactive' });
+  for (const { queryKey, state } of closed) {
+    if (state.dataUpdatedAt >= dataUpdatedAt) continue;
+    queryClient.setQueryData(queryKey, rows.get(queryKey[1]), { updatedAt: dataUpdatedAt });
+  }
+}
+
+function keepSegment(segment, onChange) {
+  const query = storedTicketsQuery(segment);
+  const isOwn = () => isOwnSegment(segment);
+  const belongs = (ticket) => ticketBelongsIn({ segment }, ticket, useSession.getState().member);
+  const refreshSoon = throttle(() => refresh(query.queryKey), REFETCH_REST_MS);
+  return [
+    // Being observed, it is refetched along with what is on screen.
+    new InfiniteQueryObserver(queryClient, { ...query, enabled: isOwn }).subscribe((result) => {
+      updateClosedScreens(result);
+      if (result.isSuccess && !result.isFetching) onChange();
+    }),
+    onHint('ticket:updated', (tickets) => isOwn() && tickets.some(belongs) && refreshSoon()),
+  ];
+}
+
 export function keepOwnTicketsOffline() {
-  const { userId } = useSession.getState().member;
-  /** Ids of the tickets that have not changed since they were stored. */
+  /** Ids of the tickets whose timelines have not changed since they were stored. */
   const upToDate = new Set();
   let stopped = false;
 
-  async function store() {
-    if (stopped) return;
-    const { pages } = await queryClient.fetchInfiniteQuery(ticketListQuery({ segment: 'mine' }));
-    for (const ticket of pages[0].items) {
-      if (stopped || upToDate.has(ticket.id)) continue;
-      upToDate.add(ticket.id);
-      keepOffline(ticketQuery(ticket.id).queryKey, ticket);
-      await queryClient.fetchInfiniteQuery(timelineQuery(ticket.id));
+  const storeTimelines = throttle(async () => {
+    const mine = rowsOf(queryClient.getQueryData(storedTicketsQuery('mine').queryKey));
+    for (const { id } of mine.slice(0, STORED_TIMELINES)) {
+      if (stopped || upToDate.has(id)) continue;
+      upToDate.add(id);
+      try {
+        await queryClient.fetchInfiniteQuery(timelineQuery(id));
+      } catch (error) {
+        upToDate.delete(id);
+        // The resync that follows any other failure starts this over.
+        if (!error.isRefusal) return;
+      }
     }
-  }
-
-  // A failed fetch has marked the app offline, and coming back online starts this over.
-  const storeSoon = throttle(() => store().catch(() => {}), REFETCH_REST_MS);
+  }, REFETCH_REST_MS);
 
   const stops = [
+    ...SEGMENTS.flatMap((segment) => keepSegment(segment, storeTimelines)),
     onHint('event:new', (events) => {
       const own = events.filter(({ ticketId }) => upToDate.delete(ticketId));
-      if (own.length > 0) storeSoon();
+      if (own.length > 0) storeTimelines();
     }),
-    onHint('ticket:updated', (tickets) => {
-      if (tickets.some(({ assigneeId }) => assigneeId === userId)) storeSoon();
-    }),
-    onHint('resync', () => {
-      upToDate.clear();
-      storeSoon();
-    }),
+    // Each of these also refetches the tickets, and their timelines follow.
+    ...['resync', 'erased'].map((name) => onHint(name, () => upToDate.clear())),
   ];
   return () => {
     stopped = true;

@@ -3,8 +3,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { keysUnder, parseRecord, readUnder, removeKeys } from '@/data/storage/records';
 
 export const QUEUE_ROOT = 'queue/';
-/** Items in another format are left for the release that wrote them. */
-const FORMAT = 1;
+const FORMAT = 2;
+/** Format 1 lacks only `seenVersion` and read alerts. Others wait for the release that wrote them. */
+const READABLE_FORMATS = [1, FORMAT];
 
 const prefixOf = (owner) => `${QUEUE_ROOT}${owner}/`;
 const keyOf = (owner, item) => prefixOf(owner) + item.requestId;
@@ -13,7 +14,7 @@ export const queueStorage = {
   async read(owner) {
     return (await readUnder(prefixOf(owner)))
       .map(([, text]) => parseRecord(text))
-      .filter((item) => item?.format === FORMAT)
+      .filter((item) => READABLE_FORMATS.includes(item?.format))
       .sort((a, b) => a.position - b.position);
   },
   write: (owner, item) =>

@@ -13,6 +13,8 @@ import { useTimelineScroll } from '@/hooks/use-timeline-scroll';
 import { useMay, useMember } from '@/stores/session';
 import { responseLink } from '@/utils/links';
 
+const BODY = 'gap-3 px-4 pb-4 pt-1';
+
 function ManagerActions({ ticket: { id, responseId } }) {
   return (
     <>
@@ -32,56 +34,68 @@ function ManagerActions({ ticket: { id, responseId } }) {
   );
 }
 
-function TicketAndTimeline({ ticket }) {
-  const manages = useMay('manageTickets');
+function TicketAndTimeline({ ticket, unsent }) {
+  const { userId } = useMember();
   const timeline = useTimeline(ticket.id);
-  const unsent = useUnsentFor(ticket.id);
-  const { unseen, showEnd, scrollProps } = useTimelineScroll(timeline.items, useMember().userId);
+  const { unseen, showEnd, scrollProps } = useTimelineScroll(timeline.items, unsent, userId);
   return (
-    <Screen
-      title={`Ticket #${ticket.number}`}
-      scroll={false}
-      actions={manages && <ManagerActions ticket={ticket} />}
-      footer={<Composer ticket={ticket} onSent={showEnd} />}
-    >
+    <>
       <ScrollView keyboardShouldPersistTaps="handled" {...scrollProps}>
-        <View className="gap-3 px-4 pb-4 pt-1">
+        <View className={BODY}>
           <TicketSummary ticket={ticket} />
-          <Timeline list={timeline} unsent={unsent} />
+          <Timeline ticket={ticket} list={timeline} unsent={unsent} />
         </View>
       </ScrollView>
       {unseen > 0 && <NewPill end="bottom" label={`${unseen} new`} onPress={showEnd} />}
-    </Screen>
+    </>
   );
 }
 
 /** What was written for the ticket stays readable, though the ticket is out of reach. */
-function Unavailable({ id }) {
+function WithoutTicket({ query, isLost, unsent }) {
   return (
-    <>
-      <EmptyState
-        icon="clipboard-off-outline"
-        title="This ticket isn’t available"
-        message="It may have been given to someone else. Ask a manager if you still need it."
-      />
-      {useUnsentFor(id).map((item) => (
-        <UnsentEntry key={item.requestId} item={item} />
-      ))}
-    </>
+    <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
+      <View className={BODY}>
+        {isLost ? (
+          <EmptyState
+            icon="clipboard-off-outline"
+            title="This ticket isn’t available"
+            message="It may have been given to someone else. Ask a manager if you still need it."
+          />
+        ) : (
+          <Loaded query={query}>{() => null}</Loaded>
+        )}
+        {unsent.map((item) => (
+          <UnsentEntry key={item.requestId} item={item} />
+        ))}
+      </View>
+    </ScrollView>
   );
 }
 
 export default function TicketScreen() {
   const { id } = useLocalSearchParams();
   const member = useMember();
+  const manages = useMay('manageTickets');
+  const unsent = useUnsentFor(id);
   const query = useTicket(id);
-  const { data: ticket, error } = query;
-  const isLost = error?.isRefusal || (ticket && !maySeeTicket(member, ticket));
+  const isLost = query.error?.isRefusal || (query.data && !maySeeTicket(member, query.data));
+  const ticket = isLost ? undefined : query.data;
 
-  if (ticket && !isLost) return <TicketAndTimeline key={id} ticket={ticket} />;
+  // One frame for every state, so that a draft outlasts the ticket being taken away.
   return (
-    <Screen title="Ticket">
-      {isLost ? <Unavailable id={id} /> : <Loaded query={query}>{() => null}</Loaded>}
+    <Screen
+      key={id}
+      title={ticket ? `Ticket #${ticket.number}` : 'Ticket'}
+      scroll={false}
+      actions={ticket && manages && <ManagerActions ticket={ticket} />}
+      footer={<Composer ticket={ticket} />}
+    >
+      {ticket ? (
+        <TicketAndTimeline ticket={ticket} unsent={unsent} />
+      ) : (
+        <WithoutTicket query={query} isLost={isLost} unsent={unsent} />
+      )}
     </Screen>
   );
 }
