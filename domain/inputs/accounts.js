@@ -1,15 +1,48 @@
+import { isTimeZone } from '../calendar.js';
 import { LIMITS } from '../limits.js';
 import { ROLES } from '../roles.js';
 import { lengthOf } from '../text.js';
-import { choice, flag, name as named, optional, record, string, text, timeZone } from './fields.js';
+import {
+  choice,
+  flag,
+  name as named,
+  optional,
+  record,
+  requestId,
+  string,
+  text,
+} from './fields.js';
+import { nameQuery } from './queries.js';
 
 const name = named('Name', LIMITS.personName);
 const organisationName = named('Organisation name', LIMITS.organisationName);
 
+const AN_EMAIL = 'Email must look like name@example.com';
+const A_ZONE = 'Time zone must be a name such as Europe/London';
+
+/** Any email that may be stored. */
 export const email = text('Email', LIMITS.email)
   .trim()
   .toLowerCase()
-  .regex(/^[^\s@]+@[^\s@]+$/, 'Email must look like name@example.com');
+  .regex(/^[^\s@]+@[^\s@]+$/, AN_EMAIL);
+
+const DOMAIN_LABEL = /^(?!-)[\p{L}\p{M}\p{N}-]{1,63}$/u;
+
+function hasWellFormedDomain(address) {
+  const labels = address.split('@').at(-1).split('.');
+  const isWellFormed = (label) => DOMAIN_LABEL.test(label) && !label.endsWith('-');
+  return labels.length > 1 && labels.every(isWellFormed) && /^\D./.test(labels.at(-1));
+}
+
+const newEmail = email.refine(hasWellFormedDomain, AN_EMAIL);
+
+const timeZone = text('Time zone', LIMITS.id).trim().refine(isTimeZone, A_ZONE);
+
+// An abbreviation can mean several places (BST is also Bangladesh), and an offset has no summer.
+export const newTimeZone = timeZone.regex(
+  /^UTC$|\//i,
+  `${A_ZONE}, or UTC, and not an abbreviation or an offset`,
+);
 
 const code = text('Code', LIMITS.id).overwrite((typed) =>
   typed.normalize('NFKC').replace(/[\s-]/g, '').toUpperCase(),
@@ -24,27 +57,34 @@ const newPassword = string('Password').refine(
 
 export const signUpInput = record({
   name,
-  email,
+  email: newEmail,
   password: newPassword,
   organisationName,
-  timeZone: optional(timeZone.nullable()),
+  timeZone: optional(newTimeZone.nullable()),
+  requestId,
 });
 
 export const signInInput = record({ email, password: typedPassword('Password') });
 
-export const joinInput = record({ code, name, email, password: newPassword });
+export const joinInput = record({ code, name, email: newEmail, password: newPassword, requestId });
 
-export const resetInput = record({ code, password: newPassword });
+export const resetInput = record({ code, password: newPassword, requestId });
 
 export const profileChanges = record({
   name: name.optional(),
+  email: newEmail.optional(),
   pushEnabled: flag('pushEnabled').optional(),
   password: newPassword.optional(),
   currentPassword: string('Current password').optional(),
-}).refine((changes) => changes.password === undefined || Boolean(changes.currentPassword), {
-  path: ['currentPassword'],
-  error: 'Current password is required',
-});
+  requestId,
+}).refine(
+  ({ email, password, currentPassword }) =>
+    (email ?? password) === undefined || Boolean(currentPassword),
+  {
+    path: ['currentPassword'],
+    error: 'Current password is required',
+  },
+);
 
 export const organisationChanges = record({
   name: organisationName,
@@ -52,4 +92,8 @@ export const organisationChanges = record({
   wait: flag('wait').describe('false answers a change of zone at once, with its job'),
 }).partial();
 
-export const roleInput = record({ role: choice('Role', ROLES) });
+const role = choice('Role', ROLES);
+
+export const roleInput = record({ role });
+
+export const memberQuery = nameQuery.extend({ role: optional(role) });

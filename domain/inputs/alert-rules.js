@@ -2,20 +2,27 @@ import { RULE_TYPES, thresholdProblem } from '../alert-rules.js';
 import { LIMITS } from '../limits.js';
 import { choice, flag, id, number, record, requestId, wholeNumber } from './fields.js';
 
-const rule = record({
-  type: choice('Type', RULE_TYPES),
-  threshold: number('Threshold'),
-  surveyId: id('Survey').optional(),
-  siteId: id('Site').optional(),
-  windowHours: wholeNumber('Window', 1, LIMITS.windowHours).optional(),
-  autoTicket: flag('autoTicket').optional(),
-  enabled: flag('enabled').optional(),
-  requestId,
-});
+const LABELS = { threshold: 'Threshold', windowHours: 'Window' };
 
-export const ruleInput = rule.superRefine((value, context) => {
-  const message = thresholdProblem(value);
-  if (message) context.addIssue({ code: 'custom', path: ['threshold'], message });
-});
+const ruleFields = (labels) =>
+  record({
+    type: choice('Type', RULE_TYPES),
+    threshold: number(labels.threshold),
+    surveyId: id('Survey').optional(),
+    siteId: id('Site').optional(),
+    windowHours: wholeNumber(labels.windowHours, 1, LIMITS.windowHours).optional(),
+    autoTicket: flag('autoTicket').optional(),
+    enabled: flag('enabled').optional(),
+    requestId,
+  });
 
-export const ruleChanges = rule.partial();
+/** A form words these fields to suit the rule's type, and its errors must use the same words. */
+export const labelledRuleInput = (labels) =>
+  ruleFields(labels).superRefine((value, context) => {
+    const message = thresholdProblem(value);
+    if (message) context.addIssue({ code: 'custom', path: ['threshold'], message });
+  });
+
+export const ruleInput = labelledRuleInput(LABELS);
+
+export const ruleChanges = ruleFields(LABELS).partial();

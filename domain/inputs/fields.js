@@ -1,7 +1,7 @@
 // Each input's rules are declared once, here and in the files beside this one, for the app's forms
 // and the server's routes alike. Every message is a sentence that a form can show.
 import * as z from 'zod';
-import { isDay, isTimeZone, parseInstant } from '../calendar.js';
+import { isDay, parseInstant } from '../calendar.js';
 import { LIMITS } from '../limits.js';
 import { isBlank, lengthOf, plural, storable } from '../text.js';
 
@@ -84,10 +84,6 @@ export const dayOrInstant = (label) =>
     (value) => isDay(value) || isInstant(value),
     `${label} must be a date such as 2026-03-29, or ${AN_INSTANT}`,
   );
-
-export const timeZone = text('Time zone', LIMITS.id)
-  .trim()
-  .refine(isTimeZone, 'Time zone must be a name such as Europe/London');
 
 export const requestId = z
   .preprocess(

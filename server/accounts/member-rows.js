@@ -3,7 +3,8 @@ import { nameColumns } from '../db/names.js';
 import { rowById } from '../db/rows.js';
 import { fieldProblem, notFound } from '../problems.js';
 
-const EMAIL_TAKEN = 'This email already has an account';
+export const emailTaken = () =>
+  fieldProblem('email_taken', 'email', 'This email already has an account');
 
 export async function getMemberRow(db, userId) {
   const row = await rowById(db, 'members', userId);
@@ -16,7 +17,7 @@ export async function addMember(tx, { id, name, email, passwordHash, role }) {
   Object.assign(row, { orgId: tx.orgId, pushEnabled: 1, joinedAt: tx.now });
   await tx.insert('member_ids', [{ id }]);
   const added = await tx.insert('members', [row], (clash) => clash.column('email').doNothing());
-  if (!added) throw fieldProblem('email_taken', 'email', EMAIL_TAKEN);
+  if (!added) throw emailTaken();
   announceChange(tx, 'members');
   return row;
 }

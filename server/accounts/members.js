@@ -1,44 +1,14 @@
 import { announceAccessChange, announceChange } from '../announcements.js';
-import { nameColumns, pageByName } from '../db/names.js';
-import { invalid, Problem } from '../problems.js';
+import { pageByName } from '../db/names.js';
+import { Problem } from '../problems.js';
 import { unassignOpenTickets } from '../tickets/unassign.js';
 import { withdrawCodesIssuedBy } from './codes.js';
 import { getMemberRow } from './member-rows.js';
-import { hashPassword, passwordMatches } from './passwords.js';
 import { toMember } from './records.js';
-import { replacePassword } from './sessions.js';
 
-export const listMembers = (db, page) =>
-  pageByName(db.select('members').selectAll(), page, toMember, ['email']);
-
-/** Refuses unless the body's `field` is the member's password. */
-export async function requirePassword(db, userId, body, field) {
-  const { passwordHash } = await getMemberRow(db, userId);
-  if (await passwordMatches(passwordHash, body[field])) return;
-  throw invalid(field, `${field === 'password' ? 'Password' : 'Current password'} is wrong`);
-}
-
-export async function hashNewPassword(db, userId, body) {
-  await requirePassword(db, userId, body, 'currentPassword');
-  return hashPassword(body.password);
-}
-
-export async function updateProfile(
-  tx,
-  { member, tokenHash },
-  { name, pushEnabled, passwordHash },
-) {
-  const row = { ...(await getMemberRow(tx, member.userId)), ...nameColumns(name) };
-  row.pushEnabled = Number(pushEnabled ?? row.pushEnabled);
-  await tx
-    .update('members')
-    .set({ ...nameColumns(row.name), pushEnabled: row.pushEnabled })
-    .where('id', '=', row.id)
-    .execute();
-  if (passwordHash) await replacePassword(tx, row.id, passwordHash, tokenHash);
-  else if (name !== undefined || pushEnabled !== undefined) announceAccessChange(tx, row.id);
-  if (name !== undefined) announceChange(tx, 'members');
-  return toMember(row);
+export function listMembers(db, { role, ...page }) {
+  const members = db.select('members').selectAll();
+  return pageByName(role ? members.where('role', '=', role) : members, page, toMember, ['email']);
 }
 
 /** Refuses for the last admin. The organisation's lock settles two who try at once. */

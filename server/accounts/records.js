@@ -1,3 +1,4 @@
+import { utcOffsetAt } from '../../domain/calendar.js';
 import { isoTime } from '../time.js';
 
 export const toMember = (row) => ({
@@ -10,10 +11,11 @@ export const toMember = (row) => ({
   joinedAt: isoTime(row.joinedAt),
 });
 
-export const toOrganisation = (row) => ({
+export const toOrganisation = (row, now) => ({
   id: row.id,
   name: row.name,
   timeZone: row.timeZone,
+  utcOffset: utcOffsetAt(now, row.timeZone),
   ownerId: row.ownerId,
   erasures: row.erasures,
   createdAt: isoTime(row.createdAt),

@@ -17,10 +17,14 @@ export const organisation = z.strictObject({
   id: text,
   name: text,
   timeZone: text,
+  utcOffset: z
+    .int()
+    .describe('Minutes that timeZone is ahead of UTC now, for devices that lack its name'),
   ownerId: text,
   erasures: count.describe('Rises when responses are erased, so that devices drop their copies'),
   createdAt: time,
 });
 export const session = z.strictObject({ token: text, member, organisation });
 export const code = z.strictObject({ code: text, expiresAt: time });
+export const codeState = z.strictObject({ expiresAt: time.nullable() });
 export const invite = code.extend({ role });

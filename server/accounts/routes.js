@@ -1,36 +1,27 @@
 import * as inputs from '../../domain/inputs/accounts.js';
-import { nameQuery } from '../../domain/inputs/queries.js';
 import { nothing, pageOf } from '../http/replies.js';
 import { waitForJob } from '../jobs/jobs.js';
 import { job } from '../jobs/replies.js';
-import { Problem } from '../problems.js';
-import { issueInvite, issueResetCode } from './codes.js';
-import {
-  changeRole,
-  hashNewPassword,
-  listMembers,
-  removeMember,
-  updateProfile,
-} from './members.js';
+import { describeResetCode, issueInvite, issueResetCode } from './codes.js';
+import { changeRole, listMembers, removeMember } from './members.js';
 import { updateOrganisation } from './organisation.js';
+import { updateProfile } from './profile.js';
 import { toOrganisation } from './records.js';
 import * as replies from './replies.js';
 import { endSession } from './sessions.js';
 import { joinWithInvite, resetPassword, signIn, signUp } from './sign-in.js';
 
-export const accountRoutes = ({ database, settings, limits }) => [
+const readOrganisation = async ({ database, clock }, { orgId }) =>
+  toOrganisation(await database.lookups.organisationById(orgId), clock());
+
+export const accountRoutes = (services) => [
   {
     route: 'POST /auth/signup',
     summary: 'Create an organisation and its first admin',
     access: 'public',
     body: inputs.signUpInput,
-    reply: { 201: replies.session },
-    handler: ({ body, ip, now }) => {
-      if (!settings.allowSignup) {
-        throw new Problem('signup_closed', 'Sign-up is closed here. Ask for an invite code.');
-      }
-      return limits.authAttempt(ip, () => signUp(database, body, now));
-    },
+    reply: { 201: replies.session, 200: replies.session },
+    handler: (call) => signUp(services, call),
   },
   {
     route: 'POST /auth/signin',
@@ -38,15 +29,15 @@ export const accountRoutes = ({ database, settings, limits }) => [
     access: 'public',
     body: inputs.signInInput,
     reply: { 200: replies.session },
-    handler: ({ body, ip }) => limits.passwordAttempt(ip, body.email, () => signIn(database, body)),
+    handler: (call) => signIn(services, call),
   },
   {
     route: 'POST /auth/invite',
     summary: 'Join an organisation with an invite code',
     access: 'public',
     body: inputs.joinInput,
-    reply: { 201: replies.session },
-    handler: ({ body, ip }) => limits.authAttempt(ip, () => joinWithInvite(database, body)),
+    reply: { 201: replies.session, 200: replies.session },
+    handler: (call) => joinWithInvite(services, call),
   },
   {
     route: 'POST /auth/reset',
@@ -54,7 +45,7 @@ export const accountRoutes = ({ database, settings, limits }) => [
     access: 'public',
     body: inputs.resetInput,
     reply: { 200: replies.session },
-    handler: ({ body, ip }) => limits.authAttempt(ip, () => resetPassword(database, body)),
+    handler: (call) => resetPassword(services, call),
   },
   {
     route: 'POST /auth/signout',
@@ -70,23 +61,16 @@ export const accountRoutes = ({ database, settings, limits }) => [
     reply: { 200: replies.session.omit({ token: true }) },
     handler: async ({ member }) => ({
       member,
-      organisation: toOrganisation(await database.lookups.organisationById(member.orgId)),
+      organisation: await readOrganisation(services, member),
     }),
   },
   {
     route: 'PATCH /me',
-    summary: 'Change my name, password or notifications',
+    summary: 'Change my name, email, password or notifications',
     access: 'work',
     body: inputs.profileChanges,
     reply: { 200: replies.member },
-    handler: async ({ db, write, session, member, body, ip }) => {
-      const passwordHash =
-        body.password &&
-        (await limits.passwordAttempt(ip, member.email, () =>
-          hashNewPassword(db, member.userId, body),
-        ));
-      return write((tx) => updateProfile(tx, session, { ...body, passwordHash }));
-    },
+    handler: (call) => updateProfile(services, call),
   },
   {
     route: 'DELETE /me',
@@ -106,7 +90,7 @@ export const accountRoutes = ({ database, settings, limits }) => [
       if (recount && body.wait === false) return recount;
       if (recount) await waitForJob(db, recount.id, member);
       reply.code(200);
-      return toOrganisation(await database.lookups.organisationById(member.orgId));
+      return readOrganisation(services, member);
     },
   },
   {
@@ -121,7 +105,7 @@ export const accountRoutes = ({ database, settings, limits }) => [
     route: 'GET /members',
     summary: 'List members by name',
     access: 'monitor',
-    query: nameQuery,
+    query: inputs.memberQuery,
     reply: { 200: pageOf(replies.member) },
     handler: ({ db, query }) => listMembers(db, query),
   },
@@ -147,5 +131,12 @@ export const accountRoutes = ({ database, settings, limits }) => [
     reply: { 201: replies.code },
     handler: ({ write, params, member }) =>
       write((tx) => issueResetCode(tx, params.userId, member.userId)),
+  },
+  {
+    route: 'GET /members/:userId/reset-code',
+    summary: 'Whether a member has a reset code that still works',
+    access: 'administer',
+    reply: { 200: replies.codeState },
+    handler: ({ db, params, now }) => describeResetCode(db, params.userId, now),
   },
 ];

@@ -1,8 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import { DAY_MS } from '../../domain/calendar.js';
-import { announceAccessChange } from '../announcements.js';
+import { announceAccessChange, announceChange } from '../announcements.js';
 import { digest } from '../digest.js';
 import { notSignedIn } from '../problems.js';
+import { withdrawCodesIssuedBy } from './codes.js';
 import { toMember, toOrganisation } from './records.js';
 
 const IDLE_LIMIT_MS = 90 * DAY_MS;
@@ -56,7 +57,11 @@ export async function startSession(tx, memberRow) {
   await tx.insert('sessions', [
     { tokenHash: digest(token), memberId: memberRow.id, lastUsedAt: tx.now },
   ]);
-  return { token, member: toMember(memberRow), organisation: toOrganisation(tx.organisation) };
+  return {
+    token,
+    member: toMember(memberRow),
+    organisation: toOrganisation(tx.organisation, tx.now),
+  };
 }
 
 export async function endSession(tx, { member, tokenHash }) {
@@ -64,14 +69,16 @@ export async function endSession(tx, { member, tokenHash }) {
   announceAccessChange(tx, member.userId);
 }
 
-/** Whoever knew the old password, or held a reset code, loses their way in. */
+/** Whoever knew the old password, or held a token or reset code, loses every way in. */
 export async function replacePassword(tx, userId, passwordHash, keptTokenHash = '') {
   await tx.update('members').set({ passwordHash }).where('id', '=', userId).execute();
   await tx.remove('reset_codes').where('memberId', '=', userId).execute();
+  await withdrawCodesIssuedBy(tx, userId);
   await tx
     .remove('sessions')
     .where('memberId', '=', userId)
     .where('tokenHash', '!=', keptTokenHash)
     .execute();
   announceAccessChange(tx, userId);
+  announceChange(tx, 'members');
 }

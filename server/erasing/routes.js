@@ -1,5 +1,5 @@
 import { deleteOrganisationInput, eraseInput } from '../../domain/inputs/erasing.js';
-import { requirePassword } from '../accounts/members.js';
+import { requirePassword } from '../accounts/profile.js';
 import { createIntegrations } from '../chat/integrations.js';
 import { count, nothing } from '../http/replies.js';
 import { getJob } from '../jobs/jobs.js';
@@ -35,11 +35,9 @@ export const erasingRoutes = (services) => [
     access: 'administer',
     body: deleteOrganisationInput,
     reply: nothing,
-    handler: async ({ db, write, member, body, ip }) => {
-      await services.limits.passwordAttempt(ip, member.email, () =>
-        requirePassword(db, member.userId, body, 'password'),
-      );
-      const channels = await write(deleteOrganisation);
+    handler: async (call) => {
+      await requirePassword(services, call);
+      const channels = await call.write(deleteOrganisation);
       await Promise.all(channels.map(createIntegrations(services).leave));
     },
   },

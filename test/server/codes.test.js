@@ -85,7 +85,7 @@ test('a reset code sets a new password and ends the member’s other tokens and 
 
 test('a reset code works once, also when used twice at the same moment', async () => {
   const admin = await server.signUp();
-  const { code } = await resetCodeFor(admin, admin);
+  const { code } = await resetCodeFor(admin, await admin.invite('staff'));
   const replies = await together(3, () => reset(code));
   assert.deepEqual(replies.map(({ status }) => status).sort(), [200, 422, 422]);
 });
@@ -119,6 +119,45 @@ test('codes made by an admin stop working when they are no longer one', async ()
   await admin.change(`/members/${demoted.userId}`, { role: 'manager' });
   expectRefusal(await join(invite.code), 422);
   expectRefusal(await reset(resetCode.code), 422);
+});
+
+const NEW_PASSWORD_BY = {
+  'a change': (member) =>
+    member.change('/me', { password: 'a new password', currentPassword: member.password }),
+  'a reset': async (member, admin) =>
+    expectStatus(await reset((await resetCodeFor(admin, member)).code), 200),
+};
+
+for (const [way, setPassword] of Object.entries(NEW_PASSWORD_BY)) {
+  test(`${way} of password ends the codes that the member issued, and nobody else’s`, async () => {
+    const admin = await server.signUp();
+    const robbed = await admin.invite('admin');
+    const [invite, resetCode] = [
+      await inviteFrom(robbed, 'admin'),
+      await resetCodeFor(robbed, admin),
+    ];
+    const colleagues = await inviteFrom(admin);
+    await setPassword(robbed, admin);
+    expectRefusal(await join(invite.code), 422);
+    expectRefusal(await reset(resetCode.code), 422);
+    expectStatus(await join(colleagues.code), 201);
+  });
+}
+
+test('nobody issues their own reset code', async () => {
+  const admin = await server.signUp();
+  expectRefusal(await admin.post(`/members/${admin.userId}/reset-code`), 403, /your own/);
+});
+
+test('an admin can tell whether a reset code still works', async () => {
+  const { admin, staff } = await createTeam(server);
+  const state = () => admin.read(`/members/${staff.userId}/reset-code`);
+  for (const end of [reset, () => server.clock.advance(DAY_MS)]) {
+    const { code, expiresAt } = await resetCodeFor(admin, staff);
+    assert.deepEqual(await state(), { expiresAt });
+    await end(code);
+    assert.deepEqual(await state(), { expiresAt: null });
+  }
 });
 
 test('ALLOW_SIGNUP=false refuses new organisations, while invites and sign-in work', async (t) => {

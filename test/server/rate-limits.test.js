@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { hash } from '@node-rs/argon2';
+import { addMember } from '../../server/accounts/member-rows.js';
 import { newPerson } from '../support/client.js';
 import { addSurvey, together } from '../support/fixtures.js';
 import { expectRefusal, expectStatus } from '../support/http.js';
@@ -59,6 +61,70 @@ test('successful sign-ins are not counted', async (t) => {
   const server = await startLimited(t);
   const admin = await server.signUp();
   for (let attempt = 0; attempt < 22; attempt++) expectStatus(await signIn(server, admin), 200);
+});
+
+const countOf = (replies, status) => replies.filter((reply) => reply.status === status).length;
+
+test('40 correct sign-ins at once all succeed, also with one wrong password left', async (t) => {
+  const server = await startLimited(t);
+  const admin = await server.signUp();
+  assert.equal(countOf(await together(40, () => signIn(server, admin)), 200), 40);
+  assert.equal(countOf(await together(19, () => guess(server, admin)), 401), 19);
+  assert.equal(countOf(await together(5, () => signIn(server, admin)), 200), 5);
+  const last = await together(5, () => guess(server, admin));
+  assert.deepEqual([countOf(last, 401), countOf(last, 429)], [1, 4]);
+});
+
+test('700 people behind one address sign in at once', async (t) => {
+  const server = await startLimited(t);
+  const { organisation, password } = await server.signUp();
+  // The cheapest hash there is, since the test is of the limit.
+  const passwordHash = await hash(password, { memoryCost: 8, timeCost: 1 });
+  const people = await together(700, (index) => ({ ...newPerson('Jo'), id: `u_${index}` }));
+  await server.database.write(organisation.id, async (tx) => {
+    for (const person of people) await addMember(tx, { ...person, passwordHash, role: 'staff' });
+  });
+  assert.equal(countOf(await together(700, (index) => signIn(server, people[index])), 200), 700);
+});
+
+test('codes guessed all at once get no more than 300 tries', async (t) => {
+  const server = await startLimited(t);
+  const body = { code: 'ZZZZZZZZ', password: 'a new password' };
+  const replies = await together(400, () => server.post('/auth/reset', body, from(HERE)));
+  assert.deepEqual([countOf(replies, 422), countOf(replies, 429)], [300, 100]);
+});
+
+test('a reset lifts a lockout, wherever the code is entered', async (t) => {
+  const server = await startLimited(t);
+  const admin = await server.signUp();
+  const staff = await admin.invite('staff');
+  await guessTwentyTimes(server, staff);
+  const { code } = await admin.create(`/members/${staff.userId}/reset-code`);
+  const { password } = staff;
+  expectStatus(await server.post('/auth/reset', { code, password }, from(ELSEWHERE)), 200);
+  expectStatus(await signIn(server, staff), 200);
+});
+
+test('a wrong password counts wherever it is asked for', async (t) => {
+  const server = await startLimited(t);
+  const admin = await server.signUp();
+  const currentPassword = 'a wrong guess';
+  const guesses = [
+    () => admin.patch('/me', { email: 'new@example.org', currentPassword }, from(HERE)),
+    () => admin.patch('/me', { password: 'a new password', currentPassword }, from(HERE)),
+    () => admin.delete('/organisation', { password: currentPassword }, from(HERE)),
+  ];
+  assert.equal(countOf(await together(21, (index) => guesses[index % 3]()), 422), 20);
+  expectLimited(await signIn(server, admin), 600);
+});
+
+test('an address creates 100 organisations an hour', async (t) => {
+  const server = await startLimited(t);
+  const signUp = (address) =>
+    server.post('/auth/signup', { ...newPerson('Jo'), organisationName: 'Inn' }, from(address));
+  assert.equal(countOf(await together(105, () => signUp(HERE)), 201), 100);
+  expectLimited(await signUp(HERE), 3600);
+  expectStatus(await signUp(ELSEWHERE), 201);
 });
 
 test('300 failed attempts of any kind lock /auth for that address', async (t) => {

@@ -31,7 +31,9 @@ test('signing up makes the admin of a new, empty organisation', async () => {
     id: member.orgId,
     name: 'Inn',
     timeZone: 'Asia/Tokyo',
+    utcOffset: 540,
     ownerId: member.userId,
+    erasures: 0,
     createdAt: now,
   });
   assert.deepEqual(await admin.read('/me'), { member, organisation });
@@ -85,7 +87,8 @@ test('a failed sign-in does not say whether the email or the password was wrong'
 
 test('passwords are stored as argon2id hashes, and tokens and reset codes never in the clear', async () => {
   const admin = await server.signUp({ password: 'a telling password' });
-  const { code } = (await admin.post(`/members/${admin.userId}/reset-code`)).body;
+  const { userId } = await admin.invite('staff');
+  const { code } = await admin.create(`/members/${userId}/reset-code`);
   const stored = JSON.stringify(await server.storage.dump());
   assert.ok(stored.includes('$argon2id$'));
   for (const secret of [admin.password, admin.token, code])
@@ -143,11 +146,9 @@ test('changing the password needs the current one', async () => {
 
 test('an admin renames the organisation and changes its zone to a real one', async () => {
   const admin = await server.signUp();
-  const changes = { name: 'Grand Inn', timeZone: 'Europe/London' };
-  assert.deepEqual(await admin.change('/organisation', changes), {
-    ...admin.organisation,
-    ...changes,
-  });
+  const changes = { name: 'Grand Inn', timeZone: 'Asia/Kathmandu' };
+  const changed = { ...admin.organisation, ...changes, utcOffset: 345 };
+  assert.deepEqual(await admin.change('/organisation', changes), changed);
   expectRefusal(await admin.patch('/organisation', { timeZone: 'Europe/Atlantis' }), 422, /zone/i);
-  assert.deepEqual((await admin.read('/me')).organisation, { ...admin.organisation, ...changes });
+  assert.deepEqual((await admin.read('/me')).organisation, changed);
 });

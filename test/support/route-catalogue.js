@@ -68,7 +68,7 @@ export const ROUTES = {
   'POST /auth/signup': {
     roles: PUBLIC,
     status: 201,
-    body: () => ({ ...newPerson('Jo'), organisationName: 'Inn', timeZone: 'UTC' }),
+    body: () => ({ ...newPerson('Jo'), organisationName: 'Inn', timeZone: 'UTC', requestId }),
   },
   'POST /auth/signin': {
     roles: PUBLIC,
@@ -80,6 +80,7 @@ export const ROUTES = {
     body: async ({ admin }) => ({
       code: (await admin.create('/invites', { role: 'staff' })).code,
       ...newPerson('Jo'),
+      requestId,
     }),
   },
   'POST /auth/reset': {
@@ -87,6 +88,7 @@ export const ROUTES = {
     body: async (world) => ({
       code: (await world.admin.create(`/members/${await throwawayMember(world)}/reset-code`)).code,
       password: 'a new password',
+      requestId,
     }),
   },
   'POST /auth/signout': { roles: EVERYONE, status: 204, endsSession: true },
@@ -97,7 +99,9 @@ export const ROUTES = {
       name: 'Renamed',
       pushEnabled: true,
       password: undefined,
+      email: undefined,
       currentPassword: undefined,
+      requestId,
     }),
   },
   'DELETE /me': { roles: EVERYONE, status: 204, endsSession: true },
@@ -108,10 +112,11 @@ export const ROUTES = {
   // A wrong password shows who gets as far as being told so.
   'DELETE /organisation': { roles: ADMINS, status: 422, body: () => ({ password: 'not it' }) },
   'POST /invites': { roles: ADMINS, status: 201, body: () => ({ role: 'staff' }) },
-  'GET /members': { roles: MANAGERS, query: { ...page, q: undefined } },
+  'GET /members': { roles: MANAGERS, query: { ...page, q: undefined, role: undefined } },
   'PATCH /members/:id': { roles: ADMINS, id: 'member', body: () => ({ role: 'staff' }) },
   'DELETE /members/:id': { roles: ADMINS, status: 204, id: 'member', fresh: throwawayMember },
   'POST /members/:id/reset-code': { roles: ADMINS, status: 201, id: 'member' },
+  'GET /members/:id/reset-code': { roles: ADMINS, id: 'member' },
 
   'GET /sites': {
     roles: EVERYONE,
@@ -173,7 +178,7 @@ export const ROUTES = {
   'POST /responses/erase': {
     roles: ADMINS,
     status: 202,
-    body: () => ({ filter: { q: 'nowhere' }, dryRun: false, requestId }),
+    body: () => ({ filter: { q: 'nowhere' }, dryRun: false, throughSeq: undefined, requestId }),
   },
   // Others see only the jobs that they started, which the tests of jobs cover.
   'GET /jobs/:id': { roles: ADMINS, id: 'job', refusal: 404 },
