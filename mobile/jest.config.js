@@ -23,6 +23,8 @@ const project = (platform) => ({
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@domain/(.*)$': '<rootDir>/../domain/$1',
     '^(victory-[a-z-]+)/es(.*)$': '$1/lib$2',
+    // The entry that Metro takes for a phone.
+    '^react-native-element-dropdown$': 'react-native-element-dropdown/src',
   },
 });
 

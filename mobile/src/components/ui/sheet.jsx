@@ -9,7 +9,7 @@ export function Sheet({ title, visible, onClose, footer, children }) {
   return (
     <Overlay place="bottom" label={title} visible={visible} onClose={onClose}>
       <View className="flex-row items-center pb-1 pl-5 pr-2 pt-3">
-        <Text variant="title" role="heading" aria-level={2} numberOfLines={2} className="flex-1">
+        <Text variant="title" role="heading" aria-level={2} className="flex-1">
           {title}
         </Text>
         <IconButton icon="close" label="Close" tone="quiet" onPress={onClose} />
