@@ -1,31 +1,13 @@
-import { pageOf, server, signInAs } from './support/fake-server';
+import { pageOf, server } from './support/fake-server';
 import { system } from './support/system-notifications';
 import { Platform } from 'react-native';
 import { PushGateway } from '@/data/push/push-gateway';
 import { hint } from '@/data/realtime/hints';
 import { updateAccount } from '@/data/session';
+import { useSession } from '@/stores/session';
+import { moveAppTo } from './support/app-state';
+import { ME, pass, register, titles } from './support/notifying';
 import { anAlert, anEvent, aTicket } from './support/records';
-
-const pass = (ms = 2_000) => jest.advanceTimersByTimeAsync(ms);
-const titles = () => system.shown.map(({ content }) => content.title);
-
-let member;
-
-async function register() {
-  await PushGateway.requestPermission();
-  return PushGateway.register();
-}
-
-beforeEach(async () => {
-  jest.useFakeTimers();
-  member = await signInAs('manager');
-});
-
-afterEach(async () => {
-  await PushGateway.unregister();
-  await pass();
-  jest.useRealTimers();
-});
 
 test('Android gets its channel before the prompt, and permission gives a token', async () => {
   expect(await PushGateway.getPermission()).toBe('undetermined');
@@ -38,12 +20,12 @@ test('Android gets its channel before the prompt, and permission gives a token',
 test('denied permission gives null and shows nothing, until it is given in the settings', async () => {
   system.allows = false;
   expect(await register()).toBeNull();
-  hint('alert:new', anAlert());
+  server.emit('alert:new', anAlert());
   await pass();
   expect(system.shown).toEqual([]);
 
   system.permission = { granted: true };
-  hint('alert:new', anAlert({ id: 'a_2' }));
+  server.emit('alert:new', anAlert({ id: 'a_2' }));
   await pass();
   expect(titles()).toEqual(['New alert']);
 });
@@ -52,8 +34,8 @@ test('an alert is shown once, and a tap reports where it leads', async () => {
   await register();
   const received = jest.fn();
   const stop = PushGateway.onReceive(received);
-  hint('alert:new', anAlert({ ticketId: 't_1' }));
-  hint('alert:new', anAlert({ ticketId: 't_1' }));
+  server.emit('alert:new', anAlert({ ticketId: 't_1' }));
+  server.emit('alert:new', anAlert({ ticketId: 't_1' }));
   await pass();
   expect(system.shown).toMatchObject([{ content: { body: 'NPS score 3/10 at Lobby' } }]);
 
@@ -77,7 +59,7 @@ test('the tap that launched the app is reported once', () => {
 test('a burst that goes on keeps replacing one summary', async () => {
   await register();
   for (let index = 0; index < 50; index += 1) {
-    hint('alert:new', anAlert({ id: `a_${index}` }));
+    server.emit('alert:new', anAlert({ id: `a_${index}` }));
     await pass(500);
   }
   await pass();
@@ -89,11 +71,11 @@ test('a burst that goes on keeps replacing one summary', async () => {
 test('being assigned notifies, unless the member did it', async () => {
   await register();
   for (const [id, authorId] of [
-    ['t_1', member.userId],
+    ['t_1', ME],
     ['t_2', 'u_other'],
   ]) {
-    hint('ticket:updated', aTicket({ id, title: id, assigneeId: member.userId }));
-    hint('event:new', anEvent({ ticketId: id, kind: 'assign', to: member.userId, authorId }));
+    server.emit('ticket:updated', aTicket({ id, title: id, assigneeId: ME }));
+    server.emit('event:new', anEvent({ ticketId: id, kind: 'assign', to: ME, authorId }));
   }
   await pass();
   expect(system.shown).toMatchObject([
@@ -103,11 +85,11 @@ test('being assigned notifies, unless the member did it', async () => {
 
 test('being assigned notifies when another ticket’s event came just before', async () => {
   await register();
-  hint('event:new', anEvent({ ticketId: 't_other' }));
-  hint('ticket:updated', aTicket({ id: 't_1', assigneeId: member.userId }));
-  hint(
+  server.emit('event:new', anEvent({ ticketId: 't_other' }));
+  server.emit('ticket:updated', aTicket({ id: 't_1', assigneeId: ME }));
+  server.emit(
     'event:new',
-    anEvent({ ticketId: 't_1', kind: 'assign', to: member.userId, authorId: 'u_other' }),
+    anEvent({ ticketId: 't_1', kind: 'assign', to: ME, authorId: 'u_other' }),
   );
   await pass();
   expect(titles()).toEqual(['Ticket assigned to you']);
@@ -117,14 +99,14 @@ test('only unread alerts that came while away are summarised', async () => {
   await register();
   const old = anAlert({ id: 'old' });
   server.answer({ 'GET /alerts': pageOf([old]) });
-  hint('resync');
+  server.emit('connect');
   await pass();
   expect(system.shown).toEqual([]);
 
-  const missed = [anAlert({ id: 'a_3' }), anAlert({ id: 'a_2', read: true }), anAlert()];
+  const missed = [4, 3, 2].map((seq) => anAlert({ id: `a_${seq}`, seq, read: seq === 3 }));
   server.answer({ 'GET /alerts': pageOf([...missed, old]) });
   for (let returns = 0; returns < 2; returns += 1) {
-    hint('resync');
+    server.emit('connect');
     await pass();
   }
   expect(titles()).toEqual(['2 new alerts']);
@@ -132,12 +114,69 @@ test('only unread alerts that came while away are summarised', async () => {
 
 test('the member’s switch silences it, and signing out takes down what is showing', async () => {
   await register();
-  hint('alert:new', anAlert());
+  server.emit('alert:new', anAlert());
   await pass();
-  await updateAccount({ member: { ...member, pushEnabled: false } });
-  hint('alert:new', anAlert({ id: 'a_2' }));
+  await updateAccount({ member: { ...useSession.getState().member, pushEnabled: false } });
+  server.emit('alert:new', anAlert({ id: 'a_2' }));
   await pass();
   expect(system.shown).toHaveLength(1);
   await PushGateway.unregister();
   expect(system.shown).toEqual([]);
+});
+
+test('an erasure takes down what is showing', async () => {
+  await register();
+  server.emit('alert:new', anAlert());
+  await pass();
+  expect(titles()).toEqual(['New alert']);
+  hint('erased');
+  await pass();
+  expect(titles()).toEqual([]);
+});
+
+test('in Expo Go, which cannot make a channel, it still asks and shows', async () => {
+  system.makesChannels = false;
+  expect(await register()).toEqual(expect.any(String));
+  expect(system.steps).toEqual(['prompt']);
+  expect(await system.handler.handleNotification()).toMatchObject({ shouldShowBanner: true });
+  server.emit('alert:new', anAlert());
+  await pass();
+  expect(titles()).toEqual(['New alert']);
+});
+
+describe('in the background, where no timer runs', () => {
+  async function arrivesAfter(ms, name, record) {
+    jest.setSystemTime(Date.now() + ms);
+    server.emit(name, record);
+    await new Promise(jest.requireActual('timers').setImmediate);
+  }
+
+  beforeEach(register);
+
+  test('an alert and an assignment are each shown as they arrive', async () => {
+    await moveAppTo('background');
+    await arrivesAfter(0, 'alert:new', anAlert());
+    await arrivesAfter(5_000, 'ticket:updated', aTicket({ assigneeId: ME }));
+    await arrivesAfter(0, 'event:new', anEvent({ kind: 'assign', to: ME }));
+    expect(titles()).toEqual(['New alert', 'Ticket assigned to you']);
+
+    await moveAppTo('active');
+    await pass();
+    expect(system.shown.map(({ content }) => content.sound)).toEqual([true, true]);
+  });
+
+  test('a burst is one notification, which sounds once', async () => {
+    await moveAppTo('background');
+    for (const id of ['a_1', 'a_2', 'a_3']) await arrivesAfter(300, 'alert:new', anAlert({ id }));
+    expect(titles()).toEqual(['New alert', '2 new alerts', '3 new alerts']);
+    expect(new Set(system.shown.map(({ identifier }) => identifier)).size).toBe(1);
+    expect(system.shown.map(({ content }) => content.sound)).toEqual([true, false, false]);
+  });
+
+  test('what was waiting as the app left the screen is shown', async () => {
+    await arrivesAfter(0, 'alert:new', anAlert());
+    expect(titles()).toEqual([]);
+    await moveAppTo('background');
+    expect(titles()).toEqual(['New alert']);
+  });
 });

@@ -1,5 +1,6 @@
 // Begins and ends sessions, with everything on the device that belongs to one.
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { forgetSeen } from '@/data/push/seen';
 import { queryClient, startQueriesAfresh } from '@/data/queries/client';
 import { openCache } from '@/data/storage/cache';
 import { queueStorage } from '@/data/storage/queue-storage';
@@ -34,6 +35,7 @@ async function forgetAccount({ expired }) {
   const { serverUrl } = useSession.getState();
   await leave({ expired });
   await tokenStorage.remove();
+  await forgetSeen();
   await storeAccount({ serverUrl });
 }
 
@@ -54,6 +56,8 @@ export async function restoreSession() {
 }
 
 export async function beginSession({ serverUrl, token, member, organisation }) {
+  // iOS keeps a token through a reinstall, and it must never be paired with another account.
+  await tokenStorage.remove();
   await storeAccount({ serverUrl, member, organisation });
   await tokenStorage.write(token);
   await enter({ serverUrl, token, member, organisation });

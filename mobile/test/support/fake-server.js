@@ -1,5 +1,6 @@
 // Stands in for the server's HTTP and socket, so that the app's own data layer runs unchanged.
 // It shows how the app handles answers; the browser tests show that the calls are right.
+import './keychain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act } from '@testing-library/react-native';
 import mockEmitter from 'mitt';
@@ -25,15 +26,6 @@ jest.mock('socket.io-client', () => ({
     return socket;
   },
 }));
-
-jest.mock('expo-secure-store', () => {
-  const values = new Map();
-  return {
-    getItemAsync: async (key) => values.get(key) ?? null,
-    setItemAsync: async (key, value) => void values.set(key, value),
-    deleteItemAsync: async (key) => void values.delete(key),
-  };
-});
 
 export const SERVER_URL = 'https://feedback.test';
 
@@ -74,6 +66,8 @@ async function answerRequest(address, options) {
   if (!server.reachable) throw new TypeError('Network request failed');
   const [path, search] = address.replace(/^https?:\/\/[^/]+/, '').split('?');
   const request = {
+    address,
+    authorization: options.headers.authorization,
     route: `${options.method} ${path}`,
     query: Object.fromEntries(new URLSearchParams(search)),
     body: options.body && JSON.parse(options.body),

@@ -4,6 +4,7 @@ export const anOrganisation = (details) => ({
   id: 'o_1',
   name: 'Harbour Hotel',
   timeZone: 'Asia/Tokyo',
+  utcOffset: 540,
   erasures: 0,
   ...details,
 });
@@ -40,6 +41,7 @@ export const aTicket = (details) => ({
   siteName: null,
   responseId: null,
   createdAt: AT,
+  updatedAt: AT,
   ...details,
 });
 

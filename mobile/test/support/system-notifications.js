@@ -10,7 +10,10 @@ jest.mock('expo-notifications/build/NotificationPermissions', () => ({
   },
 }));
 jest.mock('expo-notifications/build/setNotificationChannelAsync', () => ({
-  setNotificationChannelAsync: async () => mockSystem.steps.push('channel'),
+  async setNotificationChannelAsync() {
+    if (!mockSystem.makesChannels) throw new Error('No NotificationsChannelsProvider');
+    mockSystem.steps.push('channel');
+  },
 }));
 jest.mock('expo-notifications/build/scheduleNotificationAsync', () => ({
   scheduleNotificationAsync: async (request) => mockSystem.shown.push(request),
@@ -32,7 +35,15 @@ jest.mock('expo-notifications/build/NotificationsEmitter', () => ({
 
 beforeEach(() => {
   const permission = { granted: false, canAskAgain: true };
-  Object.assign(mockSystem, { permission, allows: true, steps: [], shown: [], launchTap: null });
+  Object.assign(mockSystem, {
+    permission,
+    allows: true,
+    makesChannels: true,
+    handler: null,
+    steps: [],
+    shown: [],
+    launchTap: null,
+  });
 });
 
 export const system = mockSystem;

@@ -1,38 +1,50 @@
+import { AppState } from 'react-native';
 import { summaryNotice } from '@/data/push/notices';
 
 /** A burst ends after this long with nothing new. */
 const QUIET_MS = 1_000;
-/** One that goes on is shown after this long, and its summary is then kept up to date. */
+/** One that goes on is shown after this long, and makes a sound no more often. */
 const LONGEST_WAIT_MS = 10_000;
 
-/** Gathers notices that come close together, and shows them as one. */
+// Android runs no timers in the background, so there nothing may wait for one.
+const canWait = () => AppState.currentState !== 'background';
+
+/** Gathers notices that come close together, and shows them as one that is kept up to date. */
 export function gatherBursts(show) {
   let burst = null;
   let quietTimer;
-  let longestTimer;
 
   function present() {
-    show(burst.alerts + burst.assignments === 1 ? burst.latest : summaryNotice(burst));
+    clearTimeout(quietTimer);
+    if (!burst?.waitingSince) return;
+    const silent = Date.now() - burst.soundedAt < LONGEST_WAIT_MS;
+    if (!silent) burst.soundedAt = Date.now();
+    burst.waitingSince = null;
+    const notice = burst.alerts + burst.assignments === 1 ? burst.latest : summaryNotice(burst);
+    show({ ...notice, silent });
   }
+
+  function add(notices, { missed = false } = {}) {
+    if (notices.length === 0) return;
+    const now = Date.now();
+    if (!burst || now - burst.latestAt >= QUIET_MS) {
+      present();
+      burst = { id: notices[0].id, alerts: 0, assignments: 0, soundedAt: 0, missed };
+    }
+    for (const { alertId } of notices) burst[alertId ? 'alerts' : 'assignments'] += 1;
+    Object.assign(burst, { latest: notices.at(-1), latestAt: now });
+    burst.waitingSince ??= now;
+
+    clearTimeout(quietTimer);
+    quietTimer = setTimeout(present, QUIET_MS);
+    if (!canWait() || now - burst.waitingSince >= LONGEST_WAIT_MS) present();
+  }
+
+  const appState = AppState.addEventListener('change', () => canWait() || present());
 
   function stop() {
     clearTimeout(quietTimer);
-    clearInterval(longestTimer);
-    burst = null;
-  }
-
-  function add(notice, { missed = false } = {}) {
-    if (!burst) {
-      burst = { id: `summary-${notice.id}`, alerts: 0, assignments: 0, missed };
-      longestTimer = setInterval(present, LONGEST_WAIT_MS);
-    }
-    burst[notice.alertId ? 'alerts' : 'assignments'] += 1;
-    burst.latest = notice;
-    clearTimeout(quietTimer);
-    quietTimer = setTimeout(() => {
-      present();
-      stop();
-    }, QUIET_MS);
+    appState.remove();
   }
 
   return { add, stop };

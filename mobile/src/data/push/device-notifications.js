@@ -20,10 +20,11 @@ const CHANNEL = 'alerts';
 
 async function createChannel() {
   if (Platform.OS !== 'android') return;
+  // Expo Go cannot make channels. A notice whose channel is missing goes to the library's own.
   await setNotificationChannelAsync(CHANNEL, {
     name: 'Alerts and tickets',
     importance: AndroidImportance.HIGH,
-  });
+  }).catch(() => {});
 }
 
 // Android reports "denied" before it has ever asked.
@@ -42,7 +43,6 @@ export const deviceNotifications = {
   openSettings: () => Linking.openSettings(),
 
   async prepare() {
-    await createChannel();
     setNotificationHandler({
       handleNotification: async () => ({
         shouldShowBanner: true,
@@ -51,13 +51,14 @@ export const deviceNotifications = {
         shouldSetBadge: false,
       }),
     });
+    await createChannel();
   },
 
   /** A notice replaces an earlier one with the same id. */
   show: (notice) =>
     scheduleNotificationAsync({
       identifier: notice.id,
-      content: { title: notice.title, body: notice.body, data: notice, sound: true },
+      content: { title: notice.title, body: notice.body, data: notice, sound: !notice.silent },
       trigger: Platform.OS === 'android' ? { channelId: CHANNEL } : null,
     }),
 

@@ -1,81 +1,57 @@
 // Finds what a member should be told, once each: as it happens, or on catching up after a break.
-import { LIMITS } from '@domain/limits';
-import { alertsApi } from '@/data/api/alerts';
-import { ticketsApi } from '@/data/api/tickets';
+import { fetchMissed } from '@/data/push/missed';
 import { alertNotice, assignmentNotice } from '@/data/push/notices';
+import { readSeen, saveSeen } from '@/data/push/seen';
 import { onHint } from '@/data/realtime/hints';
-import { readCached, saveCached } from '@/data/storage/cache';
-import { useSession } from '@/stores/session';
+import { onSocketEvent } from '@/data/realtime/socket';
+import { currentOwner, useSession } from '@/stores/session';
 import { throttle } from '@/utils/throttle';
 
-const SEEN = 'seen';
-/** Twice what catching up fetches, so that nothing it finds has been forgotten. */
-const REMEMBERED = 2 * LIMITS.page;
+const isNew = (ids, id) => !ids.has(id) && Boolean(ids.add(id));
 
 export function watchNews(tell) {
-  const stored = readCached(SEEN)?.data;
-  const seen = { alerts: new Set(stored?.alerts), tickets: new Set(stored?.tickets) };
-  // After signing in, what is already there is not news.
-  let hasBaseline = Boolean(stored);
+  const owner = currentOwner();
+  const { userId } = useSession.getState().member;
+  const memory = readSeen(owner);
   let stopped = false;
+  const isWatching = () => !stopped && currentOwner() === owner;
 
-  const isMe = (userId) => userId === useSession.getState().member.userId;
-  const isNew = (ids, id) => !ids.has(id) && Boolean(ids.add(id));
+  const remember = throttle(() => memory.then((seen) => isWatching() && saveSeen(seen)), 0);
 
-  function remember() {
-    const alerts = [...seen.alerts].slice(-REMEMBERED);
-    const tickets = [...seen.tickets].slice(-REMEMBERED);
-    Object.assign(seen, { alerts: new Set(alerts), tickets: new Set(tickets) });
-    if (hasBaseline) saveCached(SEEN, { alerts, tickets }, { pinned: true });
-  }
-
-  function onAlerts(alerts) {
-    for (const alert of alerts) if (isNew(seen.alerts, alert.id)) tell(alertNotice(alert));
+  async function report({ alerts = [], assignments = [] }, options) {
+    const seen = await memory;
+    if (!isWatching()) return;
+    const notices = [
+      ...assignments
+        .filter(({ event }) => event.to === userId && event.authorId !== userId)
+        .filter(({ event }) => isNew(seen.assignments, event.id))
+        .map(assignmentNotice),
+      ...alerts.filter(({ id }) => isNew(seen.alerts, id)).map(alertNotice),
+    ];
+    tell(notices, options);
     remember();
   }
+
+  const catchUp = async () => report(await fetchMissed(await memory), { missed: true });
 
   // An event names its ticket only by id; the ticket itself comes just before it.
   const myTickets = new Map();
-  function onTickets(tickets) {
-    for (const ticket of tickets) {
-      if (isMe(ticket.assigneeId)) myTickets.set(ticket.id, ticket);
-      else [myTickets, seen.tickets].forEach((known) => known.delete(ticket.id));
-    }
+
+  function onTicket(ticket) {
+    if (ticket.assigneeId === userId) myTickets.set(ticket.id, ticket);
+    else myTickets.delete(ticket.id);
   }
 
-  function onEvents(events) {
-    const assignments = events.filter(({ kind, to }) => kind === 'assign' && isMe(to));
-    for (const { ticketId, authorId } of assignments) {
-      const ticket = myTickets.get(ticketId);
-      if (ticket && isNew(seen.tickets, ticketId) && !isMe(authorId))
-        tell(assignmentNotice(ticket));
-    }
-    if (assignments.length > 0) remember();
-  }
-
-  async function catchUp() {
-    const [alerts, tickets] = await Promise.all([
-      alertsApi.list({ limit: LIMITS.page }),
-      ticketsApi.list({ segment: 'mine', limit: LIMITS.page }),
-    ]);
-    if (stopped) return;
-    const missed = [
-      ...tickets.items.filter(({ id }) => isNew(seen.tickets, id)).map(assignmentNotice),
-      ...[...alerts.items]
-        .reverse()
-        .filter(({ id, read }) => isNew(seen.alerts, id) && !read)
-        .map(alertNotice),
-    ];
-    if (hasBaseline) missed.forEach((notice) => tell(notice, { missed: true }));
-    hasBaseline = true;
-    remember();
+  function onEvent(event) {
+    const ticket = myTickets.get(event.ticketId);
+    if (ticket && event.kind === 'assign') report({ assignments: [{ ticket, event }] });
   }
 
   const stops = [
-    onHint('alert:new', onAlerts),
-    onHint('ticket:updated', onTickets),
-    onHint('event:new', onEvents),
-    // A failed catch-up leaves the app offline, and coming back online starts another.
+    onSocketEvent('alert:new', (alert) => report({ alerts: [alert] })),
+    onSocketEvent('ticket:updated', onTicket),
+    onSocketEvent('event:new', onEvent),
+    // A failed catch-up moves nothing on, so the next one finds the same news.
     onHint(
       'resync',
       throttle(() => catchUp().catch(() => {}), 0),

@@ -11,8 +11,8 @@ export const alertNotice = (alert) => ({
   link: alertLink(alert),
 });
 
-export const assignmentNotice = (ticket) => ({
-  id: `ticket-${ticket.id}`,
+export const assignmentNotice = ({ ticket, event }) => ({
+  id: `assignment-${event.id}`,
   title: 'Ticket assigned to you',
   body: searchableTitle(ticket),
   link: ticketLink(ticket.id),

@@ -4,7 +4,9 @@ import mitt from 'mitt';
 import { gatherBursts } from '@/data/push/bursts';
 import { deviceNotifications } from '@/data/push/device-notifications';
 import { watchNews } from '@/data/push/news';
+import { onHint } from '@/data/realtime/hints';
 import { useSession } from '@/stores/session';
+import { throttle } from '@/utils/throttle';
 
 const deliveries = mitt();
 let stopWatching = null;
@@ -12,9 +14,25 @@ let stopWatching = null;
 async function deliver(notice) {
   // Either switch can change at any time, the system's without the app being told.
   if (!useSession.getState().member.pushEnabled) return;
-  if ((await deviceNotifications.getPermission()) !== 'granted') return;
+  const permission = await deviceNotifications.getPermission();
+  if (permission !== 'granted' || !stopWatching) return;
   await deviceNotifications.show(notice);
   deliveries.emit('shown', notice);
+}
+
+/** By id, so that a summary which changes faster than the system shows it skips to its latest. */
+const undelivered = new Map();
+
+const deliverAll = throttle(async () => {
+  for (const notice of undelivered.values()) {
+    undelivered.delete(notice.id);
+    await deliver(notice);
+  }
+}, 0);
+
+function deliverSoon(notice) {
+  undelivered.set(notice.id, notice);
+  deliverAll();
 }
 
 export const PushGateway = {
@@ -27,9 +45,11 @@ export const PushGateway = {
   /** Starts delivery for the signed-in member. Resolves to a device token, or null if not allowed. */
   async register() {
     if (!stopWatching) {
-      const bursts = gatherBursts(deliver);
+      const bursts = gatherBursts(deliverSoon);
       const stopNews = watchNews(bursts.add);
-      stopWatching = () => [stopNews, bursts.stop].forEach((stop) => stop());
+      // What is showing may quote an erased answer.
+      const stopErasing = onHint('erased', deviceNotifications.dismissAll);
+      stopWatching = () => [stopNews, stopErasing, bursts.stop].forEach((stop) => stop());
     }
     const { userId } = useSession.getState().member;
     await deviceNotifications.prepare();
@@ -40,6 +60,7 @@ export const PushGateway = {
   async unregister() {
     stopWatching?.();
     stopWatching = null;
+    undelivered.clear();
     await deviceNotifications.dismissAll();
   },
 

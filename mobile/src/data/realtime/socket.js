@@ -1,7 +1,22 @@
+import mitt from 'mitt';
 import { io } from 'socket.io-client';
 import { dropHints, hint } from '@/data/realtime/hints';
 
-const RECORD_EVENTS = ['response:new', 'ticket:updated', 'event:new', 'alert:new'];
+const RECORD_EVENTS = [
+  'response:new',
+  'ticket:updated',
+  'event:new',
+  'alert:new',
+  'records:changed',
+];
+
+const arrivals = mitt();
+
+/** Gives each record at once. Hints wait for a timer, and Android runs none in the background. */
+export function onSocketEvent(name, listener) {
+  arrivals.on(name, listener);
+  return () => arrivals.off(name, listener);
+}
 
 /** `onDrop` is called whenever the socket closes or fails to open, for whatever reason. */
 export function openSocket({ serverUrl, token }, { onDrop }) {
@@ -15,7 +30,12 @@ export function openSocket({ serverUrl, token }, { onDrop }) {
     reconnectionDelay: 500,
     reconnectionDelayMax: 15_000,
   });
-  for (const name of RECORD_EVENTS) socket.on(name, (record) => hint(name, record));
+  for (const name of RECORD_EVENTS) {
+    socket.on(name, (record) => {
+      arrivals.emit(name, record);
+      hint(name, record);
+    });
+  }
   socket.on('session:changed', () => hint('resync'));
   socket.on('connect', () => hint('resync'));
   socket.on('disconnect', onDrop);
