@@ -9,15 +9,15 @@ const withoutRemotePush = (config) =>
 
 // Android refuses plain HTTP, which a server on the local network usually speaks. Only a build made
 // with APP_VARIANT=development allows it.
+const androidAllowsHttp = process.env.APP_VARIANT === 'development';
+
 module.exports = ({ config }) => ({
   ...config,
+  extra: { ...config.extra, androidAllowsHttp },
   plugins: [
     // The first plugin listed has the last word.
     withoutRemotePush,
     ...config.plugins,
-    [
-      'expo-build-properties',
-      { android: { usesCleartextTraffic: process.env.APP_VARIANT === 'development' } },
-    ],
+    ['expo-build-properties', { android: { usesCleartextTraffic: androidAllowsHttp } }],
   ],
 });

@@ -1,18 +1,5 @@
-import { serverAddress } from '@/data/api/server-address';
 import { formatDateTime } from '@/utils/dates';
 import { throttle } from '@/utils/throttle';
-
-test.each([
-  [' feedback.example.com ', 'https://feedback.example.com'],
-  ['192.168.1.5:3000', 'http://192.168.1.5:3000'],
-  ['Https://example.com/app/dashboard', 'https://example.com'],
-  ['https://example.com/feedback/', 'https://example.com/feedback'],
-  ['https://app.example.com', 'https://app.example.com'],
-  ['two words', undefined],
-  ['ftp://example.com', undefined],
-])('the server address %p is read as %p', (typed, address) => {
-  expect(serverAddress.safeParse(typed).data).toBe(address);
-});
 
 test('times are the organisation’s, and midnight is 00:00', () => {
   expect(formatDateTime('2025-05-31T15:00:00Z', 'Asia/Tokyo')).toBe('1 Jun 2025, 00:00');

@@ -1,16 +1,36 @@
+import { isRunningInExpoGo } from 'expo';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 import { text } from '@domain/inputs/fields';
 
 const MAX_LENGTH = 500;
-// A bare address or a port means a machine on the local network, which seldom has a certificate.
-const LOCAL = /^(localhost|[\d.]+|[^/]+\.local|[^/]+:\d+)(\/|$)/i;
+const ADDRESS = /^https?:\/\/(\[[\da-f:]+\]|[^\s/?#:@,]+)(:\d+)?(\/[^\s?#]*)?$/i;
+const LOCAL_NAME = /^([\w-]+|.+\.local)$/i;
+const PRIVATE_IP =
+  /^((10|127|192\.168|169\.254|172\.(1[6-9]|2\d|3[01]))\.[\d.]+$|\[(::1\]|f[cde]))/i;
+const ANY_IP = /^([\d.]+|\[.*\])$/;
+const TLS_PORT = /^[^/]+:\d*443(\/|$)/;
 
+const hostOf = (address) => address.replace(/^\w+:\/\/|(:\d+)?(\/.*)?$/g, '');
+
+/** Only a machine on the local network, which seldom has a certificate, is taken to speak HTTP. */
 function withScheme(typed) {
   if (typed.includes('://')) return typed.replace(/^https?/i, (scheme) => scheme.toLowerCase());
-  return `${LOCAL.test(typed) ? 'http' : 'https'}://${typed}`;
+  const isLocal = [LOCAL_NAME, PRIVATE_IP].some((kind) => kind.test(hostOf(typed)));
+  return `${isLocal && !TLS_PORT.test(typed) ? 'http' : 'https'}://${typed}`;
+}
+
+/** What app.json and app.config.js allow. The system fails the rest as if there were no network. */
+function systemAllows(address) {
+  if (!address.startsWith('http:') || isRunningInExpoGo()) return true;
+  return Platform.OS === 'android'
+    ? __DEV__ || Boolean(Constants.expoConfig.extra.androidAllowsHttp)
+    : [LOCAL_NAME, ANY_IP].some((kind) => kind.test(hostOf(address)));
 }
 
 /** Takes what a person would type or paste, the web app's own link included. */
 export const serverAddress = text('Server address', MAX_LENGTH)
   .trim()
-  .overwrite((typed) => withScheme(typed).replace(/([^/])(\/app(\/.*)?|\/+)$/, '$1'))
-  .regex(/^https?:\/\/[^\s/?#]+[^\s?#]*$/, 'Server address must look like feedback.example.com');
+  .overwrite((typed) => withScheme(typed).replace(/([^/])(\/app([/?#].*)?|\/+)$/, '$1'))
+  .regex(ADDRESS, 'Server address must look like feedback.example.com')
+  .refine(systemAllows, 'This app can’t use plain HTTP here. Enter the server’s https:// address.');
