@@ -35,6 +35,8 @@ const Tab = memo(function Tab({ route, navigation, active, unread }) {
       className="flex-1 items-center gap-0.5 py-2"
     >
       <View
+        // Keeps the disc round on Android, which would flatten it while it has no colour.
+        collapsable={false}
         className={classes(
           'h-[38px] w-[38px] items-center justify-center rounded-full',
           active && 'bg-white',

@@ -28,6 +28,8 @@ export function SegmentedControl({ label, options, value, onChange, on = 'page' 
             className="min-h-11 flex-1 p-1"
           >
             <View
+              // Android flattens a view with no colour, and forgets its radius when it gains one.
+              collapsable={false}
               className={classes(
                 'grow items-center justify-center rounded-full px-1',
                 chosen && look.thumb,
