@@ -1,4 +1,5 @@
 // Each takes and gives `{ id, name }` or null, and searches on the server, however long the list.
+// Filters pass `withArchived`, as an archived site or survey keeps its answers and tickets.
 import { keepPreviousData } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { SURVEY_KINDS } from '@domain/kpi';
@@ -13,12 +14,20 @@ const PAGE = 30;
 /** A dropdown cannot keep its place when pages are dropped, so it stops before any would be. */
 const MOST_OPTIONS = 5 * PAGE;
 
+/** For two pickers in a wrapping row: they share it until a long name needs a line of its own. */
+export const SIDE_BY_SIDE = 'min-w-[47%] max-w-full grow';
+
 const recordPicker = (useRecords, optionOf) =>
-  function RecordPicker({ value, onChange, surveyId, ...props }) {
+  function RecordPicker({ value, onChange, surveyId, withArchived, ...props }) {
     const [hasOpened, setOpened] = useState(false);
     const [search, setSearch] = useState('');
     const list = useRecords(
-      { q: useDebounced(search.trim()), surveyId, limit: PAGE },
+      {
+        q: useDebounced(search.trim()),
+        surveyId,
+        archived: withArchived ? 'any' : null,
+        limit: PAGE,
+      },
       { enabled: hasOpened, placeholderData: keepPreviousData },
     );
     const options = useMemo(() => list.items.map(optionOf), [list.items]);
@@ -42,12 +51,16 @@ const recordPicker = (useRecords, optionOf) =>
     );
   };
 
-export const SitePicker = recordPicker(useSites, ({ id, name }) => ({ value: id, label: name }));
-
-export const SurveyPicker = recordPicker(useSurveys, ({ id, name, kind }) => ({
+export const SitePicker = recordPicker(useSites, ({ id, name, archived }) => ({
   value: id,
   label: name,
-  hint: SURVEY_KINDS[kind].label,
+  hint: archived ? 'Archived' : null,
+}));
+
+export const SurveyPicker = recordPicker(useSurveys, ({ id, name, kind, archived }) => ({
+  value: id,
+  label: name,
+  hint: `${SURVEY_KINDS[kind].label}${archived ? ' · Archived' : ''}`,
   facts: { kind },
 }));
 

@@ -9,13 +9,13 @@ export function Badge({ label, icon, tone = 'quiet', className }) {
   return (
     <View
       className={classes(
-        'max-w-full shrink flex-row items-center gap-1 rounded-full px-2.5 py-1',
+        'max-w-full shrink flex-row items-center gap-1 rounded-[14px] px-2.5 py-1',
         TONES[tone].tint,
         className,
       )}
     >
       {icon && <Icon name={icon} size={14} tone={tone} />}
-      <Text variant="caption" tone={tone} numberOfLines={1} className="shrink">
+      <Text variant="caption" tone={tone} className="shrink">
         {label}
       </Text>
     </View>
@@ -26,15 +26,15 @@ export function Badge({ label, icon, tone = 'quiet', className }) {
 export function Chip({ label, icon, trailingIcon, selected = false, className, ...props }) {
   const tone = selected ? 'accent' : 'ink';
   return (
-    <Touchable className={classes('min-h-11 max-w-full justify-center', className)} {...props}>
+    <Touchable className={classes('min-h-11 max-w-full justify-center py-1', className)} {...props}>
       <View
         className={classes(
-          'min-h-9 flex-row items-center gap-1.5 rounded-full border px-3',
+          'min-h-9 flex-row items-center gap-1.5 rounded-[18px] border px-3 py-1.5',
           selected ? 'border-accent bg-accent-tint' : 'border-line bg-card',
         )}
       >
         {icon && <Icon name={icon} size={16} tone={selected ? 'accent' : 'quiet'} />}
-        <Text variant="label" tone={tone} numberOfLines={1} className="shrink grow">
+        <Text variant="label" tone={tone} className="shrink grow">
           {label}
         </Text>
         {trailingIcon && (

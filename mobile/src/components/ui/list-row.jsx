@@ -12,7 +12,6 @@ export function ListRow({
   tone,
   leading,
   title,
-  titleLines = 2,
   subtitle,
   trailing,
   unread = false,
@@ -25,15 +24,11 @@ export function ListRow({
       {unread && <View className="absolute bottom-0 left-0 top-0 w-1 bg-accent" />}
       {leading ?? (icon && <IconTile name={icon} tone={tone} />)}
       <View className="flex-1 gap-0.5">
-        <Text
-          variant="strong"
-          tone={bare && tone === 'bad' ? 'bad' : 'ink'}
-          numberOfLines={titleLines}
-        >
+        <Text variant="strong" tone={bare && tone === 'bad' ? 'bad' : 'ink'}>
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="detail" tone="quiet" numberOfLines={2}>
+          <Text variant="detail" tone="quiet">
             {subtitle}
           </Text>
         )}
