@@ -105,3 +105,52 @@ test('the trend leaves a gap for a silent day, and pools a week', async (t) => {
   await see(page, 'Week from 16 Mar 2026');
   await see(page, '−50 · 20 responses');
 });
+
+test('figures for another period or site are never shown under the new words', async (t) => {
+  const { server, open } = await startApp(t, { now: '2026-11-20T12:00:00Z' });
+  const admin = await server.signUp();
+  const [survey, spa] = [await addSurvey(admin), await addSite(admin, 'Spa')];
+  await answerAll(server, survey, repeat(0, 6), { siteId: spa.id });
+  server.clock.set(Date.parse('2026-12-15T12:00:00Z'));
+  await answerAll(server, survey, repeat(10, 5), { siteId: spa.id });
+  await answerAll(server, survey, repeat(10, 2));
+  server.clock.set(Date.parse('2027-01-06T12:00:00Z'));
+  const page = await open({ as: admin });
+
+  async function figuresWhileLoading(change) {
+    let release;
+    const held = new Promise((resolve) => (release = resolve));
+    await page.route(/\/kpis/, (route) => held.then(() => route.fallback()));
+    await change();
+    await page.getByRole('progressbar').first().waitFor();
+    const figures = await text(page, /\d responses|^Promoters/).allTextContents();
+    release();
+    return figures;
+  }
+
+  await card(page, 'NPS', '100 7 responses').waitFor();
+  assert.deepEqual(await figuresWhileLoading(() => pick(page, 'Site', 'Spa')), []);
+  await card(page, 'NPS', '100 5 responses').waitFor();
+  await see(page, '8 Dec 2026 – 6 Jan 2027');
+  await card(page, 'NPS').click();
+  await see(page, 'Promoters 100%');
+  assert.deepEqual(await figuresWhileLoading(() => choose(page, '90 days')), []);
+  for (const words of ['from 11 responses', '11 responses', /^Week from/]) await see(page, words);
+  assert.deepEqual(await figuresWhileLoading(() => choose(page, 'By day')), [
+    'from 11 responses',
+    '11 responses',
+  ]);
+  await see(page, 'Tue 15 Dec 2026');
+});
+
+test('the trend’s dates stay under the plot when every value is negative', async (t) => {
+  const { server, open } = await startApp(t, { now: '2026-03-16T12:00:00Z' });
+  const admin = await server.signUp();
+  await answerAll(server, await addSurvey(admin), [0, 0, 0, 8, 8]);
+  const page = await open({ as: admin });
+  await card(page, 'NPS', '−60').click();
+
+  const chart = page.getByRole('img', { name: 'Line chart of NPS by day' });
+  const topOf = async (words) => (await text(chart, words).boundingBox()).y;
+  assert.ok((await topOf('16 Mar')) > (await topOf('−80')));
+});

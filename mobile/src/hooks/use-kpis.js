@@ -1,5 +1,4 @@
 import { DEFAULT_PERIOD } from '@domain/calendar';
-import { keepPreviousData } from '@tanstack/react-query';
 import { kpisApi } from '@/data/api/kpis';
 import { compact } from '@/data/queries/client';
 import { keptOffline } from '@/data/queries/offline';
@@ -14,7 +13,6 @@ function useFigures(name, query) {
   return useRead({
     queryKey,
     queryFn: () => kpisApi[name](filter),
-    placeholderData: keepPreviousData,
     ...keptOffline(queryKey, { pinned }),
   });
 }

@@ -1,28 +1,26 @@
 // Times are shown in the organisation's zone, whatever the phone's, as its figures are counted.
-import { addDays, dayAt } from '@domain/calendar';
+import { addDays, clockAt as formatTime, dayAt, HOUR_MS } from '@domain/calendar';
 import dayjs from 'dayjs';
 
-// dayjs's own zone support is a hundred times slower than a kept formatter, too slow for rows.
-const clocks = new Map();
-
-export function formatTime(time, timeZone) {
-  if (!clocks.has(timeZone)) {
-    const fields = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' };
-    clocks.set(timeZone, new Intl.DateTimeFormat('en-GB', { timeZone, ...fields }));
-  }
-  return clocks.get(timeZone).format(new Date(time));
-}
+export { formatTime };
 
 export const deviceTimeZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 export const formatDay = (day, pattern = 'D MMM YYYY') => dayjs(day).format(pattern);
+
+const formatDayBeside = (other, day) =>
+  day.slice(0, 4) === other.slice(0, 4) ? formatDay(day, 'D MMM') : formatDay(day);
+
+/** "3 May – 1 Jun 2025", or with both years if they differ. */
+export const formatDays = ({ from, to }) =>
+  from === to ? formatDay(to) : `${formatDayBeside(to, from)} – ${formatDay(to)}`;
 
 /** "Today", "Yesterday", "3 Jan", or with its year if that is not this one. */
 export function nameDay(day, timeZone) {
   const today = dayAt(Date.now(), timeZone);
   if (day === today) return 'Today';
   if (day === addDays(today, -1)) return 'Yesterday';
-  return day.slice(0, 4) === today.slice(0, 4) ? formatDay(day, 'D MMM') : formatDay(day);
+  return formatDayBeside(today, day);
 }
 
 /** "14:05" for today, and "Yesterday 14:05" or "3 Jan 14:05" before that. */
@@ -31,3 +29,7 @@ export const formatMoment = (time, timeZone) =>
 
 export const formatDateTime = (time, timeZone) =>
   `${formatDay(dayAt(time, timeZone))}, ${formatTime(time, timeZone)}`;
+
+/** Whether a response waited long enough, as on a kiosk that was offline, to be worth saying. */
+export const arrivedLate = ({ answeredAt, receivedAt }) =>
+  Date.parse(receivedAt) - Date.parse(answeredAt) >= HOUR_MS;

@@ -1,12 +1,9 @@
 import { formatKpi, MIN_RESPONSES } from '@domain/kpi';
 import { plural } from '@domain/text';
 import { KIND_LOOKS } from '@/data/constants/kinds';
-import { formatDay } from './dates';
 
 export const kpiText = (kind, value) =>
   formatKpi(value) + (value === null ? '' : KIND_LOOKS[kind].unit);
-
-export const describePeriod = ({ from, to }) => `${formatDay(from, 'D MMM')} – ${formatDay(to)}`;
 
 /** How a KPI moved against the period before, or why that can't be said. */
 export function describeChange({ value, change, count }, period) {

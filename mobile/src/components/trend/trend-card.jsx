@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { MIN_RESPONSES, SURVEY_KINDS } from '@domain/kpi';
 import { plural } from '@domain/text';
-import { Card, IconButton, Notice, SegmentedControl, Text } from '@/components/ui';
+import { Card, IconButton, Loaded, Notice, SegmentedControl, Spinner, Text } from '@/components/ui';
 import { formatDay } from '@/utils/dates';
 import { kpiText } from '@/utils/kpi-words';
 import { TrendLine } from './trend-line';
@@ -39,7 +39,7 @@ function Readout({ kind, interval, points, marked, onMark }) {
   );
 }
 
-export function TrendCard({ kind, points, interval, onInterval }) {
+function Plot({ kind, points, interval }) {
   const [markedDate, setMarkedDate] = useState(null);
   const latest = points.findLastIndex(({ value }) => value !== null);
   const chosen = points.findIndex(({ date }) => date === markedDate);
@@ -51,6 +51,27 @@ export function TrendCard({ kind, points, interval, onInterval }) {
   };
   const tooFew = `${MIN_RESPONSES} responses`;
 
+  if (latest < 0) {
+    return (
+      <Notice tone="quiet" className="mt-1">
+        {`No ${interval} has ${tooFew} yet, so there is no line to draw.${interval === 'day' ? ' Try by week.' : ''}`}
+      </Notice>
+    );
+  }
+  return (
+    <>
+      <Readout {...chart} interval={interval} />
+      <TrendLine {...chart} label={`Line chart of ${SURVEY_KINDS[kind].label} by ${interval}`} />
+      {points.some(({ value }) => value === null) && (
+        <Text variant="detail" tone="quiet" className="text-center">
+          {`A gap is a ${interval} with fewer than ${tooFew}.`}
+        </Text>
+      )}
+    </>
+  );
+}
+
+export function TrendCard({ kind, trend, interval, onInterval }) {
   return (
     <Card className="gap-2">
       <SegmentedControl
@@ -59,23 +80,15 @@ export function TrendCard({ kind, points, interval, onInterval }) {
         value={interval}
         onChange={onInterval}
       />
-      {latest < 0 ? (
-        <Notice tone="quiet" className="mt-1">
-          {`No ${interval} has ${tooFew} yet, so there is no line to draw.${interval === 'day' ? ' Try by week.' : ''}`}
-        </Notice>
+      {trend.isPending ? (
+        // As high as the plot, so that the page does not jump when it comes.
+        <View className="h-[252px] justify-center">
+          <Spinner label="Loading the chart" />
+        </View>
       ) : (
-        <>
-          <Readout {...chart} interval={interval} />
-          <TrendLine
-            {...chart}
-            label={`Line chart of ${SURVEY_KINDS[kind].label} by ${interval}`}
-          />
-          {points.some(({ value }) => value === null) && (
-            <Text variant="detail" tone="quiet" className="text-center">
-              {`A gap is a ${interval} with fewer than ${tooFew}.`}
-            </Text>
-          )}
-        </>
+        <Loaded query={trend}>
+          {({ points }) => <Plot kind={kind} points={points} interval={interval} />}
+        </Loaded>
       )}
     </Card>
   );

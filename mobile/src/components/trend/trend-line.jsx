@@ -44,6 +44,8 @@ export function TrendLine({ kind, points, marked, label, onMark }) {
           domain={{ x: [0, Math.max(last, 1)], y: valueDomain(kind, runs) }}
         >
           <VictoryAxis
+            // Left to itself, Victory puts the axis on top when no value is above zero.
+            orientation="bottom"
             offsetY={PADDING.bottom}
             crossAxis={false}
             tickValues={datedPoints(points.length)}

@@ -4,14 +4,14 @@ import { View } from 'react-native';
 import { KINDS } from '@domain/kpi';
 import { KpiCard } from '@/components/dashboard/kpi-card';
 import { PeriodPicker } from '@/components/dashboard/period-picker';
-import { SitePicker, SurveyPicker } from '@/components/pickers/record-pickers';
+import { SIDE_BY_SIDE, SitePicker, SurveyPicker } from '@/components/pickers/record-pickers';
 import { Button, EmptyState, HeroCard, Loaded, Screen, Text } from '@/components/ui';
 import { useKpis } from '@/hooks/use-kpis';
 import { useHasSurveys } from '@/hooks/use-surveys';
 import { idsOf, useDashboardFilter } from '@/stores/filters';
 import { useMay, useOrganisation } from '@/stores/session';
 import { Entrance } from '@/theme/animations/entrance';
-import { describePeriod } from '@/utils/kpi-words';
+import { formatDays } from '@/utils/dates';
 
 function NoSurveys() {
   const mayCreate = useMay('administer');
@@ -44,7 +44,7 @@ const Hero = memo(function Hero({ empty, days = ' ' }) {
   return (
     <HeroCard className="gap-3">
       <View className="gap-0.5 px-1">
-        <Text variant="heading" tone="white" numberOfLines={2}>
+        <Text variant="heading" tone="white">
           {organisation.name}
         </Text>
         <Text variant="detail" tone="white">
@@ -59,20 +59,22 @@ const Hero = memo(function Hero({ empty, days = ' ' }) {
 const Scope = memo(function Scope() {
   const { filter, change } = useDashboardFilter();
   return (
-    <View className="-my-1.5 flex-row gap-2">
+    <View className="-my-1.5 flex-row flex-wrap gap-x-2">
       <SurveyPicker
         chip
+        withArchived
         label="Survey"
         noneLabel="All surveys"
-        className="flex-1"
+        className={SIDE_BY_SIDE}
         value={filter.survey}
         onChange={(survey) => change({ survey })}
       />
       <SitePicker
         chip
+        withArchived
         label="Site"
         noneLabel="All sites"
-        className="flex-1"
+        className={SIDE_BY_SIDE}
         value={filter.site}
         onChange={(site) => change({ site })}
       />
@@ -89,7 +91,7 @@ export default function DashboardScreen() {
 
   return (
     <Screen tab title="Dashboard" onRefresh={kpis.refetch}>
-      <Hero empty={empty} days={kpis.data && describePeriod(kpis.data)} />
+      <Hero empty={empty} days={kpis.data && formatDays(kpis.data)} />
       {empty ? (
         <NoSurveys />
       ) : (
@@ -97,10 +99,7 @@ export default function DashboardScreen() {
           <Scope />
           <Loaded query={kpis}>
             {(figures) => (
-              <View
-                aria-busy={kpis.isPlaceholderData}
-                className={kpis.isPlaceholderData ? 'gap-2.5 opacity-60' : 'gap-2.5'}
-              >
+              <View className="gap-2.5">
                 {kinds.map((kind, order) => (
                   <Entrance key={kind} order={order}>
                     <KpiCard kind={kind} kpi={figures[kind]} filter={filter} />
