@@ -34,7 +34,8 @@ export function Chip({ label, icon, trailingIcon, selected = false, className, .
         )}
       >
         {icon && <Icon name={icon} size={16} tone={selected ? 'accent' : 'quiet'} />}
-        <Text variant="label" tone={tone} className="shrink grow">
+        {/* On a phone, text that grows would stretch the chip across its whole row. */}
+        <Text variant="label" tone={tone} className="mr-auto shrink">
           {label}
         </Text>
         {trailingIcon && (

@@ -13,7 +13,7 @@ export function SelectBox({ label, text, placeholder, icon, error, ...props }) {
       {...props}
     >
       {icon && <Icon name={icon} />}
-      <Text tone={text ? 'ink' : 'quiet'} className="flex-1 py-2">
+      <Text tone={text ? 'ink' : 'quiet'} className="mr-auto shrink py-2">
         {text ?? placeholder}
       </Text>
       <View className="pr-3">
