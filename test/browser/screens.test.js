@@ -15,6 +15,7 @@ import {
   tap,
 } from './support/controls.js';
 import { assertAccessible, screenshot } from './support/inspect.js';
+import { applyFilters } from './support/lists.js';
 
 const MARKUP = '<img src=x onerror=alert(1)> <b>Bar</b>';
 const JAPANESE = '福井県立恐竜博物館 新館二階の化石研究体験室とミュージアムショップ';
@@ -77,7 +78,7 @@ async function walkDashboard(page, inspect) {
   await tap(page, 'Back');
 }
 
-async function walkFeed(page, inspect) {
+async function walkFeed(page, inspect, role) {
   await openTab(page, 'Feed');
   await inspect('feed', MARKUP);
   await tap(page, 'Filters');
@@ -90,7 +91,21 @@ async function walkFeed(page, inspect) {
   await tap(page, 'Create ticket');
   await inspect('ticket-new', 'Description');
   await tap(page, 'Back');
+  await (role === 'admin' ? walkErasing(page, inspect) : tap(page, 'Back'));
+}
+
+async function walkErasing(page, inspect) {
+  await tap(page, 'Erase response');
+  await inspect('erase-response', 'Erase for good');
+  await tap(page, 'Cancel');
   await tap(page, 'Back');
+  await applyFilters(page, async () => {
+    await pick(page, 'Site', UNBROKEN);
+    await inspect('feed-filters-chosen', 'Show results');
+  });
+  await tap(page, 'More actions');
+  await inspect('erase-matching', 'Erase matching responses');
+  await tap(page, 'Close');
 }
 
 async function walkCases(page, inspect, role) {
@@ -190,7 +205,7 @@ for (const { colorScheme, ...viewport } of DEVICES) {
       await signIn(page, person);
       if (role !== 'staff') {
         await walkDashboard(page, inspectAs);
-        await walkFeed(page, inspectAs);
+        await walkFeed(page, inspectAs, role);
       }
       await walkCases(page, inspectAs, role);
       await walkSettings(page, inspectAs, person.member);

@@ -17,6 +17,7 @@ export const NO_FEED_FILTER = {
   to: null,
   hasComment: null,
   q: '',
+  inAnswers: null,
 };
 export const NO_TICKET_FILTER = { site: null, priority: null, assignee: null, q: '' };
 

@@ -1,6 +1,6 @@
 // Active filters as chips: what each says, and the change that removes it.
 import { PRIORITY_LABELS } from '@domain/tickets';
-import { formatDay } from '@/utils/dates';
+import { formatDay, formatDays } from '@/utils/dates';
 
 const chip = (label, without) => label && { label, without };
 
@@ -13,8 +13,11 @@ function scoreWords({ minScore: min, maxScore: max }) {
 function dateWords({ from, to }) {
   if (!from) return to && `Until ${formatDay(to)}`;
   if (!to) return `From ${formatDay(from)}`;
-  return from === to ? formatDay(from) : `${formatDay(from)} – ${formatDay(to)}`;
+  return formatDays({ from, to });
 }
+
+const keywordWords = ({ q, inAnswers }) =>
+  q && `“${q}”${inAnswers ? ' in comment or answers' : ''}`;
 
 const COMMENT_WORDS = { true: 'Has comment', false: 'No comment' };
 
@@ -25,8 +28,10 @@ export const feedChips = (filter) =>
     chip(scoreWords(filter), { minScore: null, maxScore: null }),
     chip(dateWords(filter), { from: null, to: null }),
     chip(COMMENT_WORDS[filter.hasComment], { hasComment: null }),
-    chip(filter.q && `“${filter.q}”`, { q: '' }),
+    chip(keywordWords(filter), { q: '', inAnswers: null }),
   ].filter(Boolean);
+
+export const describeChips = (chips) => chips.map(({ label }) => label).join(' · ');
 
 export const ticketChips = (filter) =>
   [

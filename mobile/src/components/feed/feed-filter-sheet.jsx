@@ -2,8 +2,16 @@ import { View } from 'react-native';
 import { responseQuery } from '@domain/inputs/queries';
 import { scoresOf } from '@domain/kpi';
 import { FilterSheet } from '@/components/lists/filter-controls';
-import { SitePicker, SurveyPicker } from '@/components/pickers/record-pickers';
-import { DateField, Field, Picker, SearchField, SegmentedControl } from '@/components/ui';
+import { SIDE_BY_SIDE, SitePicker, SurveyPicker } from '@/components/pickers/record-pickers';
+import {
+  DateField,
+  Field,
+  Picker,
+  SearchField,
+  SegmentedControl,
+  Text,
+  Toggle,
+} from '@/components/ui';
 import { prefetchFeed } from '@/hooks/use-responses';
 import { idsOf, NO_FEED_FILTER, useFeedFilter } from '@/stores/filters';
 
@@ -13,6 +21,8 @@ const COMMENTS = [
   { value: true, label: 'Has comment' },
   { value: false, label: 'No comment' },
 ];
+const IN_ANSWERS = 'Also search the answers';
+const RECORD_PICKER = { withArchived: true, noneLabel: 'Any', className: SIDE_BY_SIDE };
 
 const isReversed = (low, high) => low !== null && high !== null && low > high;
 const dayProblem = (name, day) =>
@@ -28,7 +38,8 @@ export function FeedFilterSheet({ visible, onClose }) {
   const { filter, change } = useFeedFilter();
 
   function apply(draft) {
-    const chosen = { ...draft, q: draft.q.trim() };
+    const q = draft.q.trim();
+    const chosen = { ...draft, q, inAnswers: q && draft.inAnswers ? true : null };
     prefetchFeed(idsOf(chosen));
     change(chosen);
   }
@@ -57,10 +68,18 @@ export function FeedFilterSheet({ visible, onClose }) {
                 value={draft.q}
                 onChangeText={(q) => set({ q })}
               />
+              <View className="min-h-11 flex-row items-center gap-3 px-1">
+                <Text className="flex-1">{IN_ANSWERS}</Text>
+                <Toggle
+                  label={IN_ANSWERS}
+                  value={Boolean(draft.inAnswers)}
+                  onChange={(inAnswers) => set({ inAnswers })}
+                />
+              </View>
             </Field>
-            <View className="flex-row gap-3">
-              <SurveyPicker label="Survey" noneLabel="Any" className="flex-1" {...bind('survey')} />
-              <SitePicker label="Site" noneLabel="Any" className="flex-1" {...bind('site')} />
+            <View className="flex-row flex-wrap gap-3">
+              <SurveyPicker label="Survey" {...RECORD_PICKER} {...bind('survey')} />
+              <SitePicker label="Site" {...RECORD_PICKER} {...bind('site')} />
             </View>
             <View className="flex-row gap-3">
               <Picker

@@ -42,7 +42,9 @@ export function JobProgress({ job, label, doneMessage, onDismiss }) {
   return (
     <Notice
       tone={isDone ? 'good' : 'bad'}
-      action={onDismiss && <Button label="Dismiss" variant="plain" compact onPress={onDismiss} />}
+      action={
+        onDismiss && <Button label="Dismiss" variant="secondary" compact onPress={onDismiss} />
+      }
     >
       {isDone ? doneMessage : `${label} stopped. ${job.message}`}
     </Notice>

@@ -1,14 +1,16 @@
 import { router } from 'expo-router';
 import { useCallback, useState } from 'react';
+import { EraseMatchingButton, ErasureProgress } from '@/components/feed/erase-matching';
 import { FeedFilterSheet } from '@/components/feed/feed-filter-sheet';
 import { ResponseRow } from '@/components/feed/response-row';
 import { FilterButton, FilterChips } from '@/components/lists/filter-controls';
 import { PagedList } from '@/components/lists/paged-list';
 import { Button, EmptyState, Screen } from '@/components/ui';
+import { useErasure } from '@/hooks/use-erasing';
 import { useFeed } from '@/hooks/use-responses';
 import { idsOf, useFeedFilter } from '@/stores/filters';
 import { useMay, useTimeZone } from '@/stores/session';
-import { feedChips } from '@/utils/filter-words';
+import { describeChips, feedChips } from '@/utils/filter-words';
 
 function NoResponses() {
   const isAdmin = useMay('administer');
@@ -31,7 +33,7 @@ function NoMatches({ chips, onClear }) {
     <EmptyState
       icon="filter-remove-outline"
       title="No responses match"
-      message={`None has all of: ${chips.map(({ label }) => label).join(' · ')}. Remove a filter to see more.`}
+      message={`None has all of: ${describeChips(chips)}. Remove a filter to see more.`}
       action={<Button variant="secondary" label="Show all responses" onPress={onClear} />}
     />
   );
@@ -58,14 +60,22 @@ export default function FeedScreen() {
   const { filter, change, clear } = useFeedFilter();
   const [filtering, setFiltering] = useState(false);
   const chips = feedChips(filter);
+  const mayErase = useMay('administer') && chips.length > 0;
+  const erasure = useErasure();
   return (
     <Screen
       tab
       title="Feed"
       scroll={false}
-      actions={<FilterButton count={chips.length} onPress={() => setFiltering(true)} />}
+      actions={
+        <>
+          {mayErase && <EraseMatchingButton filter={filter} erasure={erasure} />}
+          <FilterButton count={chips.length} onPress={() => setFiltering(true)} />
+        </>
+      }
     >
       <FilterChips chips={chips} onChange={change} onClear={clear} />
+      <ErasureProgress erasure={erasure} />
       <Responses
         filter={filter}
         empty={chips.length > 0 ? <NoMatches chips={chips} onClear={clear} /> : <NoResponses />}

@@ -2,11 +2,15 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 import { scoreTone, SURVEY_KINDS } from '@domain/kpi';
 import { quotableComment } from '@domain/responses';
+import { plural } from '@domain/text';
+import { EraseResponseButton, ResponseGone } from '@/components/feed/erase-response';
+import { TicketRow } from '@/components/tickets/ticket-row';
 import {
   Badge,
   Button,
   Card,
   CardGroup,
+  Failure,
   HeroCard,
   Loaded,
   Notice,
@@ -14,10 +18,12 @@ import {
   SectionTitle,
   Text,
 } from '@/components/ui';
+import { useEraseResponse } from '@/hooks/use-erasing';
 import { useResponse } from '@/hooks/use-responses';
+import { useResponseTickets } from '@/hooks/use-tickets';
 import { useTimeZone } from '@/stores/session';
 import { SCORE_TONES } from '@/theme';
-import { formatDateTime } from '@/utils/dates';
+import { arrivedLate, formatDateTime } from '@/utils/dates';
 import { ticketLink } from '@/utils/links';
 
 const FACES = {
@@ -67,9 +73,9 @@ function Facts({ title, facts }) {
   );
 }
 
-function Details({ response }) {
+function Details({ response, tickets }) {
   const timeZone = useTimeZone();
-  const { comment } = response;
+  const { comment, questions, answers, answeredAt, receivedAt } = response;
   return (
     <>
       <Score kind={response.kind} score={response.score} />
@@ -85,22 +91,27 @@ function Details({ response }) {
           ticket.
         </Notice>
       )}
-      <Facts title="Answers" facts={Object.entries(response.answers ?? {})} />
+      {tickets.length > 0 && <SectionTitle>{plural(tickets.length, 'ticket')}</SectionTitle>}
+      {tickets.map((ticket) => (
+        <TicketRow key={ticket.id} ticket={ticket} timeZone={timeZone} />
+      ))}
+      <Facts title="Answers" facts={questions.map((question) => [question, answers[question]])} />
       <Facts
         title="Details"
         facts={[
           ['Survey', response.surveyName],
           ['Site', response.siteName ?? 'No site'],
-          ['Received', formatDateTime(response.receivedAt, timeZone)],
+          ['Answered', formatDateTime(answeredAt, timeZone)],
+          ...(arrivedLate(response) ? [['Received', formatDateTime(receivedAt, timeZone)]] : []),
         ]}
       />
     </>
   );
 }
 
-function Actions({ response: { id, ticketId } }) {
+function Actions({ response: { id, ticketId }, tickets }) {
   return (
-    <View className="flex-row flex-wrap gap-3 px-4 py-3">
+    <View className="flex-row flex-wrap gap-3">
       <Button
         className="grow"
         label="Create ticket"
@@ -108,7 +119,7 @@ function Actions({ response: { id, ticketId } }) {
         variant={ticketId ? 'secondary' : 'primary'}
         onPress={() => router.push({ pathname: '/ticket/new', params: { responseId: id } })}
       />
-      {ticketId && (
+      {ticketId && tickets.length < 2 && (
         <Button
           className="grow"
           label="View ticket"
@@ -120,14 +131,35 @@ function Actions({ response: { id, ticketId } }) {
 }
 
 export default function ResponseScreen() {
-  const query = useResponse(useLocalSearchParams().id);
+  const { id } = useLocalSearchParams();
+  const query = useResponse(id);
+  const tickets = useResponseTickets(id).data ?? [];
+  const erase = useEraseResponse();
+
+  if (erase.isSuccess || query.error?.code === 'not_found') {
+    return (
+      <Screen title="Response">
+        <ResponseGone erasedHere={!erase.isIdle} />
+      </Screen>
+    );
+  }
   return (
     <Screen
       title="Response"
       onRefresh={query.refetch}
-      footer={query.data && <Actions response={query.data} />}
+      actions={<EraseResponseButton response={query.data} erase={erase} />}
+      footer={
+        query.data && (
+          <View className="gap-3 px-4 py-3">
+            <Failure of={erase} />
+            <Actions response={query.data} tickets={tickets} />
+          </View>
+        )
+      }
     >
-      <Loaded query={query}>{(response) => <Details response={response} />}</Loaded>
+      <Loaded query={query}>
+        {(response) => <Details response={response} tickets={tickets} />}
+      </Loaded>
     </Screen>
   );
 }
