@@ -20,6 +20,7 @@ export const LIMITS = {
   id: 100,
   channelRef: 1000,
   rules: 100,
+  windowLengths: 8,
   windowHours: 168,
   ticketAgeHours: 8760,
   defaultPage: 50,

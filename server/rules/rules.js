@@ -5,7 +5,7 @@ import { keysetPage, NUMBER } from '../db/paging.js';
 import { referencedName } from '../db/references.js';
 import { countRows, originOf } from '../db/rows.js';
 import { newId } from '../ids.js';
-import { invalid, notFound, Problem } from '../problems.js';
+import { fieldProblem, invalid, notFound, Problem } from '../problems.js';
 
 const OLDEST_FIRST = { keys: { number: NUMBER }, direction: 'asc' };
 // A change to any of these asks a new question, so what the rule remembers no longer applies.
@@ -39,9 +39,26 @@ export const getRule = async (db, id) => toRule(await getRuleRow(db, id));
 
 export const listRules = (db, page) => keysetPage(selectRules(db), OLDEST_FIRST, page, toRule);
 
+/** Each length of window is read from the counts with every answer. Stored rules keep theirs. */
+async function requireRoomForWindow(tx, { id, type, windowHours }) {
+  if (type !== 'kpi_below') return;
+  const rules = await tx
+    .select('alert_rules')
+    .select(['id', 'windowHours'])
+    .where('type', '=', type)
+    .execute();
+  if (rules.some((rule) => rule.windowHours === windowHours)) return;
+  const lengths = new Set(rules.filter((rule) => rule.id !== id).map((rule) => rule.windowHours));
+  if (lengths.size < LIMITS.windowLengths) return;
+  const limit = `KPI rules can look back over at most ${LIMITS.windowLengths} different numbers of hours`;
+  const inUse = [...lengths].sort((a, b) => a - b).join(', ');
+  throw fieldProblem('too_many_rules', 'windowHours', `${limit}. Use one of ${inUse}`);
+}
+
 async function checkedColumns(tx, rule) {
   const problem = thresholdProblem(rule);
   if (problem) throw invalid('threshold', problem);
+  await requireRoomForWindow(tx, rule);
   const [surveyId, siteId] = [rule.surveyId, rule.siteId].map((id) => (id === ANY ? null : id));
   await referencedName(tx, 'surveyId', surveyId);
   await referencedName(tx, 'siteId', siteId);

@@ -63,6 +63,15 @@ test('rules past the limit are refused', async () => {
   await addRule(admin);
 });
 
+test('KPI rules share a limited number of window lengths', async () => {
+  const admin = await server.signUp();
+  const over = (windowHours) => ({ type: 'kpi_below', threshold: 0, windowHours });
+  const [first] = await together(LIMITS.windowLengths, (index) => addRule(admin, over(index + 1)));
+  expectRefusal(await admin.post('/alert-rules', over(24)), 409, /Use one of 1, 2, 3/);
+  await addRule(admin, over(2));
+  await admin.change(`/alert-rules/${first.id}`, { windowHours: 24 });
+});
+
 test('a job that fails says so to whoever started it, forgets its task and holds up no other', async () => {
   const { admin, manager, staff } = await createTeam(server);
   const broken = { kind: 'erase', total: 1, task: { secret: 'Wombat' }, startedBy: manager.userId };

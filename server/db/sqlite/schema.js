@@ -45,7 +45,7 @@ export const sqliteSchema = {
     `create table scrub_due (due integer primary key)`,
     ...Object.entries({ erasure: 'update of erasures', deletion: 'delete' }).map(
       ([name, action]) => `create trigger scrub_after_${name} after ${action} on organisations
-        begin insert or ignore into scrub_due values (1); end`,
+        begin insert or ignore into scrub_due (due) values (1); end`,
     ),
   ],
   extras: [],
