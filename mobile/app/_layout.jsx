@@ -21,11 +21,19 @@ const SIGNED_OUT_ROUTES = ['sign-in', 'sign-up', 'join', 'reset'];
 
 /** A route closes as soon as the member loses the ability that it is listed under. */
 const ROUTES_NEEDING = {
-  work: ['(tabs)', 'ticket/[id]', 'settings/profile', 'settings/password', 'settings/delete-data'],
+  work: [
+    '(tabs)',
+    'ticket/[id]',
+    'settings/profile',
+    'settings/email',
+    'settings/password',
+    'settings/delete-data',
+  ],
   monitor: ['trend', 'response/[id]'],
   manageTickets: ['ticket/new', 'ticket/edit'],
   administer: [
     'settings/organisation',
+    'settings/delete-organisation',
     'settings/integrations',
     'settings/sites/index',
     'settings/sites/new',

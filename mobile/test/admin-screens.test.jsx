@@ -1,8 +1,11 @@
-import { pageOf, refusal, server, SERVER_URL } from './support/fake-server';
+import { pageOf, refusal, server, SERVER_URL, signInAs } from './support/fake-server';
 import './support/system-notifications';
 import { execFileSync } from 'node:child_process';
 import { screen } from 'expo-router/testing-library';
+import { newTimeZone } from '@domain/inputs/accounts';
+import { updateAccount } from '@/data/session';
 import { intakeRequest } from '@/utils/intake-request';
+import { searchZones, zoneOptions } from '@/utils/time-zones';
 import { openAs, press, see, type } from './support/screens';
 
 const LOBBY = { id: 's_1', name: 'Lobby', archived: false };
@@ -106,11 +109,42 @@ test('Members gives reset and invite codes, with their end in the organisationâ€
   expect(await see(/until 8 Jun 2025, 00:30/)).toBeOnTheScreen();
 });
 
-test('Organisation refuses a time zone that does not exist', async () => {
-  await openAs('admin', '/settings/organisation');
-  await type({ 'Time zone': 'Mars/Olympus' });
+test.each([
+  ['new york', 'America/New_York'],
+  ['America/New_York', 'America/New_York'],
+  ['india', 'Asia/Kolkata'],
+  ['Calcutta', 'Asia/Kolkata'],
+  ['SÃ£o Paulo', 'America/Sao_Paulo'],
+  ['utc', 'UTC'],
+])('searching the zones for %s gives %s first', (search, zone) => {
+  expect(searchZones(zoneOptions(), search)[0].value).toBe(zone);
+});
+
+test('the server takes every listed zone', () => {
+  expect(zoneOptions().filter(({ value }) => !newTimeZone.safeParse(value).success)).toEqual([]);
+});
+
+test('Organisation saves a name beside a zone that this phone does not know', async () => {
+  const member = await signInAs('admin');
+  const organisation = { id: 'o_1', name: 'Inn', timeZone: 'Mars/Olympus', utcOffset: 60 };
+  await updateAccount({ organisation });
+  await openAs(null, '/settings/organisation', {
+    'GET /me': { member, organisation },
+    'PATCH /organisation': organisation,
+  });
+  await see('Mars/Olympus');
+  await type({ 'Organisation name': 'Quay Hotel' });
   await press('Save');
-  expect(await see('Time zone must be a name such as Europe/London')).toBeOnTheScreen();
+  expect(server.bodiesOf('PATCH /organisation')).toEqual([{ name: 'Quay Hotel', wait: false }]);
+});
+
+test('the only admin is offered neither another role nor their own reset code', async () => {
+  const member = await signInAs('admin');
+  await openAs(null, '/settings/members', { 'GET /members': pageOf([member]) });
+  await press(/\(you\)/);
+  await see('Transfer admin role first');
+  expect(screen.queryByRole('radio')).toBeNull();
+  expect(screen.queryByText('Issue a reset code')).toBeNull();
 });
 
 test('Integrations shows what waits, the last error and missing settings', async () => {

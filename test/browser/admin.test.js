@@ -125,6 +125,10 @@ test('sites are paged, searched on the server and renamed', async (t) => {
   await fill(page, { 'Search sites': '217' });
   await text(page, 'Branch 229').waitFor({ state: 'hidden' });
   await openRow(page, 'Branch 217');
+  await fill(page, { 'Site name': 'branch 100' });
+  await tap(page, 'Save site');
+  await see(page, 'Another site is already named “Branch 100”');
+  assert.equal(await page.getByLabel('Site name').getAttribute('aria-invalid'), 'true');
   await fill(page, { 'Site name': 'Airport 217' });
   await tap(page, 'Save site');
   await see(page, 'Airport 217');
@@ -151,6 +155,7 @@ test('the rule editor reads as a sentence and offers only the fields of its type
   }));
   const savedRule = async () => (await admin.all('/alert-rules'))[0];
   await openSetting(page, 'Alert rules');
+  await see(page, /^You can have up to 100 rules/);
   await tap(page, 'Add a rule');
   await fill(page, { 'Score is below': '7' });
   await see(page, /^Covers NPS and eNPS surveys, but not CSAT/);
@@ -178,6 +183,10 @@ test('the rule editor reads as a sentence and offers only the fields of its type
   await choose(page, 'An overdue ticket');
   assert.equal(await page.getByRole('switch', { name: 'Open a ticket' }).count(), 0);
   await choose(page, 'A falling KPI');
+  await fill(page, { 'KPI is below': '', 'Hours to look back': '0' });
+  await tap(page, 'Save rule');
+  await see(page, '“KPI is below” is required');
+  await see(page, '“Hours to look back” must be a whole number from 1 to 168');
   await fill(page, { 'KPI is below': '70', 'Hours to look back': '48' });
   await tap(page, 'Save rule');
   await openRow(page, 'Alert when CSAT at Lobby is below 70 over the last 48 hours');
@@ -188,17 +197,26 @@ test('the rule editor reads as a sentence and offers only the fields of its type
   await see(page, 'No alert rules yet');
 });
 
-test('a new name and time zone for the organisation are checked, then shown', async (t) => {
+test('the time zone is chosen from a list with local times, and its change shows progress', async (t) => {
   const { admin, page } = await startAsAdmin(t);
+  await page.clock.setFixedTime('2026-07-01T12:00:00Z');
   await openSetting(page, 'Organisation');
-  await fill(page, { 'Organisation name': 'Quay Hotel', 'Time zone': 'Mars/Olympus' });
+  await fill(page, { 'Organisation name': 'Quay Hotel' });
+  await tap(page, 'Time zone: UTC');
+  await fill(page, { Search: 'BST' });
+  await see(page, '13:00 now · United Kingdom');
+  await fill(page, { Search: 'mumbai' });
+  await choose(page, 'Asia/Kolkata');
+  await page.route('**/jobs/*', (route) => route.abort());
   await tap(page, 'Save');
-  await see(page, 'Time zone must be a name such as Europe/London');
-  await fill(page, { 'Time zone': 'Asia/Tokyo' });
-  await tap(page, 'Save');
+  await page.getByRole('progressbar', { name: 'Changing the time zone' }).waitFor();
+  await page.unrouteAll();
+  await see(page, /^The time zone was changed/);
+  await see(page, /^It is 17:30 now/);
+  await tap(page, 'Back');
   await openTab(page, 'Dashboard');
   await see(page, 'Quay Hotel');
-  assert.equal((await admin.read('/me')).organisation.timeZone, 'Asia/Tokyo');
+  assert.equal((await admin.read('/me')).organisation.timeZone, 'Asia/Kolkata');
 });
 
 test('Integrations names the settings that the operator has left out', async (t) => {

@@ -1,9 +1,21 @@
+import { useState } from 'react';
 import { accountApi } from '@/data/api/account';
+import { newRequestId } from '@/data/api/request-id';
 import { beginSession, endSession, updateAccount } from '@/data/session';
 import { useWrite } from '@/hooks/use-write';
 import { useQueue } from '@/stores/queue';
 import { currentOwner, useSession } from '@/stores/session';
 import { deviceTimeZone } from '@/utils/dates';
+
+/** Every try from one form has one requestId, so the server knows if an earlier one got through. */
+function useOneRequest(send) {
+  const [requestId, setRequestId] = useState(newRequestId);
+  return (fields) =>
+    send({ ...fields, requestId }).catch((error) => {
+      if (error.code === 'request_reused') setRequestId(newRequestId());
+      throw error;
+    });
+}
 
 const useEntry = (enter) =>
   useWrite(async (fields) => {
@@ -13,18 +25,18 @@ const useEntry = (enter) =>
 
 export const useSignIn = () => useEntry(accountApi.signIn);
 
-export const useJoin = () => useEntry(accountApi.join);
+export const useJoin = () => useEntry(useOneRequest(accountApi.join));
 
-export const useResetPassword = () => useEntry(accountApi.resetPassword);
+export const useResetPassword = () => useEntry(useOneRequest(accountApi.resetPassword));
 
-export const useSignUp = () =>
-  useEntry((fields) =>
-    accountApi.signUp({ ...fields, timeZone: deviceTimeZone() }).catch((error) => {
-      // The form has no field to correct a zone that the server does not know, so it starts on UTC.
-      if (error.fields?.timeZone) return accountApi.signUp(fields);
-      throw error;
-    }),
-  );
+const signUpInDeviceZone = (fields) =>
+  accountApi.signUp({ ...fields, timeZone: deviceTimeZone() }).catch((error) => {
+    // The form has no field to correct a zone that the server refuses, so it starts on UTC.
+    if (error.fields?.timeZone) return accountApi.signUp(fields);
+    throw error;
+  });
+
+export const useSignUp = () => useEntry(useOneRequest(signUpInDeviceZone));
 
 export const useSignOut = () =>
   useWrite(() => {
@@ -33,20 +45,28 @@ export const useSignOut = () =>
     return endSession(currentOwner());
   });
 
-export const useUnsentCount = () => useQueue(({ items }) => items.length);
+export const useUnsentCount = () =>
+  useQueue(({ items }) => items.filter(({ ticketId }) => ticketId).length);
 
 export const useUpdateProfile = () =>
   useWrite(accountApi.update, { onSuccess: (member) => updateAccount({ member }) });
 
-export const useUpdateOrganisation = () =>
-  useWrite(accountApi.updateOrganisation, {
-    onSuccess: (organisation) => updateAccount({ organisation }),
-  });
+export const useChangePassword = () => useWrite(useOneRequest(accountApi.update));
 
-export const useDeleteAccount = () =>
-  useWrite(async () => {
+// If this fails the app is offline, and it asks again on its return.
+export const refreshAccount = () => accountApi.get().then(updateAccount, () => {});
+
+export const useUpdateOrganisation = () =>
+  useWrite(accountApi.updateOrganisation, { onSuccess: refreshAccount });
+
+const useDeletion = (remove) =>
+  useWrite(async (confirmation) => {
     // The server also closes the socket, which can end the session before this reply is read.
     const owner = currentOwner();
-    await accountApi.remove();
+    await remove(confirmation);
     await endSession(owner);
   });
+
+export const useDeleteAccount = () => useDeletion(accountApi.remove);
+
+export const useDeleteOrganisation = () => useDeletion(accountApi.removeOrganisation);

@@ -8,9 +8,11 @@ const isStartingValue = (form, name, value) =>
 
 const isEdited = (form, name) => !isStartingValue(form, name, form.getValues(name));
 
-/** Those of the parsed `values` whose fields, of the same names, were edited. */
-export const editedOf = (form, values) =>
-  Object.fromEntries(Object.entries(values).filter(([name]) => isEdited(form, name)));
+/** Those of the parsed `values` whose fields, of the same names, were edited or are in `also`. */
+export const editedOf = (form, values, also = []) =>
+  Object.fromEntries(
+    Object.entries(values).filter(([name]) => isEdited(form, name) || also.includes(name)),
+  );
 
 /**
  * A form that checks itself with the same `domain/` schema as the server. A field follows

@@ -1,8 +1,8 @@
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { preprocess } from 'zod';
+import { discriminatedUnion, literal, preprocess } from 'zod';
 import { ANY, RULE_TYPES } from '@domain/alert-rules';
-import { ruleInput } from '@domain/inputs/alert-rules';
+import { labelledRuleInput } from '@domain/inputs/alert-rules';
 import { LIMITS } from '@domain/limits';
 import { SitePicker, SurveyPicker } from '@/components/pickers/record-pickers';
 import {
@@ -22,6 +22,7 @@ import { useSaveAlertRule } from '@/hooks/use-alert-rules';
 import { describeCoverage, describeRule, describeThreshold, RULE_LOOKS } from '@/utils/rule-words';
 
 const TYPE_OPTIONS = RULE_TYPES.map((value) => ({ value, ...RULE_LOOKS[value] }));
+const WINDOW_LABEL = 'Hours to look back';
 
 export const STARTING_THRESHOLDS = {
   single_score_below: 4,
@@ -34,15 +35,15 @@ const valuesOf = (rule) => ({
   threshold: String(rule.threshold),
   windowHours: String(rule.windowHours),
   autoTicket: rule.autoTicket,
-  survey:
+  surveyId:
     rule.surveyId === ANY
       ? null
       : { id: rule.surveyId, name: rule.surveyName, kind: rule.surveyKind },
-  site: rule.siteId === ANY ? null : { id: rule.siteId, name: rule.siteName },
+  siteId: rule.siteId === ANY ? null : { id: rule.siteId, name: rule.siteName },
 });
 
 /** The rule that the form stands for, without the fields that its type does not use. */
-const ruleOf = ({ type, threshold, windowHours, autoTicket, survey, site }) => ({
+const ruleOf = ({ type, threshold, windowHours, autoTicket, surveyId: survey, siteId: site }) => ({
   type,
   threshold,
   windowHours: type === 'kpi_below' ? windowHours : undefined,
@@ -54,7 +55,13 @@ const ruleOf = ({ type, threshold, windowHours, autoTicket, survey, site }) => (
   siteName: site?.name,
 });
 
-const schema = preprocess(ruleOf, ruleInput);
+const inputOf = (type) =>
+  labelledRuleInput({
+    threshold: `“${describeThreshold({ type }).label}”`,
+    windowHours: `“${WINDOW_LABEL}”`,
+  }).safeExtend({ type: literal(type) });
+
+const schema = preprocess(ruleOf, discriminatedUnion('type', RULE_TYPES.map(inputOf)));
 
 function Sentence({ rule }) {
   return (
@@ -82,12 +89,21 @@ export function RuleForm({ rule, guard }) {
     form.setValue('threshold', String(threshold), { shouldDirty: true, shouldValidate: true });
   }
 
+  function submit(values, changes) {
+    // Nor is either saved without the other, or without what the type rules out.
+    const { type, threshold, autoTicket } = values;
+    const condition = ('type' in changes || 'threshold' in changes) && {
+      type,
+      threshold,
+      ...(type === 'unresolved_ticket_over' && { autoTicket }),
+    };
+    return save
+      .mutateAsync(rule.id ? { id: rule.id, ...changes, ...condition } : values)
+      .then(goBack);
+  }
+
   return (
-    <Form
-      form={form}
-      guard={guard}
-      onSubmit={(values) => save.mutateAsync({ id: rule.id, ...values }).then(goBack)}
-    >
+    <Form form={form} guard={guard} onSubmit={submit}>
       <ChoiceList
         label="Type of rule"
         options={TYPE_OPTIONS}
@@ -96,14 +112,14 @@ export function RuleForm({ rule, guard }) {
       />
       <View className="flex-row gap-2.5">
         <FormControl
-          name="survey"
+          name="surveyId"
           as={SurveyPicker}
           label="Survey"
           noneLabel="Any survey"
           className="flex-1"
         />
         <FormControl
-          name="site"
+          name="siteId"
           as={SitePicker}
           label="Site"
           noneLabel="Any site"
@@ -119,7 +135,7 @@ export function RuleForm({ rule, guard }) {
       {draft.type === 'kpi_below' && (
         <FormField
           name="windowHours"
-          label="Hours to look back"
+          label={WINDOW_LABEL}
           keyboardType="number-pad"
           hint={`From 1 to ${LIMITS.windowHours}`}
         />

@@ -1,22 +1,22 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useEffect, useState } from 'react';
 import { FormProvider, useController, useFormContext, useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 import { editedOf } from '@/hooks/use-schema-form';
 import { Button } from './button';
 import { useConfirm } from './confirm';
-import { Notice } from './notice';
+import { ErrorNotice } from './notice';
 import { TextField } from './text-field';
 
 export { useSchemaForm } from '@/hooks/use-schema-form';
 
 const Submit = createContext(null);
 
-/** Puts each of the server's reasons beside its field, and anything else above the form. */
-function showRefusal(form, error) {
+/** Puts each of the server's reasons beside its field. False if none has one. */
+function placeReasons(form, error) {
   const placed = Object.entries(error.fields ?? {}).filter(([name]) => name in form.getValues());
   for (const [name, message] of placed) form.setError(name, { message });
-  if (placed.length === 0) form.setError('root', { message: error.message });
+  return placed.length > 0;
 }
 
 function DiscardGuard() {
@@ -41,20 +41,33 @@ function DiscardGuard() {
  * colleague's change to another field standing. If it throws, the form says why and keeps its text.
  */
 export function Form({ form, onSubmit, guard = true, children }) {
-  const { errors, isSubmitting } = useFormState({ control: form.control });
+  const { isSubmitting } = useFormState({ control: form.control });
+  const [failure, setFailure] = useState(null);
+  // A save with no answer may have been made, so putting one of its fields back is a change too.
+  const [inDoubt, setInDoubt] = useState([]);
+
+  useEffect(
+    () => form.watch((_values, { type }) => type === 'change' && setFailure(null)).unsubscribe,
+    [form],
+  );
+
   const submit = form.handleSubmit(async (values) => {
+    const changes = editedOf(form, values, inDoubt);
+    setFailure(null);
     try {
-      await onSubmit(values, editedOf(form, values));
+      await onSubmit(values, changes);
       form.reset(form.getValues());
+      setInDoubt([]);
     } catch (error) {
-      showRefusal(form, error);
+      if (!error.isRefusal) setInDoubt(Object.keys(changes));
+      if (!placeReasons(form, error)) setFailure(error);
     }
   });
   return (
     <FormProvider {...form}>
       <Submit.Provider value={() => isSubmitting || submit()}>
         <View className="gap-4">
-          {errors.root && <Notice tone="bad">{errors.root.message}</Notice>}
+          {failure && <ErrorNotice error={failure} />}
           {children}
         </View>
         {guard && <DiscardGuard />}

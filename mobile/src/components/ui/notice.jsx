@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useConnection } from '@/stores/connection';
 import { classes, TONES } from '@/theme';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -27,8 +28,18 @@ export function Notice({ tone = 'accent', icon = ICONS[tone], action, className,
   );
 }
 
+/** Says why a write failed. Once the server answers again, it no longer claims that it can't. */
+export function ErrorNotice({ error }) {
+  const isOver = useConnection(({ online }) => online) && error.code === 'no_answer';
+  return isOver ? (
+    <Notice tone="caution">The connection dropped and is back, try again</Notice>
+  ) : (
+    <Notice tone="bad">{error.message}</Notice>
+  );
+}
+
 /** Says why the latest of these writes failed, if it did. */
 export function Failure({ of }) {
   const { error } = [of].flat().reduce((a, b) => (b.submittedAt > a.submittedAt ? b : a));
-  return error && <Notice tone="bad">{error.message}</Notice>;
+  return error && <ErrorNotice error={error} />;
 }

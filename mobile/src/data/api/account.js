@@ -1,8 +1,5 @@
 import { http } from '@/data/api/http';
 
-// A new time zone is answered once every figure is counted again, which can take minutes.
-const RECOUNT_TIMEOUT_MS = 600_000;
-
 const enterBy =
   (route) =>
   ({ serverUrl, ...fields }) =>
@@ -17,5 +14,7 @@ export const accountApi = {
   get: () => http.get('/me'),
   update: (changes) => http.patch('/me', changes),
   remove: () => http.delete('/me'),
-  updateOrganisation: (changes) => http.patch('/organisation', changes, RECOUNT_TIMEOUT_MS),
+  /** Gives the organisation, or for a new time zone the job that counts its figures again. */
+  updateOrganisation: (changes) => http.patch('/organisation', { ...changes, wait: false }),
+  removeOrganisation: (confirmation) => http.delete('/organisation', confirmation),
 };

@@ -30,7 +30,7 @@ async function exchange(url, options, timeoutMs) {
   }
 }
 
-async function request(method, path, { query, body, serverUrl, timeoutMs = WRITE_TIMEOUT_MS }) {
+async function request(method, path, { query, body, serverUrl }) {
   const session = useSession.getState();
   const headers = {
     ...(session.token && { authorization: `Bearer ${session.token}` }),
@@ -40,7 +40,7 @@ async function request(method, path, { query, body, serverUrl, timeoutMs = WRITE
   const options = { method, headers, body: body && JSON.stringify(body) };
   const answer = await (method === 'GET'
     ? trackRequest(exchange(url, options, READ_TIMEOUT_MS))
-    : exchange(url, options, timeoutMs));
+    : exchange(url, options, WRITE_TIMEOUT_MS));
 
   // What was asked for one member must never land in the next member's cache.
   if (answer.body && session.token !== useSession.getState().token) {
@@ -61,6 +61,6 @@ export const http = {
   get: (route, query) => request('GET', route, { query }),
   post: (route, body, serverUrl) => request('POST', route, { body, serverUrl }),
   put: (route, body) => request('PUT', route, { body }),
-  patch: (route, body, timeoutMs) => request('PATCH', route, { body, timeoutMs }),
+  patch: (route, body) => request('PATCH', route, { body }),
   delete: (route, body) => request('DELETE', route, { body }),
 };

@@ -5,5 +5,6 @@ export const membersApi = {
   invite: (invite) => http.post('/invites', invite),
   changeRole: ({ userId, role }) => http.patch(path`/members/${userId}`, { role }),
   remove: (userId) => http.delete(path`/members/${userId}`),
+  resetCodeState: (userId) => http.get(path`/members/${userId}/reset-code`),
   issueResetCode: (userId) => http.post(path`/members/${userId}/reset-code`),
 };

@@ -16,6 +16,7 @@ export default function MembersScreen() {
   const [search, setSearch] = useState('');
   const members = useMembers({ q: useDebounced(search).trim() });
   // The member outlives `visible`, so that the sheet has something to show as it slides away.
+  // Each opening starts afresh, without the last one's code or failure.
   const [sheet, setSheet] = useState(null);
 
   return (
@@ -26,6 +27,7 @@ export default function MembersScreen() {
     >
       <SearchField
         label="Search members"
+        placeholder="Search by name or email"
         value={search}
         onChangeText={setSearch}
         className="px-4 pb-2 pt-1"
@@ -39,7 +41,9 @@ export default function MembersScreen() {
             title={member.userId === me.userId ? `${member.name} (you)` : member.name}
             subtitle={member.email}
             trailing={<Badge tone={ROLE_TONES[member.role]} label={ROLE_LABELS[member.role]} />}
-            onPress={() => setSheet({ member, visible: true })}
+            onPress={() =>
+              setSheet((last) => ({ member, visible: true, opening: (last?.opening ?? 0) + 1 }))
+            }
           />
         )}
         empty={
@@ -52,7 +56,7 @@ export default function MembersScreen() {
       />
       {sheet && (
         <MemberSheet
-          key={sheet.member.userId}
+          key={sheet.opening}
           member={
             members.items.find(({ userId }) => userId === sheet.member.userId) ?? sheet.member
           }

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
+import { LIMITS } from '@domain/limits';
 import { AddButton } from '@/components/admin/add-button';
 import { PagedList } from '@/components/lists/paged-list';
 import {
@@ -29,7 +30,6 @@ function RuleRow({ rule, save }) {
         icon={RULE_LOOKS[rule.type].icon}
         tone={enabled ? 'accent' : 'quiet'}
         title={sentence}
-        titleLines={0}
         subtitle={describeCoverage(rule)}
         onPress={() => router.push(`/settings/rules/${rule.id}`)}
       />
@@ -55,7 +55,12 @@ export default function RulesScreen() {
   const save = useSaveAlertRule();
   return (
     <Screen title="Alert rules" scroll={false} actions={<AddButton label="New" onPress={add} />}>
-      <View className="px-4 py-0.5">
+      <View className="gap-2 px-4 py-1">
+        <Text
+          variant="detail"
+          tone="quiet"
+          className="px-1"
+        >{`You can have up to ${LIMITS.rules} rules. One can cover every site.`}</Text>
         <Failure of={save} />
       </View>
       <PagedList

@@ -19,7 +19,9 @@ function SiteForm({ site }) {
   return (
     <Form
       form={form}
-      onSubmit={(values) => save.mutateAsync({ id: site?.id, ...values }).then(goBack)}
+      onSubmit={(values, changes) =>
+        save.mutateAsync(site ? { id: site.id, ...changes } : values).then(goBack)
+      }
     >
       <FormField
         name="name"

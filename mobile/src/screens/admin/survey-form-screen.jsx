@@ -26,18 +26,19 @@ const KIND_OPTIONS = KINDS.map((kind) => ({
   icon: KIND_LOOKS[kind].icon,
 }));
 
+// The field holds `{ id, name }` under the server's name for it, by which its errors find it.
 const schema = preprocess(
-  ({ sites, ...values }) => ({ ...values, siteIds: sites.map(({ id }) => id) }),
+  (values) => ({ ...values, siteIds: values.siteIds.map(({ id }) => id) }),
   surveyInput,
 );
 
 function SurveyForm({ survey = { name: '', kind: KINDS[0], sites: [] } }) {
   const { id, name, kind, sites } = survey;
-  const form = useSchemaForm(schema, { name, kind, sites });
+  const form = useSchemaForm(schema, { name, kind, siteIds: sites });
   const save = useSaveSurvey();
 
-  async function submit(values) {
-    const saved = await save.mutateAsync({ id, ...values });
+  async function submit(values, changes) {
+    const saved = await save.mutateAsync(id ? { id, ...changes } : values);
     if (id) goBack();
     else router.replace(`/settings/surveys/${saved.id}`);
   }
@@ -55,7 +56,7 @@ function SurveyForm({ survey = { name: '', kind: KINDS[0], sites: [] } }) {
           <FormControl name="kind" as={ChoiceList} label="Kind" options={KIND_OPTIONS} />
         </Field>
       )}
-      <FormControl name="sites" as={SiteSetField} />
+      <FormControl name="siteIds" as={SiteSetField} />
       <SubmitButton label="Save survey" />
     </Form>
   );

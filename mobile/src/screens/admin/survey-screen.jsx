@@ -18,7 +18,6 @@ export default function SurveyScreen() {
             <ListRow
               icon={KIND_LOOKS[survey.kind].icon}
               title={survey.name}
-              titleLines={0}
               subtitle={describeSurvey(survey)}
               trailing={<Button compact variant="secondary" label="Edit" onPress={edit} />}
             />

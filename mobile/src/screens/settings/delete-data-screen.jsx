@@ -1,8 +1,11 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
 import { FORMER_MEMBER } from '@domain/roles';
-import { Button, Card, Failure, Icon, Screen, Text, useConfirm } from '@/components/ui';
+import { DeleteOrganisationButton } from '@/components/admin/delete-organisation-button';
+import { SoleAdminCard } from '@/components/admin/sole-admin-card';
+import { Consequences } from '@/components/consequences';
+import { Button, Failure, Screen, Text, useConfirm } from '@/components/ui';
 import { useDeleteAccount } from '@/hooks/use-account';
+import { useSoleAdmin } from '@/hooks/use-members';
 
 const GOES = [
   'Your account, with your name, email and password',
@@ -16,23 +19,7 @@ const STAYS = [
   'Messages already posted in chat, and replies that you wrote from chat',
 ];
 
-function Consequences({ title, lines, icon, tone }) {
-  return (
-    <Card className="gap-2.5">
-      <Text variant="heading" role="heading" aria-level={2}>
-        {title}
-      </Text>
-      {lines.map((line) => (
-        <View key={line} className="flex-row gap-2.5">
-          <Icon name={icon} tone={tone} />
-          <Text className="flex-1">{line}</Text>
-        </View>
-      ))}
-    </Card>
-  );
-}
-
-export default function DeleteDataScreen() {
+function Deletion({ isChecking }) {
   const deletion = useDeleteAccount();
   const [confirm, dialog] = useConfirm();
 
@@ -48,24 +35,41 @@ export default function DeleteDataScreen() {
   }
 
   return (
-    <Screen title="Delete my data">
-      <Consequences title="What goes" lines={GOES} icon="close-circle-outline" tone="bad" />
-      <Consequences title="What stays" lines={STAYS} icon="archive-outline" tone="quiet" />
+    <>
+      <Consequences goes={GOES} stays={STAYS} />
       <Failure of={deletion} />
-      {deletion.error?.status === 409 && (
-        <Button
-          variant="secondary"
-          label="Choose another admin"
-          onPress={() => router.push('/settings/members')}
-        />
-      )}
       <Button
         variant="destructive"
         label="Delete my data"
-        busy={deletion.isPending}
+        busy={isChecking || deletion.isPending}
         onPress={ask}
       />
       {dialog}
+    </>
+  );
+}
+
+function WaysToLeave() {
+  return (
+    <SoleAdminCard>
+      <Button
+        variant="secondary"
+        label="Choose another admin"
+        onPress={() => router.push('/settings/members')}
+      />
+      <Text tone="quiet">
+        If nobody needs the organisation any more, you can delete it. Your data goes with it.
+      </Text>
+      <DeleteOrganisationButton />
+    </SoleAdminCard>
+  );
+}
+
+export default function DeleteDataScreen() {
+  const soleAdmin = useSoleAdmin();
+  return (
+    <Screen title="Delete my data">
+      {soleAdmin.data ? <WaysToLeave /> : <Deletion isChecking={soleAdmin.isFetching} />}
     </Screen>
   );
 }

@@ -6,15 +6,20 @@ import {
   Form,
   FormField,
   goBack,
+  Notice,
   Screen,
   SubmitButton,
   useSchemaForm,
 } from '@/components/ui';
-import { useUpdateProfile } from '@/hooks/use-account';
+import { useChangePassword } from '@/hooks/use-account';
+import { useMay } from '@/stores/session';
 
 export default function PasswordScreen() {
   const form = useSchemaForm(profileChanges, { currentPassword: '', password: '' });
-  const update = useUpdateProfile();
+  const update = useChangePassword();
+  const codes = useMay('administer')
+    ? ', and ends the invites and reset codes that you issued'
+    : '';
   return (
     <Screen title="Password">
       {update.isSuccess ? (
@@ -22,7 +27,7 @@ export default function PasswordScreen() {
           icon="check"
           tone="good"
           title="Password changed"
-          message="Use the new one the next time you sign in."
+          message="Your other devices are signed out. Use the new password the next time you sign in."
           action={<Button label="Done" onPress={goBack} />}
         />
       ) : (
@@ -34,6 +39,7 @@ export default function PasswordScreen() {
             next="password"
           />
           <FormField {...FIELDS.newPassword} label="New password" />
+          <Notice tone="quiet">{`This signs you out on your other devices${codes}.`}</Notice>
           <SubmitButton label="Change password" />
         </Form>
       )}

@@ -44,11 +44,17 @@ const ADMIN_LINKS = [
     title: 'Integrations',
     subtitle: 'Mattermost and Matrix',
   },
-  { to: 'organisation', icon: 'domain', title: 'Organisation', subtitle: 'Name and time zone' },
+  {
+    to: 'organisation',
+    icon: 'domain',
+    title: 'Organisation',
+    subtitle: 'Name, time zone and deletion',
+  },
 ];
 
 const ACCOUNT_LINKS = [
   { to: 'profile', icon: 'account-outline', title: 'Profile' },
+  { to: 'email', icon: 'email-outline', title: 'Email' },
   { to: 'password', icon: 'lock-outline', title: 'Password' },
 ];
 
@@ -64,10 +70,10 @@ function MemberCard() {
       <View className="flex-row items-center gap-3">
         <Avatar name={member.name} tone="white" />
         <View className="flex-1">
-          <Text variant="heading" tone="white" numberOfLines={2}>
+          <Text variant="heading" tone="white">
             {member.name}
           </Text>
-          <Text variant="detail" tone="white" numberOfLines={1}>
+          <Text variant="detail" tone="white">
             {member.email}
           </Text>
         </View>
