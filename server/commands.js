@@ -11,26 +11,32 @@ import { createProgress } from './progress.js';
 import { startRebuild } from './rebuild.js';
 import { readSettings } from './settings.js';
 
-const STOP_LIMIT_MS = 20_000;
+const CLIENT_LIMIT_MS = 20_000;
+const STOP_LIMIT_MS = 25_000;
+
+/** Neither a client that never finishes nor a database that never answers may keep the server up. */
+async function stopAndExit(server) {
+  setTimeout(() => server.app.server.closeAllConnections(), CLIENT_LIMIT_MS);
+  setTimeout(() => {
+    console.error('Stopped without waiting any longer for the database.');
+    process.exit(1);
+  }, STOP_LIMIT_MS);
+  await server.stop();
+  process.exit(0);
+}
 
 export async function serve() {
   const settings = readSettings(process.env);
   const { startServer } = await import('./start.js');
   const server = await startServer(settings, { progress: createProgress() });
-  for (const signal of ['SIGTERM', 'SIGINT']) {
-    process.on(signal, async () => {
-      // A client that never finishes its request must not keep the server up.
-      setTimeout(() => server.app.server.closeAllConnections(), STOP_LIMIT_MS);
-      await server.stop();
-      process.exit(0);
-    });
-  }
+  for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, () => stopAndExit(server));
   console.log(`Database: ${server.database.location}`);
   console.log(`Listening on ${server.url}/app/`);
 }
 
-async function withDatabase(use) {
+async function withDatabase(use, { alone } = {}) {
   const database = await openDatabase(readSettings(process.env), {
+    alone,
     clock: Date.now,
     log: createLog('warn'),
   });
@@ -42,8 +48,16 @@ async function withDatabase(use) {
   }
 }
 
+function requireUpToDate({ isUpToDate }) {
+  if (isUpToDate) return;
+  throw new OperatorError(
+    'This database is from an earlier release. Start the server to upgrade it.',
+  );
+}
+
 export const printResetCode = (typedEmail) =>
   withDatabase(async (database) => {
+    requireUpToDate(database);
     const email = emailField.safeParse(typedEmail).data;
     const member = email && (await database.lookups.memberByEmail(email));
     if (!member) throw new OperatorError(`No member has the email ${typedEmail}`);
@@ -72,19 +86,16 @@ export const backUp = (file) =>
     console.log(`Backup: ${target}`);
   });
 
-export const rebuild = () =>
-  withDatabase(async (database) => {
-    if (!database.isUpToDate) {
-      throw new OperatorError(
-        'This database is from an earlier release. Start the server to upgrade it.',
-      );
-    }
-    for (const { id } of await database.lookups.organisationsWithoutJob('rebuild')) {
-      await database.write(id, startRebuild);
-    }
-    const progress = createProgress();
-    await finishJobs({ database, jobKinds: JOB_KINDS }, 'rebuild', (...far) =>
-      progress('Rebuilding', ...far),
-    );
-    console.log('Counts and search terms are rebuilt.');
-  });
+async function rebuildAll(database) {
+  requireUpToDate(database);
+  for (const { id } of await database.lookups.organisationsWithoutJob('rebuild')) {
+    await database.write(id, startRebuild);
+  }
+  const progress = createProgress();
+  await finishJobs({ database, jobKinds: JOB_KINDS }, 'rebuild', (...far) =>
+    progress('Rebuilding', ...far),
+  );
+  console.log('Counts and search terms are rebuilt.');
+}
+
+export const rebuild = () => withDatabase(rebuildAll, { alone: true });

@@ -1,3 +1,4 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { OperatorError, Problem } from '../problems.js';
 import { pause } from '../time.js';
@@ -5,15 +6,19 @@ import { createChatLookups } from './chat-lookups.js';
 import { createLookups } from './lookups.js';
 import { hasLatestSchema, migrate } from './migrate.js';
 import { openPostgres } from './postgres/engine.js';
+import { createQueues } from './queues.js';
 import { readScope, writeScope } from './scope.js';
 import { openSqlite } from './sqlite/engine.js';
 
 const JOB_RETRY_MS = 1000;
+const ANSWER_LIMIT_MS = 4000;
 
-async function openEngine({ databaseUrl, dataDir }, { create, log, progress }) {
+async function openEngine({ databaseUrl, dataDir }, { create, alone = create, log, progress }) {
   let engine;
   try {
-    engine = databaseUrl ? openPostgres({ databaseUrl, log }) : openSqlite({ dataDir, create });
+    engine = databaseUrl
+      ? openPostgres({ databaseUrl, log })
+      : openSqlite({ dataDir, create, alone, log });
     if (create) await migrate(engine, progress);
     return { engine, isUpToDate: create || (await hasLatestSchema(engine)) };
   } catch (error) {
@@ -24,28 +29,26 @@ async function openEngine({ databaseUrl, dataDir }, { create, log, progress }) {
   }
 }
 
-/** Runs the tasks of one key in turn. */
-function createQueues() {
-  const lastOf = new Map();
-  function add(key, task) {
-    const result = (lastOf.get(key) ?? Promise.resolve()).then(task);
-    const forget = () => lastOf.get(key) === settled && lastOf.delete(key);
-    const settled = result.then(forget, forget);
-    lastOf.set(key, settled);
-    return result;
-  }
-  return { add, finished: () => Promise.all(lastOf.values()) };
+function answersInTime({ kysely }) {
+  const asking = sql`select count(*) from migrations`.execute(kysely).then(
+    () => true,
+    () => false,
+  );
+  return Promise.race([asking, delay(ANSWER_LIMIT_MS, false, { ref: false })]);
 }
 
 /**
  * `create` also migrates, and tells `progress` of an upgrade; without it the database must exist.
+ * `alone`, which `create` implies, refuses an SQLite folder that another such caller has open.
  * `onCommit` gets announcements.
  */
 export async function openDatabase(settings, options) {
   const { clock, log, onCommit = () => {} } = options;
   const { engine, isUpToDate } = await openEngine(settings, options);
   // Waiting here rather than on the row lock keeps one busy organisation from filling the pool.
-  const writes = createQueues();
+  const writes = createQueues(
+    async (error) => engine.isUnavailable(error) && !(await answersInTime(engine)),
+  );
   const stopping = new AbortController();
   const jobs = [];
 
@@ -82,7 +85,7 @@ export async function openDatabase(settings, options) {
     location: engine.location,
     isUpToDate,
     lookups: { ...createLookups(engine.kysely), ...createChatLookups(engine.kysely) },
-    ping: () => sql`select count(*) from migrations`.execute(engine.kysely),
+    answersInTime: () => answersInTime(engine),
     read: (orgId) => readScope(engine, orgId),
 
     /** Runs `work(tx)` under the organisation's lock, and resolves once it is on disk. */

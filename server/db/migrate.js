@@ -17,8 +17,7 @@ async function appliedCount(kysely, location) {
 
 /** All or nothing, and safe for several processes to run at once. */
 export const migrate = (engine, progress) =>
-  engine.transaction(async (trx) => {
-    await engine.lockSchema(trx);
+  engine.changeSchema(async (trx) => {
     await sql`create table if not exists migrations (number integer primary key)`.execute(trx);
     const applied = await appliedCount(trx, engine.location);
     const statements = MIGRATIONS.slice(applied).flatMap((migration, index) => [

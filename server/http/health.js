@@ -1,18 +1,7 @@
 import { unavailable } from '../problems.js';
 import { health } from './replies.js';
 
-const READY_LIMIT_MS = 4000;
 const OK = { status: 'ok' };
-
-const answersInTime = (database) =>
-  new Promise((resolve) => {
-    const timer = setTimeout(resolve, READY_LIMIT_MS, false);
-    database
-      .ping()
-      .then(() => resolve(true))
-      .catch(() => resolve(false))
-      .finally(() => clearTimeout(timer));
-  });
 
 export const healthRoutes = ({ database }) => [
   {
@@ -28,7 +17,7 @@ export const healthRoutes = ({ database }) => [
     access: 'public',
     reply: { 200: health },
     async handler() {
-      if (!(await answersInTime(database))) throw unavailable();
+      if (!(await database.answersInTime())) throw unavailable();
       return OK;
     },
   },

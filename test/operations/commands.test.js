@@ -6,22 +6,15 @@ import { testEnvironment } from '../support/environment.js';
 import { expectStatus } from '../support/http.js';
 import { runCommand, startServerProcess } from '../support/process.js';
 import { createStorage, ENGINE } from '../support/storage.js';
-
-/** The command fails with one line that has these words, and gives that line. */
-async function assertRefused(args, env, words) {
-  const { code, stderr } = await runCommand(args, env);
-  assert.equal(code, 1, stderr);
-  assert.match(stderr, /^[^\n]+\n$/);
-  assert.match(stderr, words);
-  return stderr;
-}
+import { assertRefused } from './support/refusal.js';
 
 test('--version and --help answer without a database', async () => {
   const { version } = JSON.parse(await readFile(new URL('../../package.json', import.meta.url)));
   assert.equal((await runCommand(['--version'])).stdout, `${version}\n`);
   const { code, stdout } = await runCommand(['--help']);
   assert.equal(code, 0);
-  for (const word of ['reset-code', 'backup', 'DATA_DIR']) assert.ok(stdout.includes(word), word);
+  for (const word of ['reset-code', 'backup', 'rebuild', 'DATA_DIR'])
+    assert.ok(stdout.includes(word), word);
 });
 
 test('a mistyped command starts nothing', async (t) => {

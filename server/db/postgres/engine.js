@@ -2,7 +2,12 @@ import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import { OperatorError } from '../../problems.js';
 import { PostgresCompiler } from '../compilers.js';
-import { connectionOptions, createQueryPool, isUnavailable } from './connections.js';
+import {
+  connectionOptions,
+  createQueryPool,
+  createSchemaPool,
+  isUnavailable,
+} from './connections.js';
 import { whileLeader } from './leader.js';
 import { linkProcesses } from './link.js';
 import { postgresSchema } from './schema.js';
@@ -10,6 +15,21 @@ import { postgresTerms } from './terms.js';
 
 class Dialect extends PostgresDialect {
   createQueryCompiler = () => new PostgresCompiler();
+}
+
+const kyselyOn = (pool) => new Kysely({ dialect: new Dialect({ pool }) });
+
+/** A transaction with no time limit, which one process runs at a time. */
+function changeSchema(options, work) {
+  const pool = createSchemaPool(options);
+  const inTurn = async (trx) => {
+    await sql`select pg_advisory_xact_lock(hashtext('survey-feedback schema'))`.execute(trx);
+    return work(trx);
+  };
+  return kyselyOn(pool)
+    .transaction()
+    .execute(inTurn)
+    .finally(() => pool.end());
 }
 
 /** The rows travel as one JSON value, so the statement is short however many there are. */
@@ -28,7 +48,7 @@ export function openPostgres({ databaseUrl, log }) {
   const options = connectionOptions(databaseUrl);
   const { host, port, database } = new pg.Client(options);
   const pool = createQueryPool(options);
-  const kysely = new Kysely({ dialect: new Dialect({ pool }) });
+  const kysely = kyselyOn(pool);
   const terms = postgresTerms({ kysely, insertRows, log });
 
   return {
@@ -38,8 +58,7 @@ export function openPostgres({ databaseUrl, log }) {
     location: `PostgreSQL database ${database} at ${host}:${port}`,
     transaction: (work) => kysely.transaction().execute(work),
     lockRow: (query) => query.forNoKeyUpdate(),
-    lockSchema: (trx) =>
-      sql`select pg_advisory_xact_lock(hashtext('survey-feedback schema'))`.execute(trx),
+    changeSchema: (work) => changeSchema(options, work),
     schema: postgresSchema,
     isUnavailable,
     isMissingParent: (error) => error.code === '23503',

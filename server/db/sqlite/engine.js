@@ -1,26 +1,25 @@
-import { existsSync, mkdirSync } from 'node:fs';
-import { join } from 'node:path';
-import Database from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import { OperatorError } from '../../problems.js';
 import { SqliteCompiler } from '../compilers.js';
 import { groupCommits } from './commits.js';
+import { lockFolder, prepareFolder } from './folder.js';
+import { openFile } from './open.js';
 import { sqliteSchema } from './schema.js';
+import { scrubIfDue } from './scrub.js';
 import { sqliteTerms } from './terms.js';
 
 class Dialect extends SqliteDialect {
   createQueryCompiler = () => new SqliteCompiler();
 }
 
-export function openSqlite({ dataDir, create }) {
-  const file = join(dataDir, 'survey-feedback.db');
-  if (create) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  else if (!existsSync(file)) throw new OperatorError(`There is no database at ${file}`);
+export function openSqlite({ dataDir, create, alone, log }) {
+  const file = prepareFolder(dataDir, { create, log });
+  const unlock = alone ? lockFolder(dataDir) : null;
 
-  const sqlite = new Database(file);
+  const sqlite = openFile(file);
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL'); // WAL's default does not sync each commit.
+  sqlite.pragma('fullfsync = ON'); // On macOS a plain sync stops at the drive's cache.
   sqlite.pragma('foreign_keys = ON');
   sqlite.pragma('secure_delete = ON'); // Erased text must not stay in free pages.
   sqlite.pragma('cache_size = -8000');
@@ -34,6 +33,7 @@ export function openSqlite({ dataDir, create }) {
   });
   const database = { prepare: (text) => statements.memo(text) };
   const kysely = new Kysely({ dialect: new Dialect({ database }) });
+  const transaction = groupCommits(kysely, sqlite);
 
   /** One prepared statement, run for each row. */
   function insertRows(trx, table, rows, onConflict) {
@@ -57,10 +57,10 @@ export function openSqlite({ dataDir, create }) {
     insertRows,
     terms: sqliteTerms,
     location: file,
-    transaction: groupCommits(kysely, sqlite),
+    transaction,
     // One writer runs at a time, so there is nothing more to lock.
     lockRow: (query) => query,
-    lockSchema: async () => {},
+    changeSchema: transaction,
     schema: sqliteSchema,
     isUnavailable: (error) => /^SQLITE_(FULL|IOERR|BUSY|CANTOPEN|READONLY)/.test(error.code),
     isMissingParent: (error) => error.code === 'SQLITE_CONSTRAINT_FOREIGNKEY',
@@ -68,6 +68,10 @@ export function openSqlite({ dataDir, create }) {
     linkProcesses: async () => null,
     // One step, so that the running server's writes cannot keep restarting the copy.
     backup: (target) => sqlite.backup(target, { progress: ({ totalPages }) => totalPages }),
-    close: async () => void sqlite.close(),
+    async close() {
+      if (alone) scrubIfDue(sqlite, log);
+      sqlite.close();
+      unlock?.();
+    },
   };
 }

@@ -1,0 +1,12 @@
+/** Moving rows between pages leaves stale copies, so after an erasure the file is written afresh. */
+export function scrubIfDue(sqlite, log) {
+  const finds = (query) => sqlite.prepare(query).get() !== undefined;
+  try {
+    if (!finds(`select 1 from sqlite_schema where name = 'scrub_due'`)) return;
+    if (!finds('select 1 from scrub_due')) return;
+    log.info('Rewriting the database file, so that it keeps nothing of what was erased');
+    sqlite.exec('pragma temp_store = FILE; vacuum; delete from scrub_due');
+  } catch (err) {
+    log.warn({ err }, 'Could not rewrite the database file. The next stop tries again.');
+  }
+}
