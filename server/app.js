@@ -12,6 +12,7 @@ import { errorHandler, validateWith } from './http/errors.js';
 import { healthRoutes } from './http/health.js';
 import { addRoutes } from './http/routing.js';
 import { SECURITY_HEADERS } from './http/security-headers.js';
+import { limitUnsentReplies } from './http/unsent-replies.js';
 import { serveWebApp } from './http/web-app.js';
 import { intakeRoutes } from './intake/routes.js';
 import { jobRoutes } from './jobs/routes.js';
@@ -57,6 +58,7 @@ export async function buildApp(services, webRoot) {
   acceptJson(app);
 
   app.addHook('onRequest', withHeaders(SECURITY_HEADERS));
+  app.addHook('onSend', limitUnsentReplies());
   await app.register(swagger, { openapi: API_DESCRIPTION, transform: jsonSchemaTransform });
   app.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger());
   await serveWebApp(app, webRoot);

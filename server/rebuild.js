@@ -6,18 +6,17 @@ import { tableNamed } from './db/tables.js';
 import { startJob } from './jobs/jobs.js';
 import { beginRecount, intendedZone, RECOUNT_STAGES } from './kpis/recount.js';
 import { searchColumns as responseColumns } from './responses/record.js';
+import { fitStep } from './responses/sizes.js';
 import { indexResponses } from './responses/terms.js';
 import { searchColumns as ticketColumns } from './tickets/columns.js';
 import { indexTickets } from './tickets/search.js';
 
 /** A stage that gives each row of a table the columns that `derive` makes of it, and its terms. */
-const refreshing = (table, derive, index) =>
+const refreshing = (table, derive, index, shorten) =>
   async function refresh(tx, step) {
-    const { rows, position } = await nextRows(
-      tx.select(table).selectAll(),
-      tableNamed(table).key,
-      step,
-    );
+    const { key } = tableNamed(table);
+    const fitting = (await shorten?.(tx, key, step)) ?? step;
+    const { rows, position } = await nextRows(tx.select(table).selectAll(), key, fitting);
     if (rows.length === 0) return;
     const columns = Object.keys(derive(rows[0]));
     const fresh = rows.map((row) => ({ ...row, ...derive(row) }));
@@ -34,7 +33,7 @@ export const REBUILD_STAGES = [
   (tx) => beginRecount(tx, intendedZone(tx.organisation)),
   ...RECOUNT_STAGES,
   refreshing('tickets', ticketColumns, indexTickets),
-  refreshing('responses', responseColumns, indexResponses),
+  refreshing('responses', responseColumns, indexResponses, fitStep),
 ];
 
 export function startRebuild(tx) {

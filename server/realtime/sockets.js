@@ -4,10 +4,9 @@ import { identify } from '../accounts/sessions.js';
 import { ACCESS_CHANGED } from '../announcements.js';
 import { bearerToken } from '../http/routing.js';
 import { Problem, unavailable } from '../problems.js';
+import { limitBacklogs } from './backlogs.js';
 
 const RECHECK_MS = 60_000;
-const BACKLOG_CHECK_MS = 1000;
-const MAX_BACKLOG = 10_000;
 
 const abilityRoom = (orgId, ability) => `${orgId}:${ability}`;
 const memberRoom = (userId) => `member:${userId}`;
@@ -105,18 +104,13 @@ export async function startSockets(httpServer, { database, bus, clock, log }) {
     for (const socket of everySocket()) await recheck(socket, { tell: false });
   }, RECHECK_MS);
 
-  // A client that stops reading would otherwise hold every event in memory.
-  const shedding = setInterval(() => {
-    for (const { conn } of everySocket()) {
-      if (conn.writeBuffer.length > MAX_BACKLOG) conn.close(true);
-    }
-  }, BACKLOG_CHECK_MS);
+  const stopLimiting = limitBacklogs(io);
 
   return {
     /** Clients see a lost connection, so they reconnect by themselves. */
     disconnectAll() {
       clearInterval(rechecking);
-      clearInterval(shedding);
+      stopLimiting();
       for (const { transport } of Object.values(io.engine.clients)) transport.socket.terminate();
       io.engine.close();
     },

@@ -1,9 +1,11 @@
 import { timeSpanOf } from '../../domain/responses.js';
+import { rowsAt } from '../db/candidates.js';
 import { NUMBER, readCursor, toPage } from '../db/paging.js';
 import { originOf } from '../db/rows.js';
 import { notFound } from '../problems.js';
 import { isoTime } from '../time.js';
 import { findResponses } from './search.js';
+import { countThatFit, selectSizes } from './sizes.js';
 import { feedPosition, spanOf } from './spans.js';
 
 export function toResponse(row) {
@@ -43,16 +45,19 @@ export async function getResponse(db, id) {
   return toResponse(row);
 }
 
+/** Long answers end a page early, before they are read, so that many readers fit in memory. */
 export async function listResponses(db, organisation, filter) {
   const position = readCursor(filter.cursor, [NUMBER, NUMBER]);
   const span = spanOf(timeSpanOf(filter, organisation.timeZone), position);
-  const rows = await findResponses(
+  const found = await findResponses(
     db,
     organisation,
-    selectResponses(db),
+    selectSizes(db),
     filter,
     span,
     filter.limit + 1,
   );
-  return toPage(rows, filter.limit, feedPosition, toResponse);
+  const limit = Math.min(filter.limit, countThatFit(found));
+  const { items: seqs, nextCursor } = toPage(found, limit, feedPosition, ({ seq }) => seq);
+  return { items: (await rowsAt(selectResponses(db), 'seq', seqs)).map(toResponse), nextCursor };
 }
