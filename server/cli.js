@@ -1,4 +1,5 @@
 #!/usr/bin/env node
+import './check-node.js';
 import { program } from 'commander';
 import { OperatorError } from './problems.js';
 import { version } from './version.js';
