@@ -1,11 +1,13 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import { Problem } from '../problems.js';
+import { countScoreRules } from '../rules/judge.js';
 import { unknownKey } from './admission.js';
 import { storeResponses } from './store.js';
 
 const MAX_BATCH = 200;
 const BURST = 8;
+const MAX_ALERTS_PER_WRITE = 400;
 
 /** A transaction costs much the same for few records as for many, so in a burst it waits for more. */
 async function whileGrowing(inputs) {
@@ -24,18 +26,25 @@ export function createIntake(database) {
   });
 
   function openBatch(orgId) {
-    const batch = { inputs: [] };
+    const batch = { inputs: [], outcomes: [] };
+    const { inputs, outcomes } = batch;
     const close = () => openBatches.get(orgId) === batch && openBatches.delete(orgId);
     openBatches.set(orgId, batch);
-    const store = (tx) => {
+
+    // Each score rule may raise an alert for each record, so many rules mean several short writes.
+    async function storeSome(tx) {
+      const room = Math.ceil(MAX_ALERTS_PER_WRITE / (await countScoreRules(tx)));
       close();
-      if (batch.inputs.length >= BURST) inBurst.add(orgId);
+      if (inputs.length >= BURST) inBurst.add(orgId);
       else inBurst.delete(orgId);
-      return storeResponses(tx, batch.inputs);
-    };
-    const write = () => database.write(orgId, store);
-    const written = inBurst.has(orgId) ? whileGrowing(batch.inputs).then(write) : write();
-    batch.outcomes = written.finally(close);
+      return storeResponses(tx, inputs.slice(outcomes.length, outcomes.length + room));
+    }
+    async function storeAll() {
+      if (inBurst.has(orgId)) await whileGrowing(inputs);
+      do outcomes.push(...(await database.write(orgId, storeSome)));
+      while (outcomes.length < inputs.length);
+    }
+    batch.stored = storeAll().finally(close);
     return batch;
   }
 
@@ -43,15 +52,13 @@ export function createIntake(database) {
     const open = openBatches.get(orgId);
     const batch = open?.inputs.length < MAX_BATCH ? open : openBatch(orgId);
     const index = batch.inputs.push(input) - 1;
-    try {
-      return (await batch.outcomes)[index];
-    } catch (error) {
-      if (error.code === 'organisation_deleted') throw unknownKey();
-      // After a lost connection the batch may have been stored, so it is not tried again.
-      if (batch.inputs.length === 1 || database.isUnavailable(error)) throw error;
-      const [alone] = await database.write(orgId, (tx) => storeResponses(tx, [input]));
-      return alone;
-    }
+    const error = await batch.stored.catch((failure) => failure);
+    if (index < batch.outcomes.length) return batch.outcomes[index];
+    if (error.code === 'organisation_deleted') throw unknownKey();
+    // After a lost connection the batch may have been stored, so it is not tried again.
+    if (batch.inputs.length === 1 || database.isUnavailable(error)) throw error;
+    const [alone] = await database.write(orgId, (tx) => storeResponses(tx, [input]));
+    return alone;
   }
 
   return {

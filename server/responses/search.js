@@ -26,13 +26,14 @@ const SCANNED_PER_LOOK_UP = 50;
 
 /** The feed's filter, less its times, as a `query` on `responses`, with how best to go through it. */
 export function describeSearch(responses, filter) {
-  const { surveyId, siteId, minScore = 0, maxScore = 10, q, inAnswers } = filter;
+  const { surveyId, siteId, minScore = 0, maxScore = 10, hasComment, q, inAnswers } = filter;
   const hasText = keywordsOf(q).length > 0;
-  const { hasComment = hasText && !inAnswers ? true : undefined } = filter;
-  const flags = hasComment === undefined ? [0, 1] : [Number(hasComment)];
+  const allowed = hasComment === undefined ? [0, 1] : [Number(hasComment)];
+  const flags = allowed.filter((flag) => flag === 1 || !hasText || inAnswers);
+  const onlyFlag = flags.length > 1 ? undefined : allowed.at(-1);
   const scores = ALL_SCORES.filter((score) => score >= minScore && score <= maxScore);
   const query = withKeywords(
-    withEqual(responses, { surveyId, siteId, hasComment: flags.length > 1 ? undefined : flags[0] })
+    withEqual(responses, { surveyId, siteId, hasComment: onlyFlag })
       .where('score', '>=', minScore)
       .where('score', '<=', maxScore),
     inAnswers ? ['searchText', 'answersText'] : ['searchText'],
@@ -86,7 +87,7 @@ async function likelySeqs(db, organisation, needs, span, size) {
 export async function findResponses(db, organisation, responses, filter, span, wanted) {
   const search = describeSearch(responses, filter);
   const { query, scores, flags, first, fewAtSite } = search;
-  if (scores.length === 0) return [];
+  if (scores.length === 0 || flags.length === 0) return [];
   let { part, rest } = await splitSpan(db, span, first);
   const rows = await newest(query, part, wanted);
   const isFinished = () => !rest || rows.length === wanted;

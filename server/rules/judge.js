@@ -1,3 +1,4 @@
+import { countRows } from '../db/rows.js';
 import { judgeKpiRule, windowReader } from './kpi-rule.js';
 import { judgeOverdueRule } from './overdue-rule.js';
 import { toRule } from './rules.js';
@@ -9,6 +10,9 @@ export const TIMED_RULE_TYPES = Object.keys(JUDGES);
 
 export const selectEnabledRules = (tx) =>
   tx.select('alert_rules').selectAll().where('enabled', '=', 1);
+
+export const countScoreRules = (tx) =>
+  countRows(selectEnabledRules(tx).where('type', '=', 'single_score_below'));
 
 /** `responses` have just been recorded. Rules that are judged together share `readWindow`. */
 export async function judgeTimedRule(
