@@ -1,28 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { eventually } from '../support/eventually.js';
-import { addSite, addSurvey, answer, answerAll, together } from '../support/fixtures.js';
-import { startApp } from './support/app.js';
+import { addSite, answerAll, together } from '../support/fixtures.js';
 import { button, openTab, pick } from './support/controls.js';
+import { COMMENT, openFeed } from './support/feed.js';
 import { screenshot } from './support/inspect.js';
-import { applyFilters, expectRows, listOn, rowsOf, scrollBy } from './support/lists.js';
-import { networkOf } from './support/network.js';
+import { applyFilters, expectRows, rowsOf, scrollBy } from './support/lists.js';
+import { networkOf, testAtBothSpeeds } from './support/network.js';
 
 const SCORE = /^Score (\d+)/;
-const COMMENT = /\/10 · [^,]+, (.*)$/;
 const ROWS_IN_A_TALL_WINDOW = 22;
-
-async function openFeed(t, { now, timeZone, device } = {}) {
-  const { server, open } = await startApp(t, { now, env: { RATE_LIMITS: 'off' } });
-  const admin = await server.signUp({ timeZone });
-  const survey = await addSurvey(admin);
-  const page = await open({ as: admin, ...device });
-  await openTab(page, 'Feed');
-  await page.getByText('No responses yet').waitFor();
-  const say = (comment, score = 8, details) =>
-    answer(server, survey, score, { comment, ...details });
-  return { server, admin, survey, page, say, feed: listOn(page, 'Responses') };
-}
 
 const search = (page, words) => applyFilters(page, () => page.getByLabel('Keyword').fill(words));
 
@@ -97,30 +84,33 @@ test('a slow reply for an old filter never replaces a newer one', async (t) => {
   await expectRows(feed, COMMENT, ['more towels', 'towels']);
 });
 
-test('a new filter starts at the top, and the same one again moves nothing', async (t) => {
-  const { page, feed, say } = await openFeed(t);
-  await together(60, (index) => say(`Soap ${index}`));
-  await say('Soap at last');
-  const network = await networkOf(page);
-  await button(page, /Soap at last$/).waitFor();
-  await scrollBy(feed, 1500);
-  // Catching up marks the rows as out of date, which must not be taken as a reason to fetch them.
-  await network.cut({ api: false });
-  await say('Towels');
-  network.mend();
-  await button(page, /^\d+ new$/).waitFor();
-  const reading = await rowsOf(feed);
+testAtBothSpeeds(
+  'a new filter starts at the top, and the same again moves nothing',
+  async (t, speed) => {
+    const { page, feed, say } = await openFeed(t);
+    await together(60, (index) => say(`Soap ${index}`));
+    await say('Soap at last');
+    const network = await networkOf(page, speed);
+    await button(page, /Soap at last$/).waitFor();
+    await scrollBy(feed, 1500);
+    // Catching up marks the rows as out of date, which must not be taken as a reason to fetch them.
+    await network.cut({ api: false });
+    await say('Towels');
+    network.mend();
+    await button(page, /^\d+ new$/).waitFor();
+    const reading = await rowsOf(feed);
 
-  const asked = [];
-  page.on('request', (request) => request.url().endsWith('/responses') && asked.push(request));
-  await search(page, '');
-  assert.deepEqual(await rowsOf(feed), reading);
-  assert.equal(asked.length, 0);
+    const asked = [];
+    page.on('request', (request) => request.url().endsWith('/responses') && asked.push(request));
+    await search(page, '');
+    assert.deepEqual(await rowsOf(feed), reading);
+    assert.equal(asked.length, 0);
 
-  await search(page, 'soap');
-  await eventually(async () => assert.match((await rowsOf(feed))[0], /Soap at last$/));
-  assert.equal(await feed.evaluate(({ scrollTop }) => scrollTop), 0);
-});
+    await search(page, 'soap');
+    await eventually(async () => assert.match((await rowsOf(feed))[0], /Soap at last$/));
+    assert.equal(await feed.evaluate(({ scrollTop }) => scrollTop), 0);
+  },
+);
 
 test('whose midnight: the feed uses the organisation’s day, whatever the phone’s', async (t) => {
   const { server, page, feed, say } = await openFeed(t, {
@@ -136,11 +126,11 @@ test('whose midnight: the feed uses the organisation’s day, whatever the phone
   await expectRows(feed, COMMENT, ['After']);
 });
 
-test('scrolled down, new answers wait behind a pill, also those missed while away', async (t) => {
+testAtBothSpeeds('scrolled down, new and missed answers wait behind a pill', async (t, speed) => {
   const { page, feed, say } = await openFeed(t);
   await together(60, (index) => say(`Old ${index}`));
   await say('Last of the old');
-  const network = await networkOf(page);
+  const network = await networkOf(page, speed);
   // The page opens on what it had stored, which may be only some of them.
   await button(page, /Last of the old$/).waitFor();
   await scrollBy(feed, 1500);
@@ -175,9 +165,8 @@ test('scrolled down, new answers wait behind a pill, also those missed while awa
 });
 
 test('from far down a list, its tab leads back to the newest rows, also offline', async (t) => {
-  const { admin, page, feed, say } = await openFeed(t);
-  for (let batch = 0; batch < 7; batch += 1)
-    await together(100, (index) => say(`Row ${batch * 100 + index}`));
+  const { admin, page, feed, sayMany } = await openFeed(t);
+  await sayMany(700, 'Row');
   const comments = (await admin.all('/responses')).map(({ comment }) => comment);
   const position = async () => comments.indexOf((await rowsOf(feed))[0]?.match(COMMENT)[1]);
   await eventually(async () => (await position()) === 0);
@@ -190,46 +179,51 @@ test('from far down a list, its tab leads back to the newest rows, also offline'
   await eventually(async () => assert.equal(await position(), 0));
 });
 
-test('2,000 rows scroll by while answers arrive, with none missing or repeated', async (t) => {
-  const { admin, page, feed, say } = await openFeed(t, {
-    device: { viewport: { width: 390, height: 2400 } },
-  });
-  for (let batch = 0; batch < 20; batch += 1) {
-    await together(100, (index) => say(`Row ${batch * 100 + index}`));
-  }
-  const expected = (await admin.all('/responses')).map(({ comment }) => comment);
-  const inView = async () =>
-    (await rowsOf(feed)).map((name) => name.match(COMMENT)?.[1]).filter(Boolean);
-  await eventually(async () => (await inView())[0] === expected[0]);
+testAtBothSpeeds(
+  'rows scroll by while answers arrive, none missing or repeated',
+  async (t, speed) => {
+    const { admin, page, feed, say, sayMany } = await openFeed(t, {
+      device: { viewport: { width: 390, height: 2400 } },
+    });
+    // Either is more than a list holds at once.
+    await sayMany(speed.latency ? 600 : 2000, 'Row');
+    await networkOf(page, speed);
+    const expected = (await admin.all('/responses')).map(({ comment }) => comment);
+    const inView = async () =>
+      (await rowsOf(feed)).map((name) => name.match(COMMENT)?.[1]).filter(Boolean);
+    await eventually(async () => (await inView())[0] === expected[0]);
 
-  /** Each view must be an unbroken run of the rows, and overlap the view before it. */
-  async function scrollThrough(order, step, arrange) {
-    let reached = 0;
-    await eventually(
-      async () => {
-        const drawn = await inView();
-        if (drawn.length < ROWS_IN_A_TALL_WINDOW) return false;
-        const rows = arrange(drawn);
-        const start = order.indexOf(rows[0]);
-        assert.ok(start !== -1 && start <= reached, `Rows were skipped before ${rows[0]}`);
-        assert.deepEqual(rows, order.slice(start, start + rows.length));
-        reached = start + rows.length;
-        if (reached === order.length) return true;
-        await scrollBy(feed, step);
-        await say('Arrived meanwhile');
-        return false;
-      },
-      { timeout: 180_000, interval: 0 },
+    /** Each view must be an unbroken run of the rows, and overlap the view before it. */
+    async function scrollThrough(order, step, arrange) {
+      let reached = 0;
+      await eventually(
+        async () => {
+          const drawn = await inView();
+          if (drawn.length < ROWS_IN_A_TALL_WINDOW) return false;
+          const rows = arrange(drawn);
+          const start = order.indexOf(rows[0]);
+          assert.ok(start !== -1 && start <= reached, `Rows were skipped before ${rows[0]}`);
+          assert.deepEqual(rows, order.slice(start, start + rows.length));
+          reached = start + rows.length;
+          if (reached === order.length) return true;
+          await scrollBy(feed, step);
+          await say('Arrived meanwhile');
+          return false;
+        },
+        { timeout: 180_000, interval: 0 },
+      );
+    }
+
+    await scrollThrough(expected, 1800, (rows) => rows);
+    const rowsHeld = await feed.evaluate(({ scrollHeight }) => scrollHeight / 80);
+    assert.ok(rowsHeld < 700, `The list still holds about ${rowsHeld} rows`);
+    await button(page, /^\d+ new$/).waitFor();
+
+    // Dropped pages come back on the way up. The very top is left out, as it lets the new rows in.
+    const upwards = expected.slice(30).reverse();
+    const belowTop = new Set(upwards);
+    await scrollThrough(upwards, -1800, (rows) =>
+      rows.filter((row) => belowTop.has(row)).reverse(),
     );
-  }
-
-  await scrollThrough(expected, 1800, (rows) => rows);
-  const rowsHeld = await feed.evaluate(({ scrollHeight }) => scrollHeight / 80);
-  assert.ok(rowsHeld < 700, `The list still holds about ${rowsHeld} rows`);
-  await button(page, /^\d+ new$/).waitFor();
-
-  // Dropped pages come back on the way up. The very top is left out, as it lets the new rows in.
-  const upwards = expected.slice(30).reverse();
-  const belowTop = new Set(upwards);
-  await scrollThrough(upwards, -1800, (rows) => rows.filter((row) => belowTop.has(row)).reverse());
-});
+  },
+);

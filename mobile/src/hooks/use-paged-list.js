@@ -3,7 +3,7 @@ import { useEffect, useMemo, useRef } from 'react';
 import { compact, settled } from '@/data/queries/client';
 import { afterRefetches, pagedQuery, rewind, rowsOf, slicePages } from '@/data/queries/pages';
 import { useIsInFront } from '@/hooks/use-is-in-front';
-import { useShownAt } from '@/hooks/use-read';
+import { useErasable, useShownAt } from '@/hooks/use-read';
 
 /** A list holds this many pages; scrolling on drops the furthest, and scrolling back refetches it. */
 const PAGES_HELD = 8;
@@ -15,6 +15,7 @@ export function usePagedList(options) {
   const { data, error, refetch, fetchNextPage, fetchPreviousPage } = result;
   const id = hashKey(options.queryKey);
   const queryKey = useMemo(() => JSON.parse(id), [id]);
+  useErasable(options);
   useShownAt(options, result, isInFront);
 
   // Whoever comes to this list next starts at its top.

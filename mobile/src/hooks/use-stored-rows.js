@@ -6,11 +6,8 @@ import { useShownAt } from '@/hooks/use-read';
 import { useConnection } from '@/stores/connection';
 
 /** Whether the copy is newer, and can replace the list's rows without losing the reader's place. */
-function supersedes(copy, list) {
-  const { data, dataUpdatedAt } = queryClient.getQueryState(list.queryKey) ?? {};
-  const isAtFirstPage = data?.pages.length === 1 && !list.hasAbove && !list.waiting;
-  return isAtFirstPage && copy.dataUpdatedAt > dataUpdatedAt;
-}
+const supersedes = (copy, list) =>
+  !list.isHeld && copy.dataUpdatedAt > queryClient.getQueryState(list.queryKey).dataUpdatedAt;
 
 /**
  * Fills a list from a page that is kept on the device, until the list has loaded and while it

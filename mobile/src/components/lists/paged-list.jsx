@@ -1,25 +1,16 @@
 import './keep-place.css';
-import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import {
-  useCallback,
-  useDeferredValue,
-  useEffect,
-  useImperativeHandle,
-  useRef,
-  useState,
-} from 'react';
+import { useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { RefreshControl, View } from 'react-native';
 import { cappedCount } from '@domain/text';
 import { NewPill } from '@/components/lists/new-pill';
+import { usePlace } from '@/components/lists/use-place';
 import { useReadingOrder } from '@/components/lists/use-reading-order';
 import { Button, ErrorState, Skeleton, Spinner, Text } from '@/components/ui';
+import { LIST_LIMITS } from '@/data/live-list/state';
 import { keyOfRow } from '@/data/queries/pages';
-import { MAX_WAITING } from '@/hooks/use-live-list';
-import { useColours } from '@/theme';
+import { classes, useColours } from '@/theme';
 
-/** Scrolled less than this, a list still counts as being at its top. */
-const TOP_PX = 40;
 const SCREENS_AHEAD = 2;
 const DRAW_AHEAD_PX = 300;
 /** FlashList would draw its first screen two rows at a time, and lay out the page after each two. */
@@ -39,6 +30,28 @@ function ListEnd({ list, endRoom }) {
           <Button compact variant="plain" label="Load more" onPress={list.loadMore} />
         </>
       )}
+    </View>
+  );
+}
+
+/** Says that the top of what is loaded is not the top of the list. It floats, to move no row. */
+function RowsAbove({ list }) {
+  const hasFailed = Boolean(list.error);
+  const hadFailed = useRef(true);
+  // FlashList tells only once that its start was reached, which may have been while offline.
+  useEffect(() => {
+    if (hadFailed.current && !hasFailed) list.loadAbove();
+    hadFailed.current = hasFailed;
+  });
+  return (
+    <View className={classes('absolute self-center', list.waiting > 0 ? 'top-14' : 'top-1')}>
+      <Button
+        compact
+        icon="refresh"
+        label={hasFailed ? 'Rows above didn’t load. Try again' : 'Loading rows above'}
+        busy={!hasFailed}
+        onPress={list.loadAbove}
+      />
     </View>
   );
 }
@@ -93,30 +106,7 @@ function Scroller({
   endRoom = false,
   describeWaiting = (count) => `${count} new`,
 }) {
-  const scroller = useRef(null);
-  const [isScrolledDown, setScrolledDown] = useState(false);
-  const [shownId, setShownId] = useState(list.id);
-  if (shownId !== list.id) {
-    setShownId(list.id);
-    setScrolledDown(false);
-  }
-
-  function moveTo(scrolledDown) {
-    setScrolledDown(scrolledDown);
-    list.setScrolledDown?.(scrolledDown);
-  }
-
-  function goToTop() {
-    list.rewind();
-    list.refresh();
-    moveTo(false);
-    scroller.current.scrollToOffset({ offset: 0, animated: false });
-  }
-
-  // Tapping the tab that is already open goes back to the top.
-  const tabTarget = useRef(null);
-  useImperativeHandle(tabTarget, () => ({ scrollToTop: goToTop }));
-  useScrollToTop(tabTarget);
+  const { scroller, isAtTop, goToTop, onScroll } = usePlace(list);
 
   const renderItem = useCallback(
     ({ item }) => (
@@ -129,7 +119,7 @@ function Scroller({
 
   const restoreReadingOrder = useReadingOrder(scroller);
   const refreshControl = usePullToRefresh(list);
-  const waiting = cappedCount(list.waiting, MAX_WAITING);
+  const waiting = cappedCount(list.waiting, LIST_LIMITS.waiting);
 
   return (
     <View className="flex-1">
@@ -151,11 +141,7 @@ function Scroller({
         refreshControl={refreshControl}
         drawDistance={DRAW_AHEAD_PX}
         overrideProps={FIRST_DRAW}
-        // At the top new rows should push in; further down nothing may move.
-        maintainVisibleContentPosition={{ disabled: !isScrolledDown }}
-        onScroll={({ nativeEvent }) =>
-          moveTo(nativeEvent.contentOffset.y > TOP_PX || list.hasAbove)
-        }
+        onScroll={onScroll}
         onEndReached={list.hasMore ? list.loadMore : undefined}
         onEndReachedThreshold={SCREENS_AHEAD}
         onStartReached={list.hasAbove ? list.loadAbove : undefined}
@@ -165,6 +151,7 @@ function Scroller({
         keyboardDismissMode="on-drag"
       />
       {list.waiting > 0 && <NewPill label={describeWaiting(waiting)} onPress={goToTop} />}
+      {isAtTop && list.hasAbove && <RowsAbove list={list} />}
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { OfflineBanner } from '@/components/offline-banner';
+import { OfflineBanner, Updating } from '@/components/offline-banner';
 import { classes, COLUMN, useColours } from '@/theme';
 import { IconButton } from './button';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from './keyboard';
@@ -33,6 +33,7 @@ function Header({ title, subtitle, tab, actions }) {
           </Text>
         )}
       </View>
+      <Updating />
       {actions}
     </View>
   );

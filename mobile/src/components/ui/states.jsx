@@ -57,9 +57,9 @@ export function Skeleton({ rows = 4 }) {
   );
 }
 
-/** Calls `children` with a query's data. Cached data wins over an error, so it reads offline. */
+/** Calls `children` with a query's data. Cached data wins over any error but a refusal, so it reads offline. */
 export function Loaded({ query, rows = 3, children }) {
-  if (query.data) return children(query.data);
+  if (query.data && !query.error?.isRefusal) return children(query.data);
   return query.error ? (
     <ErrorState error={query.error} onRetry={query.refetch} />
   ) : (

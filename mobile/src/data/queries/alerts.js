@@ -7,8 +7,7 @@ import { asPages, editRows, pagedQuery } from '@/data/queries/pages';
 const ALERTS = ['alerts'];
 const UNREAD = ['unread'];
 
-export const alertListQuery = () =>
-  pagedQuery({ queryKey: ALERTS, fetchPage: alertsApi.list, keepsFirstPage: true });
+export const alertListQuery = () => pagedQuery({ queryKey: ALERTS, fetchPage: alertsApi.list });
 
 /** The tab bar always follows this page for its `unreadCount`, so it is also the copy for offline. */
 export const newestAlertsQuery = () => ({

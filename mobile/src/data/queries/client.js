@@ -1,6 +1,9 @@
 import { QueryClient } from '@tanstack/react-query';
 
-// When to try again is decided in one place, data/realtime/sync.js.
+/** However fast changes come, what shows them rests this long between reads. */
+export const REFETCH_REST_MS = 500;
+
+// When to try again is decided in data/realtime: sync.js when offline, else failed-reads.js.
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
@@ -32,12 +35,13 @@ export async function refresh(queryKey) {
   await queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
 }
 
+export const emptyQuery = (query) =>
+  query.setState({ data: undefined, dataUpdatedAt: 0, error: null, status: 'pending' });
+
 /** Unlike resetQueries, this does not go back to the cached data that a query started from. */
 export async function startQueriesAfresh() {
   await queryClient.cancelQueries();
-  for (const query of queryClient.getQueryCache().getAll()) {
-    query.setState({ data: undefined, dataUpdatedAt: 0, error: null, status: 'pending' });
-  }
+  queryClient.getQueryCache().getAll().forEach(emptyQuery);
   await queryClient.invalidateQueries();
 }
 

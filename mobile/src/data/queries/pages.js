@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { queryClient, settled } from '@/data/queries/client';
 
 // Cursors only lead forwards, so each page's position also holds the position of the one above.
@@ -8,23 +9,18 @@ export const asPages = (page) => ({ pages: [page], pageParams: [FIRST_PAGE] });
 export const firstPageOf = (data) =>
   data?.pageParams[0].cursor === null ? data.pages[0] : undefined;
 
-/**
- * A newest-first list's first page moves on as rows arrive, and would no longer join its second.
- * With `keepsFirstPage` it is kept as it was, for scrolling back up.
- */
-export const pagedQuery = ({ queryKey, fetchPage, keepsFirstPage = false }) => ({
+/** `fetchPage` takes `{ cursor, limit? }` and gives the server's page as it came. */
+export const pagedQuery = ({ queryKey, fetchPage }) => ({
   queryKey,
-  queryFn: ({ pageParam }) => pageParam.kept ?? fetchPage({ cursor: pageParam.cursor }),
+  fetchPage,
+  queryFn: ({ pageParam }) => fetchPage({ cursor: pageParam.cursor }),
   initialPageParam: FIRST_PAGE,
   getPreviousPageParam: (page, pages, position) => position.above,
   getNextPageParam: (page, pages, position) =>
-    page.nextCursor && {
-      cursor: page.nextCursor,
-      above: keepsFirstPage && position.cursor === null ? { ...position, kept: page } : position,
-    },
+    page.nextCursor && { cursor: page.nextCursor, above: position },
 });
 
-export const isRefetch = ({ state }) => !state.fetchMeta?.fetchMore;
+const isRefetch = ({ state }) => !state.fetchMeta?.fetchMore;
 
 /** A page asked for during a refetch is never fetched, and one refetch can be waiting on another. */
 export async function afterRefetches(queryKey) {
@@ -43,7 +39,7 @@ export function slicePages(queryKey, ...range) {
 export function rewind(queryKey) {
   const query = queryClient.getQueryCache().find({ queryKey });
   const data = query?.state.data;
-  if (!data || (data.pages.length === 1 && firstPageOf(data) && !data.pageParams[0].kept)) return;
+  if (!data || (data.pages.length === 1 && firstPageOf(data))) return;
   // Far down a list its first page has been dropped, but the device may still have it.
   const page = firstPageOf(data) ?? firstPageOf(query.options.initialData?.());
   query.setState(page ? { data: asPages(page) } : { data: undefined, status: 'pending' });
@@ -71,7 +67,9 @@ export function editRows(queryKey, edit) {
         isFirstPage: data.pageParams[index].cursor === null,
       }),
     }));
-    queryClient.setQueryData(query.queryKey, { ...data, pages }, { updatedAt: dataUpdatedAt });
+    const edited = replaceEqualDeep(data, { ...data, pages });
+    if (edited !== data)
+      queryClient.setQueryData(query.queryKey, edited, { updatedAt: dataUpdatedAt });
   }
 }
 

@@ -1,6 +1,8 @@
 import mitt from 'mitt';
 
 const BATCH_MS = 100;
+/** Android stops timers in the background while events still come. Past this, the app catches up. */
+const MAX_BATCH = 5_000;
 
 const emitter = mitt();
 let waiting = new Map();
@@ -17,6 +19,7 @@ function deliver() {
 
 /** Hints are handed on in batches, so that a burst of answers costs one render and not hundreds. */
 export function hint(name, record) {
+  if (waiting.get(name)?.length >= MAX_BATCH) waiting.set(name, []).set('resync', []);
   if (!waiting.has(name)) waiting.set(name, []);
   waiting.get(name).push(record);
   timer ??= setTimeout(deliver, BATCH_MS);
@@ -29,8 +32,8 @@ export function dropHints() {
 }
 
 /**
- * `name` is a socket event, whose listener gets a list of records, or 'resync', which says that
- * events may have been missed.
+ * `name` is a socket event, whose listener gets a list of records; or 'resync', which says that
+ * events may have been missed; or 'erased', that nothing read before now may be kept.
  */
 export function onHint(name, listener) {
   emitter.on(name, listener);

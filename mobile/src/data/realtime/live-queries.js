@@ -1,28 +1,31 @@
 // Turns hints into fresh data. Lists that can be scrolled follow theirs in hooks/use-live-list.js.
 import { may, maySeeTicket } from '@domain/roles';
-import { queryClient, refresh } from '@/data/queries/client';
+import { queryClient, REFETCH_REST_MS, refresh } from '@/data/queries/client';
+import { forgetErased } from '@/data/queries/erasures';
 import { showEvent, showTickets } from '@/data/queries/tickets';
+import { followChangedRecords } from '@/data/realtime/changed-records';
+import { retryFailedReads } from '@/data/realtime/failed-reads';
 import { onHint } from '@/data/realtime/hints';
 import { useSession } from '@/stores/session';
 import { throttle } from '@/utils/throttle';
 
-export const REFETCH_REST_MS = 500;
-
 const refresher = (queryKey) => throttle(() => refresh(queryKey), REFETCH_REST_MS);
 
 export function keepQueriesLive() {
-  const refreshKpis = refresher(['kpis']);
-  const refreshUnread = refresher(['unread']);
-  const refreshAlerts = refresher(['alerts']);
-  const refreshTimelines = refresher(['timeline']);
+  // One for each kind of query, so that its reads rest however many kinds of hint ask for them.
+  const refreshers = new Map();
+  function refreshSoon(name) {
+    if (!refreshers.has(name)) refreshers.set(name, refresher([name]));
+    refreshers.get(name)();
+  }
 
   function onTickets(tickets) {
     const { member } = useSession.getState();
     showTickets(tickets);
     // Staff gain and lose a ticket's alerts with the ticket.
     if (!may(member, 'manageTickets')) {
-      refreshAlerts();
-      refreshUnread();
+      refreshSoon('alerts');
+      refreshSoon('unread');
     }
     for (const ticket of tickets) {
       if (!maySeeTicket(member, ticket)) refresh(['ticket', ticket.id]);
@@ -37,15 +40,18 @@ export function keepQueriesLive() {
       queryClient.getQueryState(['timeline', ticketId]),
     );
     loaded.forEach(showEvent);
-    if (loaded.length > 0) refreshTimelines();
+    if (loaded.length > 0) refreshSoon('timeline');
   }
 
   const stops = [
-    onHint('response:new', refreshKpis),
-    onHint('alert:new', refreshUnread),
+    onHint('response:new', () => refreshSoon('kpis')),
+    onHint('alert:new', () => refreshSoon('unread')),
     onHint('ticket:updated', onTickets),
     onHint('event:new', onEvents),
     onHint('resync', refresher([])),
+    followChangedRecords(refreshSoon),
+    retryFailedReads(),
+    forgetErased(),
   ];
   return () => stops.forEach((stop) => stop());
 }

@@ -1,7 +1,7 @@
 // Staff work where there is no signal, so their tickets are stored before they are opened.
 import { InfiniteQueryObserver } from '@tanstack/react-query';
 import { SEGMENTS } from '@domain/tickets';
-import { queryClient, refresh } from '@/data/queries/client';
+import { queryClient, REFETCH_REST_MS, refresh } from '@/data/queries/client';
 import { rowsOf } from '@/data/queries/pages';
 import {
   isOwnSegment,
@@ -10,7 +10,6 @@ import {
   timelineQuery,
 } from '@/data/queries/tickets';
 import { onHint } from '@/data/realtime/hints';
-import { REFETCH_REST_MS } from '@/data/realtime/live-queries';
 import { CACHE_LIMITS } from '@/data/storage/cache';
 import { useSession } from '@/stores/session';
 import { throttle } from '@/utils/throttle';
