@@ -60,6 +60,7 @@ test('a job is followed through an outage to its end, and no further', async () 
   expect(onEnd).toHaveBeenCalledTimes(1);
 
   server.requests = [];
+  await act(() => queryClient.resetQueries());
   await serverSays(aJob());
   expect(server.requests).toEqual([]);
   fireEvent.press(screen.getByRole('button', { name: 'Dismiss' }));

@@ -34,14 +34,16 @@ export function useJob(name, { onEnd } = {}) {
     refetchInterval: ASK_AGAIN_MS,
   });
   const job = asItStands(started, result);
+  const follow = (next) => useStartedJobs.setState({ [slot]: next });
 
   const endedId = useRef(null);
   useEffect(() => {
     if (!job || job.state === 'running' || job.id === endedId.current) return;
     endedId.current = job.id;
+    // A job's end can empty every query, this one too.
+    follow(job);
     onEnd?.(job);
   });
 
-  const follow = (next) => useStartedJobs.setState({ [slot]: next });
   return { job, isRunning: job?.state === 'running', follow, dismiss: () => follow(null) };
 }
