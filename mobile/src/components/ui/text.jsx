@@ -2,6 +2,8 @@ import { Text as NativeText } from 'react-native';
 import { classes, TONES } from '@/theme';
 
 const MONOSPACE = 'ios:font-mono-ios android:font-mono web:font-mono';
+// A browser keeps text in a row as wide as its longest word, which pushes its neighbours out.
+const MAY_NARROW = 'min-w-0';
 
 const VARIANTS = {
   figure: 'font-heavy text-[36px] leading-[42px] tracking-[-1px]',
@@ -18,7 +20,10 @@ const VARIANTS = {
 
 export function Text({ variant = 'body', tone = 'ink', className, ...props }) {
   return (
-    <NativeText className={classes(VARIANTS[variant], TONES[tone].text, className)} {...props} />
+    <NativeText
+      className={classes(MAY_NARROW, VARIANTS[variant], TONES[tone].text, className)}
+      {...props}
+    />
   );
 }
 
