@@ -1,6 +1,6 @@
 import { timeSpanOf } from '../../domain/responses.js';
 import { removeAlertsAbout } from '../alerts/store.js';
-import { announceChange } from '../announcements.js';
+import { announceChange, announceOrganisationChange } from '../announcements.js';
 import { kindOf } from '../db/rows.js';
 import { startJob } from '../jobs/jobs.js';
 import { notFound } from '../problems.js';
@@ -28,6 +28,7 @@ async function erase(tx, responses, { userId }) {
 
 function tellDevices(tx) {
   for (const kind of ['responses', 'alerts']) announceChange(tx, kind);
+  announceOrganisationChange(tx);
 }
 
 export async function eraseResponse(tx, id, member) {
