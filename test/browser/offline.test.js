@@ -123,6 +123,9 @@ testAtBothSpeeds(
     await page.getByText('This ticket isn’t available').waitFor();
     await page.getByText('A long report').waitFor();
     await screenshot(page, 'ticket-lost');
+    await button(page, 'Discard').click();
+    await button(page, 'Discard comment').click();
+    await page.getByText('A long report').waitFor({ state: 'hidden' });
   },
 );
 

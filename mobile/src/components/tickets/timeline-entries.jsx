@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { authorOf, describeEvent, PLATFORM_NAMES } from '@domain/ticket-events';
 import { STATUS_LABELS } from '@domain/tickets';
-import { Button, Icon, Text } from '@/components/ui';
+import { Button, Icon, Text, useConfirm } from '@/components/ui';
 import { discardUnsent, retryUnsent } from '@/hooks/use-queue';
 import { classes } from '@/theme';
 import { formatTime } from '@/utils/dates';
@@ -87,6 +87,29 @@ export const EventEntry = memo(function EventEntry({ event, isMine, timeZone }) 
   );
 });
 
+const DISCARDING = {
+  title: 'Discard this comment?',
+  message: 'It was never sent, so this is its only copy.',
+  action: 'Discard comment',
+  danger: true,
+};
+
+function RefusedActions({ item, ticket }) {
+  const [confirm, dialog] = useConfirm();
+
+  async function discard() {
+    if (!item.text || (await confirm(DISCARDING))) await discardUnsent(item);
+  }
+
+  return (
+    <View className="-mb-1 -mr-2 flex-row flex-wrap justify-end">
+      <Button compact variant="danger" label="Discard" onPress={discard} />
+      <Button compact variant="plain" label="Try again" onPress={() => retryUnsent(item, ticket)} />
+      {dialog}
+    </View>
+  );
+}
+
 /** A comment or status change that is still on this device: waiting, or refused with a reason. */
 export function UnsentEntry({ item, ticket }) {
   const text = item.text ?? `Change the status to ${STATUS_LABELS[item.status]}`;
@@ -99,15 +122,7 @@ export function UnsentEntry({ item, ticket }) {
       icon="alert-circle-outline"
       note={`Not sent: ${item.refusal}`}
     >
-      <View className="-mb-1 -mr-2 flex-row flex-wrap justify-end">
-        <Button compact variant="danger" label="Discard" onPress={() => discardUnsent(item)} />
-        <Button
-          compact
-          variant="plain"
-          label="Try again"
-          onPress={() => retryUnsent(item, ticket)}
-        />
-      </View>
+      <RefusedActions item={item} ticket={ticket} />
     </Bubble>
   );
 }
