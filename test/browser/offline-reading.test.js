@@ -52,6 +52,25 @@ testAtBothSpeeds('offline, staff search and reach all their tickets', async (t, 
   assert.ok(await showsLast());
 });
 
+test('offline, a list shows what came while it was covered, also once scrolled', async (t) => {
+  const { admin, staff, page } = await startWithTicket(t);
+  const network = await networkOf(page);
+  const tickets = listOn(page, 'Tickets');
+  await expectRows(tickets, NUMBER, ['1']);
+  await openTab(page, 'Alerts');
+  await see(page, 'No alerts');
+  await together(20, () => addTicket(admin, { assigneeId: staff.userId }));
+  await untilStored(page, String.raw`\"number\":21`);
+  await network.cut();
+
+  await openTab(page, 'Tickets');
+  await banner(page).waitFor();
+  await eventually(async () => {
+    await scrollBy(tickets, 300);
+    return (await rowsOf(tickets)).at(-1).startsWith('#21 ');
+  });
+});
+
 testAtBothSpeeds('an alert read offline stays read, and is sent later', async (t, speed) => {
   const { server, admin, staff, page } = await startWithTicket(t);
   const network = await networkOf(page, speed);

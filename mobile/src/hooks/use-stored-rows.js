@@ -1,13 +1,9 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { queryClient } from '@/data/queries/client';
 import { rowsOf } from '@/data/queries/pages';
 import { useShownAt } from '@/hooks/use-read';
 import { useConnection } from '@/stores/connection';
-
-/** Whether the copy is newer, and can replace the list's rows without losing the reader's place. */
-const supersedes = (copy, list) =>
-  !list.isHeld && copy.dataUpdatedAt > queryClient.getQueryState(list.queryKey).dataUpdatedAt;
 
 /**
  * Fills a list from a page that is kept on the device, until the list has loaded and while it
@@ -19,9 +15,14 @@ export function useStoredRows(list, copyQuery, matches) {
   const items = useMemo(() => rowsOf(copy.data).filter(matches), [copy.data, matches]);
   useShownAt(copyQuery, copy, list.isInFront);
 
-  const isNeeded = !list.hasData || (!online && supersedes(copy, list));
-  // While the server may yet find some, it is too early to say that there are none.
-  const isTooEarly = items.length === 0 && online;
-  if (!copy.data || !isNeeded || isTooEarly) return list;
+  const [wasNeeded, setNeeded] = useState(false);
+  const isNewer = copy.dataUpdatedAt > queryClient.getQueryState(list.queryKey)?.dataUpdatedAt;
+  // A reader who has scrolled down keeps whichever rows they began with.
+  const isNeeded = !list.hasData || (!online && isNewer && (wasNeeded || !list.isHeld));
+  if (isNeeded !== wasNeeded) setNeeded(isNeeded);
+
+  // "None" is said only when the server can't be asked, and the copy is the whole list.
+  const mayMislead = items.length === 0 && (online || copy.hasNextPage);
+  if (!copy.data || !isNeeded || mayMislead) return list;
   return { ...list, items, hasData: true, isPending: false, hasMore: copy.hasNextPage };
 }

@@ -90,12 +90,9 @@ export function forgetCached(name) {
   flushSoon();
 }
 
-/** Drops every entry but those named, including what another tab has stored. */
-export async function clearCache({ except = [] } = {}) {
-  const own = prefix;
-  if (!own) return;
-  const isDropped = (key) => !except.includes(key.slice(own.length));
-  [...entries.keys()].filter(isDropped).forEach(drop);
-  for (const key of (await keysUnder(own)).filter(isDropped)) changedKeys.add(key);
+/** Drops every entry, including what another tab has stored. */
+export async function clearCache() {
+  [...entries.keys()].forEach(drop);
+  for (const key of await keysUnder(ROOT)) changedKeys.add(key);
   await flushCache();
 }
