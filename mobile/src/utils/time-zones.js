@@ -11,35 +11,21 @@ export const zoneLabel = (name) => name.replaceAll('_', ' ');
 /** "14:05 now", unless this device lacks the zone. */
 export const timeThere = (name) => (isTimeZone(name) ? `${clockAt(Date.now(), name)} now` : null);
 
-function optionOf({
-  name,
-  countryName,
-  alternativeName,
-  abbreviation,
-  dstAbbreviation,
-  mainCities,
-  group,
-}) {
-  const known = [
-    name,
-    countryName,
-    alternativeName,
-    abbreviation,
-    dstAbbreviation,
-    mainCities,
-    group,
-  ];
-  const text = fold(zoneLabel(known.flat().join(' ')));
-  return { value: name, label: zoneLabel(name), countryName, text };
+const searchable = (...names) => fold(zoneLabel(names.flat().join(' ')));
+
+function optionOf({ name, countryName, ...zone }) {
+  const places = searchable(name, countryName, zone.mainCities, zone.group);
+  const times = searchable(zone.alternativeName, zone.abbreviation, zone.dstAbbreviation);
+  return { value: name, label: zoneLabel(name), countryName, places, text: `${places} ${times}` };
 }
 
 export const zoneOptions = () =>
   [UTC, ...ZONES].map(optionOf).sort((a, b) => (a.label < b.label ? -1 : 1));
 
-/** Whole words come first, so that "India" gives India before Indiana and the Indian Ocean. */
+/** Places named in full come first: India before Indiana, and before others on India's time. */
 export function searchZones(options, search) {
   const keywords = keywordsOf(zoneLabel(search));
-  const isExact = ({ text }) => keywords.every((word) => text.split(/[ /]/).includes(word));
+  const isExact = ({ places }) => keywords.every((word) => places.split(/[ /]/).includes(word));
   const found = options.filter(({ text }) => keywords.every((word) => text.includes(word)));
   return [...found.filter(isExact), ...found.filter((option) => !isExact(option))];
 }

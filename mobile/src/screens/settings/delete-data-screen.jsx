@@ -69,7 +69,7 @@ export default function DeleteDataScreen() {
   const soleAdmin = useSoleAdmin();
   return (
     <Screen title="Delete my data">
-      {soleAdmin.data ? <WaysToLeave /> : <Deletion isChecking={soleAdmin.isFetching} />}
+      {soleAdmin.data ? <WaysToLeave /> : <Deletion isChecking={soleAdmin.isLoading} />}
     </Screen>
   );
 }
