@@ -114,6 +114,23 @@ test('being assigned notifies a staff member, and a tap opens the ticket', async
   await page.getByRole('heading', { name: 'Mop the lobby' }).waitFor();
 });
 
+test('a ticket that leaves and returns while the app is closed notifies again', async (t) => {
+  const { server, manager, staff, page } = await openAlerts(t, { role: 'staff' });
+  const ticket = await addTicket(manager, { title: 'Mop the lobby', assigneeId: staff.userId });
+  await notificationsOn(page, 1);
+  await page.reload();
+  await page.waitForFunction((id) => localStorage['news/seen'].includes(id), ticket.id);
+
+  await page.goto(`${server.url}/health`);
+  for (const assigneeId of [manager.userId, staff.userId]) {
+    await manager.patch(`/tickets/${ticket.id}`, { assigneeId });
+  }
+  await page.goto(`${server.url}/app/`);
+  assert.deepEqual(await notificationsOn(page, 1), [
+    { title: 'Ticket assigned to you', body: '#1 Mop the lobby' },
+  ]);
+});
+
 test('an employee’s comment reaches no notification, alert or pre-filled ticket', async (t) => {
   const { server, manager, survey, page } = await openAlerts(t, { kind: 'enps' });
   await answer(server, survey, 1, { comment: 'My boss shouts', answers: { why: 'He shouts' } });
