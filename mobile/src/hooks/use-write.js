@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { repeatable, repeatableSave } from '@/data/api/repeatable';
+import { repeatableSave } from '@/data/api/repeatable';
 import { queryClient, refresh } from '@/data/queries/client';
 
 /** A mutation that refetches whatever is shown under the query key `refreshes`. */
@@ -13,13 +13,7 @@ export const useWrite = (mutationFn, { refreshes, onSuccess } = {}) =>
     },
   });
 
-/** A write that can be tried again after a failure without being made twice. */
-export function useRepeatableWrite(send, options) {
-  const [sendOnce] = useState(() => repeatable(send));
-  return useWrite(sendOnce, options);
-}
-
-/** The same for a collection's `save`, where a form can be changed between the tries. */
+/** A collection's `save`, which can be tried again after a failure without being made twice. */
 export function useSave(api, options) {
   const [saveOnce] = useState(() => repeatableSave(api.save));
   return useWrite(saveOnce, options);

@@ -4,7 +4,7 @@ import { newRequestId } from '@/data/api/request-id';
 const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
 /** Sending the same thing again after a failure reuses its requestId. */
-export function repeatable(send) {
+function repeatable(send) {
   let unanswered = null;
   return async (input) => {
     if (!isSame(unanswered?.input, input)) unanswered = { input, requestId: newRequestId() };
