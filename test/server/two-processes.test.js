@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomBytes } from 'node:crypto';
 import { test } from 'node:test';
 import { HOUR_MS } from '../../domain/calendar.js';
 import { newPerson } from '../support/client.js';
@@ -36,10 +37,10 @@ test(
         const survey = await addSurvey(admin);
         await addRule(admin, { autoTicket: true });
         const sockets = await Promise.all(servers.map((server) => server.as(admin).listen()));
-        // Far larger than one PostgreSQL notification can hold.
+        // Larger than one PostgreSQL notification can hold, even compressed.
         await answer(first, survey, 0, {
           comment: '😀'.repeat(2000),
-          answers: { story: '厕'.repeat(20_000) },
+          answers: { story: randomBytes(11_000).toString('base64') },
         });
         // The score tells which process took the answer.
         await together(40, (index) => answer(either(index), survey, 9 + (index % 2)));
