@@ -42,11 +42,11 @@ export async function networkOf(page, { latency = 0 } = {}) {
     if (!line.api) return route.abort();
     const loss = line.losing?.pattern.test(request) && line.losing;
     if (loss) line.losing = null;
-    const fails = request.startsWith('GET') && line.failing?.test(request);
-    if (!loss && !fails && !line.latency) return route.fallback();
+    const fails = () => request.startsWith('GET') && line.failing?.test(request);
+    if (!loss && !fails() && !line.latency) return route.fallback();
 
     await travel();
-    const reply = fails ? SERVER_FAULT : { response: await route.fetch() };
+    const reply = fails() ? SERVER_FAULT : { response: await route.fetch() };
     await travel();
     await (loss || !line.api ? route.abort() : route.fulfill(reply));
     if (loss) loss.done();
