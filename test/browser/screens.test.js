@@ -139,15 +139,19 @@ async function walkSettings(page, inspect, { name, role }) {
 
   await openTab(page, 'Settings');
   await inspect('settings', name);
-  await visit('Profile', 'You sign in as');
+  await visit('Profile', /^Save/);
+  await visit('Email', 'Change email');
   await visit('Password', 'Change password');
-  await visit('Delete my data', 'What stays', () =>
-    enter(tap(page, 'Delete my data'), 'confirm', 'Delete for good', 'Cancel'),
-  );
   if (role !== 'admin') {
+    await visit('Delete my data', 'What stays', () =>
+      enter(tap(page, 'Delete my data'), 'confirm', 'Delete for good', 'Cancel'),
+    );
     assert.equal(await page.getByText('Your organisation').count(), 0);
     return;
   }
+  await visit('Delete my data', 'Choose another admin', () =>
+    enter(tap(page, /^Delete organisation/), 'delete-organisation', 'Your password'),
+  );
   await visit('Organisation', 'Time zone');
   await visit('Integrations', 'Mattermost');
   await visit('Sites', MARKUP, () => enter(openRow(page, MARKUP), 'site', 'Archive site'));
