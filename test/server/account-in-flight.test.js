@@ -22,7 +22,8 @@ async function begin(t, { token }, { method, path, fields = {} }) {
   };
   const sending = request(server.url, { method, path, headers, agent: false });
   sending.flushHeaders();
-  await eventually(() => mock.calls[0]?.result);
+  await eventually(() => mock.callCount() > 0);
+  await mock.calls[0].result;
   mock.restore();
   return async () => {
     const [reply] = await once(sending.end(body), 'response');

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { hash } from '@node-rs/argon2';
 import { addMember } from '../../server/accounts/member-rows.js';
 import { newPerson } from '../support/client.js';
+import { eventually } from '../support/eventually.js';
 import { addSurvey, together } from '../support/fixtures.js';
 import { expectRefusal, expectStatus } from '../support/http.js';
 import { startTestServer } from '../support/server.js';
@@ -84,7 +85,19 @@ test('700 people behind one address sign in at once', async (t) => {
   await server.database.write(organisation.id, async (tx) => {
     for (const person of people) await addMember(tx, { ...person, passwordHash, role: 'staff' });
   });
-  assert.equal(countOf(await together(700, (index) => signIn(server, people[index])), 200), 700);
+
+  // Nobody is let in until everybody has arrived, or has been refused.
+  let arrived = 0;
+  const everybody = eventually(() => arrived >= 700, { timeout: 120_000 });
+  const { memberByEmail } = server.database.lookups;
+  t.mock.method(server.database.lookups, 'memberByEmail', (email) => {
+    arrived++;
+    return everybody.then(() => memberByEmail(email));
+  });
+  const replies = await together(700, (index) =>
+    signIn(server, people[index]).finally(() => arrived++),
+  );
+  assert.equal(countOf(replies, 200), 700);
 });
 
 test('codes guessed all at once get no more than 300 tries', async (t) => {
