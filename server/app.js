@@ -58,7 +58,7 @@ export async function buildApp(services, webRoot) {
   acceptJson(app);
 
   app.addHook('onRequest', withHeaders(SECURITY_HEADERS));
-  app.addHook('onSend', limitUnsentReplies());
+  limitUnsentReplies(app);
   await app.register(swagger, { openapi: API_DESCRIPTION, transform: jsonSchemaTransform });
   app.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger());
   await serveWebApp(app, webRoot);
