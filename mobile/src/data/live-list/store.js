@@ -31,7 +31,9 @@ const toPage = (data) => data && { items: rowsOf(data), nextCursor: data.pages.a
 function createLiveList(query) {
   const { fetchPage, event, onlyGrows } = query.meta.live;
   let cached = query.state.data;
-  const store = createStore(() => startList({ rankOf: RANK_OF[event], onlyGrows }, toPage(cached)));
+  const first = startList({ rankOf: RANK_OF[event], onlyGrows }, toPage(cached));
+  // Its query asks for the first read, so a tab that was never opened reads nothing.
+  const store = createStore(() => ({ ...first, isStale: false }));
   const apply = (change) => store.setState(reduceList(store.getState(), change), true);
   let reading = null;
 
