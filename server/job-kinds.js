@@ -1,6 +1,6 @@
 import { DELETE_STAGES } from './erasing/organisation.js';
-import { ERASE_STAGES } from './erasing/responses.js';
-import { RECOUNT_STAGES } from './kpis/recount.js';
+import { announceErasure, ERASE_STAGES } from './erasing/responses.js';
+import { abandonRecount, RECOUNT_STAGES } from './kpis/recount.js';
 import { REBUILD_STAGES } from './rebuild.js';
 import { UNASSIGN_STAGES } from './tickets/unassign.js';
 
@@ -9,10 +9,10 @@ import { UNASSIGN_STAGES } from './tickets/unassign.js';
  * with other stages must send those jobs back to the first. Every stage is safe to repeat.
  */
 export const JOB_KINDS = {
-  erase: ERASE_STAGES,
-  delete_organisation: DELETE_STAGES,
-  unassign: UNASSIGN_STAGES,
-  time_zone: RECOUNT_STAGES,
-  rebuild: REBUILD_STAGES,
-  upgrade: REBUILD_STAGES,
+  erase: { stages: ERASE_STAGES, onFailure: announceErasure },
+  delete_organisation: { stages: DELETE_STAGES },
+  unassign: { stages: UNASSIGN_STAGES },
+  time_zone: { stages: RECOUNT_STAGES, onFailure: abandonRecount },
+  rebuild: { stages: REBUILD_STAGES },
+  upgrade: { stages: REBUILD_STAGES },
 };

@@ -40,7 +40,7 @@ const timeZone = text('Time zone', LIMITS.id).trim().refine(isTimeZone, A_ZONE);
 
 // An abbreviation can mean several places (BST is also Bangladesh), and an offset has no summer.
 export const newTimeZone = timeZone.regex(
-  /^UTC$|\//i,
+  /^UTC$|^(?!Etc\/GMT[+-]|SystemV).*\//i,
   `${A_ZONE}, or UTC, and not an abbreviation or an offset`,
 );
 

@@ -17,6 +17,7 @@ async function issue(tx, table, lifeMs, columns) {
 }
 
 export async function issueInvite(tx, role, issuedBy) {
+  announceChange(tx, 'invites');
   return { ...(await issue(tx, 'invites', INVITE_LIFE_MS, { role, issuedBy })), role };
 }
 

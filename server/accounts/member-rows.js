@@ -13,7 +13,7 @@ export async function getMemberRow(db, userId) {
 }
 
 export async function addMember(tx, { id, name, email, passwordHash, role }) {
-  const row = { id, ...nameColumns(name), email, passwordHash, role };
+  const row = { id, ...nameColumns(name, email), email, passwordHash, role };
   Object.assign(row, { orgId: tx.orgId, pushEnabled: 1, joinedAt: tx.now });
   await tx.insert('member_ids', [{ id }]);
   const added = await tx.insert('members', [row], (clash) => clash.column('email').doNothing());

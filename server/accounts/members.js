@@ -8,7 +8,7 @@ import { toMember } from './records.js';
 
 export function listMembers(db, { role, ...page }) {
   const members = db.select('members').selectAll();
-  return pageByName(role ? members.where('role', '=', role) : members, page, toMember, ['email']);
+  return pageByName(role ? members.where('role', '=', role) : members, page, toMember);
 }
 
 /** Refuses for the last admin. The organisation's lock settles two who try at once. */

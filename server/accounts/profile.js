@@ -31,7 +31,7 @@ async function storeProfile(tx, { member, session, body }, passwordHash) {
   const { userId, name, email, pushEnabled } = { ...member, ...body };
   await tx
     .update('members')
-    .set({ ...nameColumns(name), email, pushEnabled: Number(pushEnabled) })
+    .set({ ...nameColumns(name, email), email, pushEnabled: Number(pushEnabled) })
     .where('id', '=', userId)
     .execute();
   if (passwordHash) {

@@ -16,11 +16,11 @@ export async function identify(database, token, now) {
   const row = await database.lookups.sessionByTokenHash(tokenHash);
   if (!row || now - row.lastUsedAt >= IDLE_LIMIT_MS) throw notSignedIn();
   if (now - row.lastUsedAt > NOTE_USE_AFTER_MS) await noteUse(database, row.orgId, tokenHash);
-  const { timeZone, countsGeneration, lastResponseSeq } = row;
+  const { timeZone, lastResponseSeq } = row;
   return {
     tokenHash,
     member: toMember(row),
-    organisation: { timeZone, countsGeneration, lastResponseSeq },
+    organisation: { timeZone, lastResponseSeq },
   };
 }
 

@@ -1,8 +1,9 @@
 import { isoTime } from '../time.js';
 
+const isOverdue = ({ type }) => type === 'unresolved_ticket_over';
+
 /** A ticket's title is never stored in an alert, so rewording the ticket leaves no copy. */
-const messageOf = ({ type, message, ticketTitle }) =>
-  type === 'unresolved_ticket_over' ? `${message}: ${ticketTitle}` : message;
+const messageOf = (row) => (isOverdue(row) ? `${row.message}: ${row.ticketTitle}` : row.message);
 
 export const toAlert = (row) => ({
   id: row.id,
@@ -22,6 +23,6 @@ export const toAlert = (row) => ({
   read: Boolean(row.read),
 });
 
-/** Staff read their ticket as it is now, not a comment that may have been edited out of it. */
+/** Staff read their ticket as it is now, not the words that it began with. */
 export const toStaffAlert = (row) =>
-  toAlert(row.responseId ? { ...row, message: row.ticketTitle } : row);
+  toAlert(isOverdue(row) ? row : { ...row, message: row.ticketTitle });

@@ -122,11 +122,13 @@ export function createIntegrations({ settings, database, clock, log }) {
     if (before) await leave(before);
   }
 
-  async function sendTest(db, platform) {
+  async function sendTest({ db, write }, platform) {
     mustExist(platform);
     if (!isSetUp(settings.chat[platform]))
       throw new Problem('chat_not_set_up', whatIsMissing(platform));
-    const { connected, channelId, haltReason } = (await getIntegration(db, platform)) ?? {};
+    // In a write, which checks the caller again.
+    const { connected, channelId, haltReason } =
+      (await write((tx) => getIntegration(tx, platform))) ?? {};
     if (!connected) throw new Problem('chat_not_connected', 'Connect a channel first');
     if (haltReason) throw new Problem('chat_failed', haltReason);
     const message = testMessage(await database.lookups.organisationById(db.orgId));

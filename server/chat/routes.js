@@ -35,7 +35,7 @@ export function integrationRoutes(services) {
       summary: 'Post a test message in the connected channel',
       access: 'administer',
       reply: { 200: integration },
-      handler: ({ db, params }) => integrations.sendTest(db, params.platform),
+      handler: (call) => integrations.sendTest(call, call.params.platform),
     },
   ];
 }

@@ -20,6 +20,7 @@ async function openEngine({ databaseUrl, dataDir }, { create, alone = create, lo
       ? openPostgres({ databaseUrl, log })
       : openSqlite({ dataDir, create, alone, log });
     if (create) await migrate(engine, progress);
+    await engine.learnSchema();
     return { engine, isUpToDate: create || (await hasLatestSchema(engine)) };
   } catch (error) {
     await engine?.close();
@@ -53,7 +54,7 @@ export async function openDatabase(settings, options) {
   const jobs = [];
 
   async function commit(orgId, work, { prepare, evenIfDeleted } = {}) {
-    const { result, announcements } = await engine.transaction(async (trx) => {
+    const { result, announcements, whenCommitted } = await engine.transaction(async (trx) => {
       await prepare?.(trx);
       const organisation = await engine
         .lockRow(trx.selectFrom('organisations').selectAll().where('id', '=', orgId))
@@ -62,8 +63,9 @@ export async function openDatabase(settings, options) {
         throw new Problem('organisation_deleted', 'This organisation has been deleted');
       }
       const { tx, finish } = writeScope(engine, trx, organisation, Math.floor(clock()));
-      return { result: await work(tx), announcements: await finish() };
+      return { result: await work(tx), ...(await finish()) };
     });
+    for (const action of whenCommitted) action();
     if (announcements.length > 0) onCommit(orgId, announcements);
     return result;
   }
@@ -84,6 +86,7 @@ export async function openDatabase(settings, options) {
   return {
     location: engine.location,
     isUpToDate,
+    blocksProcess: engine.blocksProcess,
     lookups: { ...createLookups(engine.kysely), ...createChatLookups(engine.kysely) },
     answersInTime: () => answersInTime(engine),
     read: (orgId) => readScope(engine, orgId),

@@ -26,7 +26,7 @@ export function createLookups(kysely) {
         )
         .innerJoin('organisations', 'organisations.id', 'sessions.orgId')
         .selectAll('members')
-        .select(['lastUsedAt', 'timeZone', 'countsGeneration', 'lastResponseSeq'])
+        .select(['lastUsedAt', 'timeZone', 'lastResponseSeq'])
         .where('tokenHash', '=', tokenHash)
         .executeTakeFirst(),
 

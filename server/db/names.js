@@ -5,11 +5,14 @@ import { keysetPage, TEXT } from './paging.js';
 
 const BY_NAME = { keys: { sortKey: TEXT, id: TEXT }, direction: 'asc' };
 
-export const nameColumns = (name) =>
-  name === undefined ? {} : { name, nameKey: nameKeyOf(name), sortKey: sortKeyOf(name) };
+/** A member is also found by their email. */
+export const nameColumns = (name, email = '') =>
+  name === undefined
+    ? {}
+    : { name, nameKey: nameKeyOf(`${name} ${email}`), sortKey: sortKeyOf(name) };
 
-export const pageByName = (query, page, toRecord, alsoSearched = []) =>
-  keysetPage(withKeywords(query, ['nameKey', ...alsoSearched], page.q), BY_NAME, page, toRecord);
+export const pageByName = (query, page, toRecord) =>
+  keysetPage(withKeywords(query, ['nameKey'], page.q), BY_NAME, page, toRecord);
 
 /** `archived` is 'true', 'false' or 'any'. */
 export const whereArchived = (query, archived) =>

@@ -6,6 +6,8 @@
 export const readScope = (engine, orgId, kysely = engine.kysely) => ({
   orgId,
   select: (table) => kysely.selectFrom(table).where(`${table}.orgId`, '=', orgId),
+  organisationColumn: (column) =>
+    kysely.selectFrom('organisations').select(column).where('id', '=', orgId),
 
   /**
    * The keys in a search index that meet all the needs, each need by any one of its terms. Null if
@@ -26,11 +28,12 @@ export const readScope = (engine, orgId, kysely = engine.kysely) => ({
  * @property {number} now The time of everything in this write.
  */
 
-/** `finish` saves what was changed on the organisation, and gives the announcements. */
+/** `finish` saves what was changed on the organisation, and gives what is to follow the commit. */
 export function writeScope(engine, trx, organisation, now) {
   const orgId = organisation.id;
   const changes = {};
   const announcements = [];
+  const whenCommitted = [];
 
   function changeOrganisation(values) {
     Object.assign(changes, values);
@@ -66,6 +69,8 @@ export function writeScope(engine, trx, organisation, now) {
       return organisation[counter];
     },
 
+    afterCommit: (action) => void whenCommitted.push(action),
+
     /** Heard after the commit. See announcements.js for the audience. */
     announce(name, payload, audience) {
       announcements.push({ name, payload, audience });
@@ -76,7 +81,7 @@ export function writeScope(engine, trx, organisation, now) {
     if (Object.keys(changes).length > 0) {
       await trx.updateTable('organisations').set(changes).where('id', '=', orgId).execute();
     }
-    return announcements;
+    return { announcements, whenCommitted };
   }
 
   return { tx, finish };

@@ -26,7 +26,7 @@ async function erase(tx, responses, { userId }) {
   tx.next('erasures');
 }
 
-function tellDevices(tx) {
+export function announceErasure(tx) {
   for (const kind of ['responses', 'alerts']) announceChange(tx, kind);
   announceOrganisationChange(tx);
 }
@@ -35,7 +35,7 @@ export async function eraseResponse(tx, id, member) {
   const found = await selectForErasing(tx).where('id', '=', id).execute();
   if (found.length === 0) throw notFound('Response');
   await erase(tx, found, member);
-  tellDevices(tx);
+  announceErasure(tx);
 }
 
 /** Fixes what a filter means now, so that neither later answers nor a new zone can widen it. */
@@ -70,4 +70,4 @@ async function eraseSome(tx, { task, position, size }) {
   return { done, position: done === size ? feedPosition(responses.at(-1)) : rest?.before };
 }
 
-export const ERASE_STAGES = [eraseSome, tellDevices];
+export const ERASE_STAGES = [eraseSome, announceErasure];

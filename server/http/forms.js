@@ -39,9 +39,12 @@ export function readUrlEncoded(bytes, type) {
   return toRecord(new URLSearchParams(text.trim()));
 }
 
+// The parser takes a backslash for an escape, though browsers send it as it is.
+const WITH_BACKSLASH = /; *name="([^"\\]*\\[^"]+)"/;
+
 /** Browsers escape a name's quotation marks and line breaks, and .NET all of one beyond ASCII. */
-const nameOf = ({ name = '' }) =>
-  name
+const nameOf = ({ name = '', headers }) =>
+  (WITH_BACKSLASH.exec(headers['content-disposition'])?.[1] ?? name)
     .replace(/%(22|0D|0A)/gi, decodeURIComponent)
     .replace(/^=\?utf-8\?B\?(.*)\?=$/i, (_word, base64) => Buffer.from(base64, 'base64'));
 

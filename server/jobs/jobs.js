@@ -55,14 +55,17 @@ const updateJob = (tx, id, columns) =>
 // A task can hold the very words that the job has erased.
 const FORGOTTEN = { task: null, position: null };
 
-export const failJob = (tx, id, message) =>
-  updateJob(tx, id, { ...FORGOTTEN, state: 'failed', message });
+export async function failJob(tx, id, kinds, message) {
+  const { kind } = await rowById(tx, 'jobs', id);
+  await updateJob(tx, id, { ...FORGOTTEN, state: 'failed', message });
+  kinds[kind]?.onFailure?.(tx);
+}
 
 /** Takes the job's next step. Gives the job as it now stands, with the `rows` that this step did. */
-export async function stepJob(tx, id, stagesOf, size) {
+export async function stepJob(tx, id, kinds, size) {
   const row = await rowById(tx, 'jobs', id);
   if (row?.state !== 'running') return null;
-  const stages = stagesOf[row.kind];
+  const { stages } = kinds[row.kind];
   const step = { task: JSON.parse(row.task), position: JSON.parse(row.position), size };
   const { done = 0, rows = done, position = null } = (await stages[row.stage](tx, step)) ?? {};
   const stage = position === null ? row.stage + 1 : row.stage;

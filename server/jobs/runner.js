@@ -1,12 +1,12 @@
-import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import { Problem, serverFault } from '../problems.js';
 import { pause } from '../time.js';
 import { failJob, JOB_STARTED, stepJob } from './jobs.js';
 
 // A step holds its organisation's lock, and on SQLite the whole process.
-const STEP_BESIDE_REQUESTS_MS = 12;
-const STEP_ALONE_MS = 300;
-const [FEWEST_ROWS, MOST_ROWS] = [25, 2000];
+const [SHORT_STEP_MS, LONG_STEP_MS] = [15, 250];
+// Long enough for the requests that waited to be answered.
+const REST_MS = 2;
+const [FEWEST_ROWS, MOST_ROWS] = [100, 4000];
 // Covers an announcement that was lost between processes.
 const LOOK_FOR_JOBS_MS = 5000;
 const RETRY_MS = 1000;
@@ -30,16 +30,19 @@ function stepperFor({ database, jobKinds }, { orgId, id }, stepMs) {
 }
 
 /** A job outlasts an outage. Any other error ends it. */
-async function giveUp({ database, log }, { orgId, id }, err) {
+async function giveUp({ database, jobKinds, log }, { orgId, id }, err) {
   if (database.isUnavailable(err)) throw err;
   log.error({ err, jobId: id }, 'A job failed');
   const { message } = err instanceof Problem ? err : serverFault();
   // A deleted organisation takes no such write: its rows must go, so that job is tried again.
-  await database.write(orgId, (tx) => failJob(tx, id, message)).catch(() => pause(RETRY_MS));
+  await database
+    .write(orgId, (tx) => failJob(tx, id, jobKinds, message))
+    .catch(() => pause(RETRY_MS));
 }
 
 /** Steps every running job in turn, until the signal. */
 export async function keepRunningJobs(services, signal) {
+  const stepMs = services.database.blocksProcess ? SHORT_STEP_MS : LONG_STEP_MS;
   let woken = new AbortController();
   const wake = () => woken.abort();
   signal.addEventListener('abort', wake);
@@ -50,13 +53,12 @@ export async function keepRunningJobs(services, signal) {
     for (let steppers = new Map(); !signal.aborted;) {
       woken = new AbortController();
       const jobs = await services.database.lookups.runningJobs();
-      const stepperOf = (job) =>
-        steppers.get(job.id) ?? stepperFor(services, job, STEP_BESIDE_REQUESTS_MS);
+      const stepperOf = (job) => steppers.get(job.id) ?? stepperFor(services, job, stepMs);
       steppers = new Map(jobs.map((job) => [job.id, stepperOf(job)]));
       for (const job of jobs) {
         const step = steppers.get(job.id);
         await step().catch((error) => giveUp(services, job, error));
-        await yieldToOthers();
+        await pause(REST_MS);
       }
       if (jobs.length === 0) await pause(LOOK_FOR_JOBS_MS, woken.signal);
     }
@@ -72,7 +74,7 @@ export async function finishJobs(services, kind, showProgress) {
   const total = jobs.reduce((sum, job) => sum + job.total, 0);
   let finished = 0;
   for (const job of jobs) {
-    const step = stepperFor(services, job, STEP_ALONE_MS);
+    const step = stepperFor(services, job, LONG_STEP_MS);
     for (let now = job; now?.state === 'running'; now = await step()) {
       showProgress(finished + now.done, total);
     }

@@ -7,9 +7,9 @@ import { sourcesFor } from './figures.js';
 const NO_VALUE_RANK = 101;
 
 /** Adds the rows of `table` on these days to `totals`, which maps a site to its count and points. */
-async function addCounts(totals, { db, organisation, source }, table, days) {
+async function addCounts(totals, { db, source }, table, days) {
   if (days.length === 0) return totals;
-  const counts = countsIn(db, table, organisation)
+  const counts = countsIn(db, table)
     .where('period', 'in', days)
     .where('source', '=', source)
     .where('siteId', '!=', ALL_SITES);
@@ -58,7 +58,7 @@ export async function listSiteKpis(db, organisation, query, now) {
   const today = localDay(now, organisation);
   const source = (await sourcesFor(db, query.surveyId))(query.kind);
   const days = range(today - query.period + 1, today);
-  const totals = await totalsBySite({ db, organisation, source }, days);
+  const totals = await totalsBySite({ db, source }, days);
   const figureOf = new Map(contenders(totals, after?.[0], query.limit).map((one) => [one.id, one]));
   const sites = await db
     .select('sites')

@@ -13,8 +13,9 @@ export const blockOf = (day) => Math.floor(day / BLOCK_DAYS) * BLOCK_DAYS;
 export const hourOf = (time) => Math.floor(time / HOUR_MS);
 export const scoreColumn = (score) => `score${score}`;
 
-export const countsIn = (db, table, { countsGeneration }) =>
-  db.select(table).where('generation', '=', countsGeneration);
+/** The live generation is looked up by the query itself, as a recount may end at any moment. */
+export const countsIn = (db, table) =>
+  db.select(table).where('generation', '=', db.organisationColumn('countsGeneration'));
 
 export const sumsBy = (counts, ...columns) =>
   counts
@@ -24,19 +25,31 @@ export const sumsBy = (counts, ...columns) =>
 
 const NO_SCORES = Object.fromEntries(scoresOf('nps').map((score) => [scoreColumn(score), 0]));
 
+const [SURVEY, SURVEY_AND_KIND] = [['surveyId'], ['surveyId', 'kind']];
+const itsSite = (siteId) => (siteId === null ? [] : [siteId]);
+
 const TALLIES = {
-  day_counts: { periodOf: (day) => day, sources: ['surveyId', 'kind'], scores: NO_SCORES },
-  block_counts: { periodOf: blockOf, sources: ['surveyId', 'kind'] },
-  hour_counts: { periodOf: (_day, time) => hourOf(time), sources: ['surveyId'] },
+  day_counts: {
+    periodOf: (day) => day,
+    placesOf: (siteId) => [ALL_SITES, ...itsSite(siteId)],
+    sources: SURVEY_AND_KIND,
+    scores: NO_SCORES,
+  },
+  block_counts: { periodOf: blockOf, placesOf: itsSite, sources: SURVEY_AND_KIND },
+  hour_counts: {
+    periodOf: (_day, time) => hourOf(time),
+    placesOf: () => [ALL_SITES],
+    sources: SURVEY,
+  },
 };
 export const COUNT_TABLES = Object.keys(TALLIES).map(tableNamed);
 
-function tally({ periodOf, sources, scores }, generation, dated, times) {
+function tally({ periodOf, placesOf, sources, scores }, generation, dated, times) {
   const rows = new Map();
   for (const { response, day } of dated) {
     const { kind, score, answeredAt } = response;
     const period = periodOf(day, answeredAt);
-    for (const siteId of response.siteId === null ? [ALL_SITES] : [ALL_SITES, response.siteId]) {
+    for (const siteId of placesOf(response.siteId)) {
       for (const source of sources.map((field) => response[field])) {
         const key = `${period} ${source} ${siteId}`;
         const row = rows.get(key) ?? {

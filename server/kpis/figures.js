@@ -19,8 +19,8 @@ export async function sourcesFor(db, surveyId) {
 }
 
 // Days are listed, not given as a range, so that each row is one step in the index.
-const dailyCounts = (db, organisation, sources, days, siteId = ALL_SITES) =>
-  countsIn(db, 'day_counts', organisation)
+const dailyCounts = (db, sources, days, siteId = ALL_SITES) =>
+  countsIn(db, 'day_counts')
     .where('source', 'in', sources)
     .where('period', 'in', days)
     .where('siteId', '=', siteId);
@@ -29,8 +29,7 @@ export async function readKpis(db, organisation, { period, surveyId, siteId }, n
   const last = localDay(now, organisation);
   const first = last - period + 1;
   const sourceOf = await sourcesFor(db, surveyId);
-  const totalsOver = (days) =>
-    sumsBy(dailyCounts(db, organisation, KINDS.map(sourceOf), days, siteId), 'source');
+  const totalsOver = (days) => sumsBy(dailyCounts(db, KINDS.map(sourceOf), days, siteId), 'source');
   const [current, earlier] = await Promise.all([
     totalsOver(range(first, last)),
     totalsOver(range(first - period, first - 1)),
@@ -53,7 +52,7 @@ export async function readTrend(db, organisation, query, now) {
   const { kind, period, interval, surveyId, siteId } = query;
   const days = daysEnding(dayAt(now, organisation.timeZone), period);
   const source = (await sourcesFor(db, surveyId))(kind);
-  const rows = await dailyCounts(db, organisation, [source], days.map(dayNumber), siteId)
+  const rows = await dailyCounts(db, [source], days.map(dayNumber), siteId)
     .select(['period', 'count', 'points', ...scoresOf(kind).map(scoreColumn)])
     .execute();
   const rowOf = new Map(rows.map((row) => [dayFromNumber(row.period), row]));

@@ -16,6 +16,8 @@ export function beginRecount(tx, timeZone) {
   tx.changeOrganisation({ recount: JSON.stringify(recount) });
 }
 
+export const abandonRecount = (tx) => tx.changeOrganisation({ recount: null });
+
 async function countSome(tx, { size }) {
   if (tx.organisation.recount === null) return;
   const { position: counted, ...calendar } = JSON.parse(tx.organisation.recount);

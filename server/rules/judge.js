@@ -39,7 +39,7 @@ export async function judgeResponses(tx, responses) {
     .execute();
   const scoreRules = rows.filter((row) => !(row.type in JUDGES)).map(toRule);
   const findings = responses.flatMap((response) => judgeScoreRules(scoreRules, response));
-  const readWindow = windowReader(tx, rows);
+  const readWindow = windowReader(tx, rows, responses);
   for (const row of rows.filter(({ type }) => type in JUDGES)) {
     findings.push(...(await judgeTimedRule(tx, row, JSON.parse(row.state), responses, readWindow)));
   }

@@ -17,13 +17,16 @@ function add(totals, surveyId, count, points) {
 const placeOf = ({ siteId }) => (siteId === null || siteId === ANY ? ALL_SITES : siteId);
 
 /** Gives each survey's totals in a rule's window, reading each length once for all of `rules`. */
-export function windowReader(tx, rules) {
+export function windowReader(tx, rules, responses = []) {
   const countsOf = new Map();
   return async function readWindow(rule) {
     const { type, windowHours } = rule;
     if (!countsOf.has(windowHours)) {
       const alike = rules.filter((one) => one.type === type && one.windowHours === windowHours);
-      countsOf.set(windowHours, await countsOfWindow(tx, windowHours, alike.map(placeOf)));
+      countsOf.set(
+        windowHours,
+        await countsOfWindow(tx, windowHours, alike.map(placeOf), responses),
+      );
     }
     const totals = new Map();
     for (const { source, siteId, count, points } of countsOf.get(windowHours)) {

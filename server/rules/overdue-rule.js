@@ -28,6 +28,8 @@ function describeOverdue(rule, ticket) {
 
 /** Looks at the next overdue tickets after `state.checked`, and sets `state.more` if others wait. */
 export async function judgeOverdueRule(tx, rule, state) {
+  if (tx.now <= state.quietUntil) return [];
+  const dueAfter = (createdAt) => createdAt + rule.threshold * HOUR_MS;
   const alerted = tx
     .select('alerts')
     .select('alerts.seq')
@@ -35,19 +37,20 @@ export async function judgeOverdueRule(tx, rule, state) {
     .where('alerts.ruleId', '=', rule.id)
     .where('alerts.type', '=', rule.type)
     .limit(1);
-  const overdue = tx
+  const unresolved = tx
     .select('tickets')
     .select(['id', 'number', 'title', 'assigneeId', 'surveyId', 'siteId', 'createdAt'])
     .select([alerted.as('alerted'), ...originOf(tx, 'tickets')])
-    .where('done', '=', 0)
-    .where('createdAt', '<', Math.ceil(tx.now - rule.threshold * HOUR_MS));
-  const tickets = await inOrderAfter(overdue, ['createdAt', 'number'], 'asc', state.checked)
+    .where('done', '=', 0);
+  const oldest = await inOrderAfter(unresolved, ['createdAt', 'number'], 'asc', state.checked)
     .limit(TICKETS_PER_STEP)
     .execute();
 
+  const tickets = oldest.filter(({ createdAt }) => tx.now > dueAfter(createdAt));
   const last = tickets.at(-1);
   if (last) state.checked = [last.createdAt, last.number];
   state.more = tickets.length === TICKETS_PER_STEP;
+  if (!state.more) state.quietUntil = dueAfter(oldest[tickets.length]?.createdAt ?? tx.now);
   return tickets
     .filter((ticket) => ticket.alerted === null && ruleCovers(rule, ticket))
     .map((ticket) => describeOverdue(rule, ticket));

@@ -13,7 +13,7 @@ async function sweepStep(tx, ruleId, isFirst) {
   if (!row) return false;
   const state = JSON.parse(row.state);
   // Start from the oldest ticket, as one may have been reopened or moved to the rule's site.
-  if (isFirst) delete state.checked;
+  if (isFirst) Object.assign(state, { checked: undefined, quietUntil: undefined });
   await fileFindings(tx, chooseTickets(tx, await judgeTimedRule(tx, row, state)));
   return state.more;
 }

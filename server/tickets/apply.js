@@ -36,9 +36,11 @@ const eventsBetween = (before, after) => [
 function revise(tx, before, changes) {
   const ticket = { ...before, ...changes, version: before.version + 1, updatedAt: tx.now };
   ticket.resolvedAt = isDone(ticket.status) ? (before.resolvedAt ?? tx.now) : null;
-  // An erasure is one event, whatever wording goes with it.
+  // An erasure is one event, whose text says whether the wording went with the response.
   const events =
-    ticket.responseId === before.responseId ? eventsBetween(before, ticket) : [{ kind: 'erase' }];
+    ticket.responseId === before.responseId
+      ? eventsBetween(before, ticket)
+      : [{ kind: 'erase', text: 'title' in changes ? 'wording' : null }];
   const entries = events.map((event) => ({ ...event, ticket }));
   return { before, ticket, row: toRow(ticket), entries };
 }

@@ -16,16 +16,20 @@ async function refuseUnseen(tx, ticket, changes, seenVersion, { userId }) {
     .where('ticketVersion', '>', seenVersion)
     .orderBy('seq', 'desc')
     .execute();
-  for (const event of since.filter(({ authorId }) => authorId !== userId).map(toEvent)) {
-    const unseen = (act) => `${authorOf(event)} ${act} after you last saw it`;
+  const wordings = ['title', 'description'].filter((field) => field in changes);
+  for (const event of since.map(toEvent)) {
+    const refusal = (code, field, act) =>
+      fieldProblem(code, field, `${authorOf(event)} ${act} after you last saw it`);
+    // Even the member who erased the words must not write them back from an old form.
+    if (event.kind === 'erase' && event.text && wordings.length > 0) {
+      throw refusal('wording_changed', wordings[0], "erased this ticket's response");
+    }
+    if (event.authorId === userId) continue;
     if (event.kind === 'status' && event.to === 'open' && 'status' in changes) {
-      throw fieldProblem('ticket_reopened', 'status', unseen('reopened this ticket'));
+      throw refusal('ticket_reopened', 'status', 'reopened this ticket');
     }
-    for (const field of ['title', 'description'].filter((wording) => wording in changes)) {
-      const refuse = (act) => fieldProblem('wording_changed', field, unseen(act));
-      if (event.kind === 'erase') throw refuse("erased this ticket's response");
-      if (event.text === field) throw refuse(`changed the ${field}`);
-    }
+    if (wordings.includes(event.text))
+      throw refusal('wording_changed', event.text, `changed the ${event.text}`);
   }
 }
 

@@ -73,7 +73,17 @@ test('members are found by email and by role', async () => {
 
 test('a new time zone is UTC or a place, never an abbreviation or an offset', async () => {
   const admin = await server.signUp();
-  for (const timeZone of ['BST', 'ist', 'EST', 'CET', 'GMT', 'PST8PDT', '+01:00', 'UTC+1']) {
+  for (const timeZone of [
+    'BST',
+    'ist',
+    'EST',
+    'CET',
+    'GMT',
+    'PST8PDT',
+    '+01:00',
+    'UTC+1',
+    'Etc/GMT+5',
+  ]) {
     for (const reply of [
       await signUp({ timeZone }),
       await admin.patch('/organisation', { name: 'Lost', timeZone }),
@@ -103,4 +113,10 @@ test('a stored abbreviation keeps working, also when it is sent back unchanged',
     utcOffset: 360,
   });
   assert.equal((await admin.read('/kpis')).nps.count, 0);
+});
+
+test('a member is found by an email with accents', async () => {
+  const admin = await server.signUp();
+  const { member } = await admin.invite('staff', 'Jo', { email: 'jo@müller.example' });
+  assert.deepEqual(await admin.all('/members', { q: 'jo@müller' }), [member]);
 });

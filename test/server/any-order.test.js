@@ -40,6 +40,11 @@ test('feed, KPIs, trend, ranking and rule windows equal a recount, and rebuild c
   const admin = await server.signUp();
   const { sites, surveys, posted, postLate } = await createHistory(server, admin, 900);
   await addRule(admin, { autoTicket: true });
+  // These move their windows on with each answer, and the last of those windows is what is checked.
+  for (const windowHours of [1, 168]) {
+    for (const siteId of ['any', sites[1].id])
+      await addRule(admin, { type: 'kpi_below', threshold: -40, windowHours, siteId });
+  }
   let timeZone = 'UTC';
 
   const forget = (gone) =>
@@ -84,7 +89,9 @@ test('feed, KPIs, trend, ranking and rule windows equal a recount, and rebuild c
     const moving =
       step.zone && (await admin.patch('/organisation', { timeZone: step.zone, wait: false }));
     for (const [index, lateByMs] of step.arrivals.entries()) {
+      server.clock.advance([0, 0, 240_000, 1, -180_000, 120_000][index % 6]);
       await postLate(lateByMs);
+      if (index % 4 === 0) await expectWindow(1, null);
       const one = posted[step.erasedOnes[index] % posted.length];
       if (one) expectStatus(await admin.delete(`/responses/${one.id}`), 204);
       forget([one]);

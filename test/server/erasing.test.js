@@ -103,6 +103,7 @@ test('a ticket from a bare score keeps its wording', async () => {
   await admin.delete(`/responses/${responseId}`);
   assert.equal((await admin.read(`/tickets/${ticket.id}`)).title, 'Check the lobby');
   assert.equal((await timelineOf(admin, ticket)).at(-1).kind, 'erase');
+  await admin.change(`/tickets/${ticket.id}`, { title: 'Mop it', seenVersion: ticket.version });
 });
 
 test('a filter erases what it matched when asked, across a restart, and is then forgotten', async () => {
@@ -191,7 +192,7 @@ test('an edit form that was open during the erasure cannot write the words back'
   const responseId = await answer(server, await addSurvey(admin), 1, { comment: 'Ring me' });
   const { id, version } = await addTicket(manager, { description: 'Ring me', responseId });
   await admin.delete(`/responses/${responseId}`);
-  const late = await manager.patch(`/tickets/${id}`, {
+  const late = await admin.patch(`/tickets/${id}`, {
     description: 'Ring me!',
     seenVersion: version,
   });

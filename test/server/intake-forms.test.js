@@ -167,3 +167,8 @@ test('a requestId that 0.1.0 stored matches the same content, and no other', asy
     expectRefusal(await post(json({ requestId: fingerprint, score: 1 })), 409);
   }
 });
+
+test('a backslash in a multipart question stays', async () => {
+  const { questions } = await stored(multipart([NINE, ['answers[Yes\\No]', 'No']]));
+  assert.deepEqual(questions, ['Yes\\No']);
+});

@@ -74,10 +74,12 @@ test('KPI rules share a limited number of window lengths', async () => {
 
 test('a job that fails says so to whoever started it, forgets its task and holds up no other', async () => {
   const { admin, manager, staff } = await createTeam(server);
+  const socket = await manager.listen();
   const broken = { kind: 'erase', total: 1, task: { secret: 'Wombat' }, startedBy: manager.userId };
   const { id } = await server.database.write(admin.organisation.id, (tx) => startJob(tx, broken));
   await eventually(async () => (await manager.read(`/jobs/${id}`)).state === 'failed');
   assert.equal((await admin.read(`/jobs/${id}`)).message, 'Something went wrong on the server');
+  await socket.waitFor('records:changed', ({ kinds }) => kinds.includes('responses'));
   expectRefusal(await staff.get(`/jobs/${id}`), 404);
   assert.deepEqual(await server.storage.tablesWith('Wombat'), []);
   assert.equal(

@@ -2,8 +2,6 @@ import pg from 'pg';
 
 export const SILENCE_LIMIT_MS = 10_000;
 const MAX_PREPARED = 400;
-// PostgreSQL refuses a prepared statement whose result has gained a column, as one with `*` would.
-const ALL_COLUMNS = /(select |returning |, |\.)\*/;
 
 export const isStalePlan = (error) => error.routine === 'RevalidateCachedQuery';
 
@@ -44,7 +42,7 @@ export class PreparingClient extends WatchedClient {
   #named = 0;
 
   #nameOf(text) {
-    if (!this.#names.has(text) && this.#named < MAX_PREPARED && !ALL_COLUMNS.test(text)) {
+    if (!this.#names.has(text) && this.#named < MAX_PREPARED) {
       this.#names.set(text, `s${this.#named++}`);
     }
     return this.#names.get(text);

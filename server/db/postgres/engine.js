@@ -2,6 +2,7 @@ import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import { OperatorError } from '../../problems.js';
 import { PostgresCompiler } from '../compilers.js';
+import { namedColumns } from './columns.js';
 import {
   connectionOptions,
   createQueryPool,
@@ -48,7 +49,8 @@ export function openPostgres({ databaseUrl, log }) {
   const options = connectionOptions(databaseUrl);
   const { host, port, database } = new pg.Client(options);
   const pool = createQueryPool(options);
-  const kysely = kyselyOn(pool);
+  const columns = namedColumns();
+  const kysely = kyselyOn(pool).withPlugin(columns);
   const terms = postgresTerms({ kysely, insertRows, log });
 
   return {
@@ -57,8 +59,10 @@ export function openPostgres({ databaseUrl, log }) {
     terms,
     location: `PostgreSQL database ${database} at ${host}:${port}`,
     transaction: (work) => kysely.transaction().execute(work),
+    blocksProcess: false,
     lockRow: (query) => query.forNoKeyUpdate(),
     changeSchema: (work) => changeSchema(options, work),
+    learnSchema: () => columns.learn(kysely),
     schema: postgresSchema,
     isUnavailable,
     isMissingParent: (error) => error.code === '23503',

@@ -58,9 +58,11 @@ export function openSqlite({ dataDir, create, alone, log }) {
     terms: sqliteTerms,
     location: file,
     transaction,
+    blocksProcess: true,
     // One writer runs at a time, so there is nothing more to lock.
     lockRow: (query) => query,
     changeSchema: transaction,
+    learnSchema() {},
     schema: sqliteSchema,
     isUnavailable: (error) => /^SQLITE_(FULL|IOERR|BUSY|CANTOPEN|READONLY)/.test(error.code),
     isMissingParent: (error) => error.code === 'SQLITE_CONSTRAINT_FOREIGNKEY',
