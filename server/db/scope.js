@@ -23,7 +23,8 @@ export const readScope = (engine, orgId, kysely = engine.kysely) => ({
 
 /**
  * @typedef {Db & object} Tx One write under the organisation's lock, with the methods below. Named
- *   `tx`. Await each statement before the next.
+ *   `tx`. Statements run in the order given, and any that fails ends the write. For reads
+ *   side by side use `allFinished`.
  * @property {object} organisation The locked row.
  * @property {number} now The time of everything in this write.
  */

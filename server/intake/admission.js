@@ -1,6 +1,7 @@
 import { DAY_MS } from '../../domain/calendar.js';
 import { SURVEY_KINDS } from '../../domain/kpi.js';
 import { LIMITS } from '../../domain/limits.js';
+import { allFinished } from '../db/all-finished.js';
 import { rowsWhereIn } from '../db/rows.js';
 import { invalid } from '../problems.js';
 import { listsSites } from '../sites/sites.js';
@@ -24,12 +25,14 @@ export async function loadAdmission(tx, inputs, surveyOf) {
   const restricted = inputs.filter((input) => surveyOf.get(input.intakeKey)?.listsSites);
   const surveyIds = distinct(restricted.map((input) => surveyOf.get(input.intakeKey).id));
   const allSites = tx.select('sites').select(['id', 'name', 'archived']);
-  const sites = await rowsWhereIn(allSites, 'id', siteIdsOf(inputs));
-  const links = await rowsWhereIn(
-    tx.select('survey_sites').select(['surveyId', 'siteId']).where('surveyId', 'in', surveyIds),
-    'siteId',
-    siteIdsOf(restricted),
-  );
+  const [sites, links] = await allFinished([
+    rowsWhereIn(allSites, 'id', siteIdsOf(inputs)),
+    rowsWhereIn(
+      tx.select('survey_sites').select(['surveyId', 'siteId']).where('surveyId', 'in', surveyIds),
+      'siteId',
+      siteIdsOf(restricted),
+    ),
+  ]);
   const siteOf = new Map(sites.map((site) => [site.id, site]));
   const listed = new Set(links.map((link) => `${link.surveyId} ${link.siteId}`));
 

@@ -7,7 +7,7 @@ import { storeResponses } from './store.js';
 
 const MAX_BATCH = 200;
 const BURST = 8;
-const MAX_ALERTS_PER_WRITE = 400;
+const MAX_ALERTS_PER_WRITE = 320;
 
 /** A transaction costs much the same for few records as for many, so in a burst it waits for more. */
 async function whileGrowing(inputs) {

@@ -1,9 +1,10 @@
+import { allFinished } from '../db/all-finished.js';
 import { describeRequest, openRequestLog } from '../db/requests.js';
 import { Problem } from '../problems.js';
 import { toResponse } from '../responses/queries.js';
 import { newResponse, recordResponses } from '../responses/record.js';
 import { chooseTickets, fileFindings } from '../rules/findings.js';
-import { judgeResponses } from '../rules/judge.js';
+import { judgeScores, judgeTimedRules, loadRules } from '../rules/judge.js';
 import { admitTime, loadAdmission, loadSurveys, unknownKey } from './admission.js';
 
 function requestOf(survey, { requestId, score, comment, siteId, answers, answeredAt }) {
@@ -12,15 +13,20 @@ function requestOf(survey, { requestId, score, comment, siteId, answers, answere
   return describeRequest(survey.id, requestId, content.concat(answeredAt ?? []));
 }
 
-/** Tells people of responses that have just been recorded, and runs the rules on them. */
-async function reactTo(tx, responses) {
-  const findings = chooseTickets(tx, await judgeResponses(tx, responses));
+function announceAndJudge(tx, rules, responses) {
+  const findings = chooseTickets(tx, judgeScores(rules, responses));
   const ticketOf = new Map(findings.map(({ about }) => [about.responseId, about.ticketId]));
   for (const response of responses) {
     const record = toResponse({ ...response, ticketId: ticketOf.get(response.id) ?? null });
     tx.announce('response:new', record, { ability: 'monitor' });
   }
-  await fileFindings(tx, findings);
+  return fileFindings(tx, findings);
+}
+
+/** Tells people of responses that have just been recorded, and runs the rules on them. */
+async function reactTo(tx, rules, responses) {
+  await announceAndJudge(tx, rules, responses);
+  await fileFindings(tx, chooseTickets(tx, await judgeTimedRules(tx, rules, responses)));
 }
 
 /**
@@ -30,8 +36,11 @@ async function reactTo(tx, responses) {
 export async function storeResponses(tx, inputs) {
   const surveyOf = await loadSurveys(tx, inputs);
   const requests = inputs.map((input) => requestOf(surveyOf.get(input.intakeKey), input));
-  const admit = await loadAdmission(tx, inputs, surveyOf);
-  const requestLog = await openRequestLog(tx, requests.filter(Boolean));
+  const [admit, requestLog, rules] = await allFinished([
+    loadAdmission(tx, inputs, surveyOf),
+    openRequestLog(tx, requests.filter(Boolean)),
+    loadRules(tx, inputs),
+  ]);
   const responses = [];
 
   function accept(input, request) {
@@ -59,7 +68,7 @@ export async function storeResponses(tx, inputs) {
   });
   if (responses.length === 0) return outcomes;
   await recordResponses(tx, responses);
-  await reactTo(tx, responses);
   await requestLog.save();
+  await reactTo(tx, rules, responses);
   return outcomes;
 }

@@ -39,8 +39,11 @@ const selectResponses = (db) =>
     .select(['questions', 'answeredAt', 'lateByMs', ticketOf(db).as('ticketId')])
     .select(originOf(db, 'responses'));
 
+export const findResponseRow = (db, id) =>
+  selectResponses(db).where('id', '=', id).executeTakeFirst();
+
 export async function getResponse(db, id) {
-  const row = await selectResponses(db).where('id', '=', id).executeTakeFirst();
+  const row = await findResponseRow(db, id);
   if (!row) throw notFound('Response');
   return toResponse(row);
 }

@@ -47,9 +47,8 @@ export async function recordResponses(tx, responses) {
   await indexCompletedRuns(tx, responses.length);
 }
 
-/** Takes `{ responseId, ticketId }`s. A response keeps its first ticket. Gives how many were new. */
-export const linkToTickets = (tx, links) =>
-  tx.insert('response_tickets', links, (clash) => clash.doNothing());
+/** Takes `{ responseId, ticketId }`s, for responses that have no ticket yet. */
+export const linkToTickets = (tx, links) => tx.insert('response_tickets', links);
 
 /** No alert or ticket may still refer to them. */
 export async function removeResponses(tx, responses) {

@@ -1,3 +1,4 @@
+import { allFinished } from '../db/all-finished.js';
 import { countRows } from '../db/rows.js';
 import { judgeKpiRule, windowReader } from './kpi-rule.js';
 import { judgeOverdueRule } from './overdue-rule.js';
@@ -30,18 +31,22 @@ export async function judgeTimedRule(
   return findings;
 }
 
-/** What the rules find in responses that have just been recorded. */
-export async function judgeResponses(tx, responses) {
-  const siteIds = [...new Set(responses.map(({ siteId }) => siteId))];
-  const rows = await selectEnabledRules(tx)
+/** The rows of the rules that may cover these intake records. */
+export function loadRules(tx, inputs) {
+  const siteIds = [...new Set(inputs.map(({ siteId = null }) => siteId))];
+  return selectEnabledRules(tx)
     .where((eb) => eb('siteId', 'is', null).or('siteId', 'in', siteIds))
     .orderBy('number')
     .execute();
-  const scoreRules = rows.filter((row) => !(row.type in JUDGES)).map(toRule);
-  const findings = responses.flatMap((response) => judgeScoreRules(scoreRules, response));
+}
+
+export function judgeScores(rows, responses) {
+  const rules = rows.filter(({ type }) => !(type in JUDGES)).map(toRule);
+  return responses.flatMap((response) => judgeScoreRules(rules, response));
+}
+
+export async function judgeTimedRules(tx, rows, responses) {
   const readWindow = windowReader(tx, rows, responses);
-  for (const row of rows.filter(({ type }) => type in JUDGES)) {
-    findings.push(...(await judgeTimedRule(tx, row, JSON.parse(row.state), responses, readWindow)));
-  }
-  return findings;
+  const judge = (row) => judgeTimedRule(tx, row, JSON.parse(row.state), responses, readWindow);
+  return (await allFinished(rows.filter(({ type }) => type in JUDGES).map(judge))).flat();
 }

@@ -23,13 +23,10 @@ export function windowReader(tx, rules, responses = []) {
     const { type, windowHours } = rule;
     if (!countsOf.has(windowHours)) {
       const alike = rules.filter((one) => one.type === type && one.windowHours === windowHours);
-      countsOf.set(
-        windowHours,
-        await countsOfWindow(tx, windowHours, alike.map(placeOf), responses),
-      );
+      countsOf.set(windowHours, countsOfWindow(tx, windowHours, alike.map(placeOf), responses));
     }
     const totals = new Map();
-    for (const { source, siteId, count, points } of countsOf.get(windowHours)) {
+    for (const { source, siteId, count, points } of await countsOf.get(windowHours)) {
       if (siteId === placeOf(rule)) add(totals, source, count, points);
     }
     return totals;

@@ -1,9 +1,9 @@
 import { linkAlerts } from '../alerts/store.js';
 import { ticketAudience } from '../announcements.js';
 import { referencedName } from '../db/references.js';
-import { rowById } from '../db/rows.js';
 import { newRisingId } from '../ids.js';
 import { unknownId } from '../problems.js';
+import { findResponseRow } from '../responses/queries.js';
 import { linkToTickets } from '../responses/record.js';
 import { toRow } from './columns.js';
 import { recordEvents } from './events.js';
@@ -52,7 +52,7 @@ export async function openTickets(tx, drafts, author) {
 }
 
 export async function createTicket(tx, input, member) {
-  const response = input.responseId ? await rowById(tx, 'responses', input.responseId) : null;
+  const response = input.responseId ? await findResponseRow(tx, input.responseId) : null;
   if (response === undefined) throw unknownId('responseId', 'Response');
   const { siteId = response?.siteId ?? null, assigneeId = null, priority = 'medium' } = input;
   const draft = {
@@ -69,8 +69,9 @@ export async function createTicket(tx, input, member) {
   };
   const author = { userId: member.userId, requestId: input.requestId };
   const [ticket] = await openTickets(tx, [draft], author);
-  const isItsFirst =
-    response && (await linkToTickets(tx, [{ responseId: response.id, ticketId: ticket.id }]));
-  if (isItsFirst) await linkAlerts(tx, ticket);
+  if (response?.ticketId === null) {
+    await linkToTickets(tx, [{ responseId: response.id, ticketId: ticket.id }]);
+    await linkAlerts(tx, ticket);
+  }
   return ticket;
 }

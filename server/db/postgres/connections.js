@@ -45,6 +45,7 @@ export const createQueryPool = (options) =>
   createPool({
     ...options,
     Client: PreparingClient,
+    pipeline: true,
     onConnect: (client) => client.query(QUERY_SETTINGS),
   });
 

@@ -13,12 +13,13 @@ import { whileLeader } from './leader.js';
 import { linkProcesses } from './link.js';
 import { postgresSchema } from './schema.js';
 import { postgresTerms } from './terms.js';
+import { pipelinedTransactions, sendInTransaction } from './transaction.js';
 
 class Dialect extends PostgresDialect {
   createQueryCompiler = () => new PostgresCompiler();
 }
 
-const kyselyOn = (pool) => new Kysely({ dialect: new Dialect({ pool }) });
+const kyselyOn = (pool, plugins) => new Kysely({ dialect: new Dialect({ pool }), plugins });
 
 /** A transaction with no time limit, which one process runs at a time. */
 function changeSchema(options, work) {
@@ -42,7 +43,12 @@ async function insertRows(trx, table, rows, onConflict) {
     .columns(columns)
     .expression(trx.selectFrom(records.as('given')).select(columns));
   const query = onConflict ? insert.onConflict(onConflict) : insert;
-  return Number((await query.executeTakeFirst()).numInsertedOrUpdatedRows);
+  if (query.toOperationNode().onConflict?.doNothing) {
+    return Number((await query.executeTakeFirst()).numInsertedOrUpdatedRows);
+  }
+  // Any other insert writes every row or fails the transaction, so it need not be waited for.
+  sendInTransaction(trx, query);
+  return rows.length;
 }
 
 export function openPostgres({ databaseUrl, log }) {
@@ -50,7 +56,7 @@ export function openPostgres({ databaseUrl, log }) {
   const { host, port, database } = new pg.Client(options);
   const pool = createQueryPool(options);
   const columns = namedColumns();
-  const kysely = kyselyOn(pool).withPlugin(columns);
+  const kysely = kyselyOn(pool, [columns]);
   const terms = postgresTerms({ kysely, insertRows, log });
 
   return {
@@ -58,7 +64,7 @@ export function openPostgres({ databaseUrl, log }) {
     insertRows,
     terms,
     location: `PostgreSQL database ${database} at ${host}:${port}`,
-    transaction: (work) => kysely.transaction().execute(work),
+    transaction: pipelinedTransactions(pool, (one) => kyselyOn(one, [columns])),
     blocksProcess: false,
     lockRow: (query) => query.forNoKeyUpdate(),
     changeSchema: (work) => changeSchema(options, work),

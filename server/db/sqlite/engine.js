@@ -22,7 +22,7 @@ export function openSqlite({ dataDir, create, alone, log }) {
   sqlite.pragma('fullfsync = ON'); // On macOS a plain sync stops at the drive's cache.
   sqlite.pragma('foreign_keys = ON');
   sqlite.pragma('secure_delete = ON'); // Erased text must not stay in free pages.
-  sqlite.pragma('cache_size = -8000');
+  sqlite.pragma('cache_size = -32000');
   sqlite.pragma('temp_store = MEMORY'); // Each write's savepoint keeps a journal there.
   sqlite.pragma('wal_autocheckpoint = 4000'); // Intake rewrites the same pages again and again.
 
