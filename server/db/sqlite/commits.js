@@ -1,5 +1,5 @@
 /** Writes that queue up during one turn of the event loop share a commit, and so one disk sync. */
-export function groupCommits(kysely, sqlite) {
+export function groupCommits(kysely, sqlite, afterCommit) {
   let waiting = [];
 
   async function attempt(work, connection) {
@@ -23,6 +23,7 @@ export function groupCommits(kysely, sqlite) {
       if (group.length === 1) group[0].outcome = { result: await group[0].work(connection) };
       else for (const entry of group) entry.outcome = await attempt(entry.work, connection);
       sqlite.exec('commit');
+      afterCommit();
     } finally {
       if (sqlite.inTransaction) sqlite.exec('rollback');
     }

@@ -1,6 +1,7 @@
 import { Kysely, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { SqliteCompiler } from '../compilers.js';
+import { createCheckpoints } from './checkpoints.js';
 import { groupCommits } from './commits.js';
 import { lockFolder, prepareFolder } from './folder.js';
 import { openFile } from './open.js';
@@ -24,7 +25,7 @@ export function openSqlite({ dataDir, create, alone, log }) {
   sqlite.pragma('secure_delete = ON'); // Erased text must not stay in free pages.
   sqlite.pragma('cache_size = -32000');
   sqlite.pragma('temp_store = MEMORY'); // Each write's savepoint keeps a journal there.
-  sqlite.pragma('wal_autocheckpoint = 4000'); // Intake rewrites the same pages again and again.
+  const checkpoints = createCheckpoints(sqlite, log);
 
   const statements = new LRUCache({
     maxSize: 500_000,
@@ -33,7 +34,7 @@ export function openSqlite({ dataDir, create, alone, log }) {
   });
   const database = { prepare: (text) => statements.memo(text) };
   const kysely = new Kysely({ dialect: new Dialect({ database }) });
-  const transaction = groupCommits(kysely, sqlite);
+  const transaction = groupCommits(kysely, sqlite, checkpoints.afterCommit);
 
   /** One prepared statement, run for each row. */
   function insertRows(trx, table, rows, onConflict) {
@@ -72,7 +73,7 @@ export function openSqlite({ dataDir, create, alone, log }) {
     backup: (target) => sqlite.backup(target, { progress: ({ totalPages }) => totalPages }),
     async close() {
       if (alone) scrubIfDue(sqlite, log);
-      sqlite.close();
+      await checkpoints.closeDatabase();
       unlock?.();
     },
   };
