@@ -13,6 +13,7 @@ const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
 const APOSTROPHES = /[‘’‚‛‹›′`ʻʼʹ׳]/g;
 const QUOTATION_MARKS = /[“”„‟«»″〝〞〟「」『』｢｣״]/g;
 const HYPHENS = /[\u2010-\u2015\u2212\u2043\u05be]/g;
+const PLAIN_ASCII = /^[\n -_a-~]*$/;
 const HIRAGANA = /[\u3041-\u3096\u309d]/g;
 // Unicode gives these no decomposition, and the last sigma of a word has its own form.
 const PLAIN_LETTERS = { ø: 'o', ł: 'l', đ: 'd', ħ: 'h', ŧ: 't', ς: 'σ', '\u0671': '\u0627' };
@@ -26,6 +27,7 @@ function withoutOptionalMarks(text) {
 
 /** The form in which text is searched and sorted, whichever way it was typed. */
 export function fold(text) {
+  if (PLAIN_ASCII.test(text)) return text.toLowerCase();
   // Decomposing would turn ´ into a space and an accent, and ″ into two marks.
   const typed = text.replace(INVISIBLE, '').replaceAll('´', "'").replace(QUOTATION_MARKS, '"');
   return withoutOptionalMarks(typed.normalize('NFKD'))

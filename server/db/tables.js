@@ -9,7 +9,6 @@ export const TABLES = [
   table('member_ids', ['id']),
   table('sites', ['id']),
   table('surveys', ['id']),
-  table('survey_sites', ['surveyId', 'siteId']),
   table('alert_rules', ['id']),
   table('requests', ['requestKey']),
   table('day_counts', ['generation', 'period', 'source', 'siteId']),

@@ -1,10 +1,8 @@
 import { DAY_MS } from '../../domain/calendar.js';
 import { SURVEY_KINDS } from '../../domain/kpi.js';
 import { LIMITS } from '../../domain/limits.js';
-import { allFinished } from '../db/all-finished.js';
 import { rowsWhereIn } from '../db/rows.js';
 import { invalid } from '../problems.js';
-import { listsSites } from '../sites/sites.js';
 import { isoTime } from '../time.js';
 
 export const unknownKey = () => invalid('intakeKey', 'intakeKey is not the key of any survey');
@@ -14,27 +12,23 @@ const distinct = (values) => [...new Set(values.filter(Boolean))];
 /** Maps each intake key in a batch of records to its survey. */
 export async function loadSurveys(tx, inputs) {
   const keys = distinct(inputs.map((input) => input.intakeKey));
-  const columns = ['id', 'name', 'kind', 'intakeKey', 'archived', listsSites(tx)];
+  const columns = ['id', 'name', 'kind', 'intakeKey', 'archived', 'siteIds'];
   const surveys = await rowsWhereIn(tx.select('surveys').select(columns), 'intakeKey', keys);
   return new Map(surveys.map((survey) => [survey.intakeKey, survey]));
 }
 
+// The list can hold thousands of ids, so it is searched as text.
+const takesSite = ({ siteIds }, { id }) => siteIds === '[]' || siteIds.includes(`"${id}"`);
+
 /** Loads, once for a whole batch, the sites that its records are checked against. */
-export async function loadAdmission(tx, inputs, surveyOf) {
-  const siteIdsOf = (some) => distinct(some.map((input) => input.siteId));
-  const restricted = inputs.filter((input) => surveyOf.get(input.intakeKey)?.listsSites);
-  const surveyIds = distinct(restricted.map((input) => surveyOf.get(input.intakeKey).id));
-  const allSites = tx.select('sites').select(['id', 'name', 'archived']);
-  const [sites, links] = await allFinished([
-    rowsWhereIn(allSites, 'id', siteIdsOf(inputs)),
-    rowsWhereIn(
-      tx.select('survey_sites').select(['surveyId', 'siteId']).where('surveyId', 'in', surveyIds),
-      'siteId',
-      siteIdsOf(restricted),
-    ),
-  ]);
+export async function loadAdmission(tx, inputs) {
+  const siteIds = distinct(inputs.map((input) => input.siteId));
+  const sites = await rowsWhereIn(
+    tx.select('sites').select(['id', 'name', 'archived']),
+    'id',
+    siteIds,
+  );
   const siteOf = new Map(sites.map((site) => [site.id, site]));
-  const listed = new Set(links.map((link) => `${link.surveyId} ${link.siteId}`));
 
   /** The record's site, or null for none. Throws if the survey does not take the record. */
   return function admit(survey, { score, siteId }) {
@@ -45,7 +39,7 @@ export async function loadAdmission(tx, inputs, surveyOf) {
     }
     if (!siteId) return null;
     const site = siteOf.get(siteId);
-    if (!site || (survey.listsSites && !listed.has(`${survey.id} ${siteId}`))) {
+    if (!site || !takesSite(survey, site)) {
       throw invalid('siteId', 'siteId is not a site of this survey');
     }
     if (site.archived) throw invalid('siteId', 'The site of this siteId is archived');

@@ -37,7 +37,7 @@ export async function storeResponses(tx, inputs) {
   const surveyOf = await loadSurveys(tx, inputs);
   const requests = inputs.map((input) => requestOf(surveyOf.get(input.intakeKey), input));
   const [admit, requestLog, rules] = await allFinished([
-    loadAdmission(tx, inputs, surveyOf),
+    loadAdmission(tx, inputs),
     openRequestLog(tx, requests.filter(Boolean)),
     loadRules(tx, inputs),
   ]);

@@ -12,29 +12,12 @@ export async function getSite(db, id) {
   return toSite(row);
 }
 
-/** A column for a query on surveys: null for one that takes answers from any site. */
-export const listsSites = (db) =>
-  db
-    .select('survey_sites')
-    .select('siteId')
-    .whereRef('surveyId', '=', 'surveys.id')
-    .limit(1)
-    .as('listsSites');
-
 /** With a `surveyId`, only the sites that the survey takes answers for. */
 export async function listSites(db, { archived, surveyId, ...page }) {
   let query = whereArchived(db.select('sites').selectAll(), archived);
-  const survey =
-    surveyId &&
-    (await db
-      .select('surveys')
-      .select(listsSites(db))
-      .where('id', '=', surveyId)
-      .executeTakeFirst());
-  if (surveyId && survey?.listsSites !== null) {
-    const listed = db.select('survey_sites').select('siteId').where('surveyId', '=', surveyId);
-    query = query.where('id', 'in', listed);
-  }
+  const survey = surveyId && (await rowById(db, 'surveys', surveyId));
+  if (surveyId && survey?.siteIds !== '[]')
+    query = query.where('id', 'in', JSON.parse(survey?.siteIds ?? '[]'));
   return pageByName(query, page, toSite);
 }
 

@@ -1,6 +1,7 @@
 import { may } from '../../domain/roles.js';
 import { announceChange } from '../announcements.js';
 import { nameColumns, pageByName, whereArchived } from '../db/names.js';
+import { rowById } from '../db/rows.js';
 import { newId } from '../ids.js';
 import { invalid, notFound, unknownId } from '../problems.js';
 import { isoTime } from '../time.js';
@@ -12,27 +13,14 @@ const toSurvey = (row, viewer) => ({
   orgId: row.orgId,
   name: row.name,
   kind: row.kind,
-  siteIds: row.siteIds?.split(' ') ?? [],
+  siteIds: JSON.parse(row.siteIds),
   ...(may(viewer, 'administer') && { intakeKey: row.intakeKey }),
   archived: row.archived === 1,
   createdAt: isoTime(row.createdAt),
 });
 
-const siteIdsOf = (db) =>
-  db
-    .select('survey_sites')
-    .select((eb) =>
-      eb.fn
-        .agg('string_agg', ['siteId', eb.val(' ')])
-        .orderBy('position')
-        .as('ids'),
-    )
-    .whereRef('surveyId', '=', 'surveys.id');
-
-const selectSurveys = (db) => db.select('surveys').selectAll().select(siteIdsOf(db).as('siteIds'));
-
 async function getSurveyRow(db, id) {
-  const row = await selectSurveys(db).where('id', '=', id).executeTakeFirst();
+  const row = await rowById(db, 'surveys', id);
   if (!row) throw notFound('Survey');
   return row;
 }
@@ -48,19 +36,15 @@ export async function getSurvey(db, id, viewer) {
 }
 
 export function listSurveys(db, { archived, ...page }, viewer) {
-  const query = whereArchived(selectSurveys(db), archived);
+  const query = whereArchived(db.select('surveys').selectAll(), archived);
   return pageByName(query, page, (row) => toSurvey(row, viewer));
 }
 
-async function replaceSites(tx, surveyId, givenIds) {
+async function siteList(tx, givenIds) {
   const siteIds = [...new Set(givenIds)];
   const known = await sitesWith(tx, siteIds);
   if (known.length < siteIds.length) throw unknownId('siteIds', 'Site');
-  await tx.remove('survey_sites').where('surveyId', '=', surveyId).execute();
-  await tx.insert(
-    'survey_sites',
-    siteIds.map((siteId, position) => ({ surveyId, siteId, position })),
-  );
+  return JSON.stringify(siteIds);
 }
 
 export async function createSurvey(tx, { name, kind, siteIds = [] }, viewer) {
@@ -69,11 +53,11 @@ export async function createSurvey(tx, { name, kind, siteIds = [] }, viewer) {
     ...nameColumns(name),
     kind,
     intakeKey: newIntakeKey(),
+    siteIds: await siteList(tx, siteIds),
     archived: 0,
     createdAt: tx.now,
   };
   await tx.insert('surveys', [row]);
-  await replaceSites(tx, row.id, siteIds);
   announceChange(tx, 'surveys');
   return getSurvey(tx, row.id, viewer);
 }
@@ -81,8 +65,8 @@ export async function createSurvey(tx, { name, kind, siteIds = [] }, viewer) {
 export async function updateSurvey(tx, id, { name, kind, siteIds, archived }, viewer) {
   const row = await getSurveyRow(tx, id);
   if (kind && kind !== row.kind) throw invalid('kind', "A survey's kind cannot be changed");
-  if (siteIds) await replaceSites(tx, id, siteIds);
   const columns = { ...nameColumns(name), archived: Number(archived ?? row.archived) };
+  if (siteIds) columns.siteIds = await siteList(tx, siteIds);
   await tx.update('surveys').set(columns).where('id', '=', id).execute();
   announceChange(tx, 'surveys');
   return getSurvey(tx, id, viewer);

@@ -51,13 +51,10 @@ const names = ({ text }) =>
     ],
   );
 
-const surveySites = ({ indexOf }) => [
+const sites = () => [
   `create index sites_by_name_key on sites ("orgId", "nameKey")`,
-  `alter table survey_sites add column position integer not null default 0`,
-  `update survey_sites set position = (
-    select ${indexOf}("siteIds", survey_sites."siteId") from surveys
-    where surveys."orgId" = survey_sites."orgId" and surveys.id = survey_sites."surveyId")`,
-  `alter table surveys drop column "siteIds"`,
+  // `surveys.siteIds` says the same.
+  `drop table survey_sites`,
   `alter table surveys drop column "listsSites"`,
 ];
 
@@ -179,7 +176,7 @@ const LARGE_ORGANISATION = {
 
 export const answerTimes = (schema) => [
   ...schema.emptyErasableTerms(['response_terms', 'ticket_terms']),
-  ...[organisations, jobs, names, surveySites, counts, responses, events, alerts].flatMap((part) =>
+  ...[organisations, jobs, names, sites, counts, responses, events, alerts].flatMap((part) =>
     part(schema),
   ),
   ...schema.noteErasures,
