@@ -12,10 +12,19 @@ export const timeSpanOf = ({ from, to }, timeZone) => ({
   ...(to && { end: isDay(to) ? startOfDay(addDays(to, 1), timeZone) : parseInstant(to) + 1 }),
 });
 
+let latest = {};
+
+/** Finding where a day starts is slow, and one filter is tried on many responses in a row. */
+function rememberedSpanOf({ from, to }, timeZone) {
+  const key = `${from}|${to}|${timeZone}`;
+  if (key !== latest.key) latest = { key, span: timeSpanOf({ from, to }, timeZone) };
+  return latest.span;
+}
+
 /** The feed's filter, for one response. The server's SQL is tested against this. */
 export function matchesResponseFilter(response, filter, timeZone) {
   const { surveyId, siteId, minScore, maxScore, hasComment, q, inAnswers } = filter;
-  const { start = -Infinity, end = Infinity } = timeSpanOf(filter, timeZone);
+  const { start = -Infinity, end = Infinity } = rememberedSpanOf(filter, timeZone);
   const answeredAt = Date.parse(response.answeredAt);
   const searched = [response.comment, ...(inAnswers ? Object.values(response.answers) : [])];
   return (
