@@ -114,6 +114,7 @@ test('the form names a response’s tickets, whose timelines tell of its erasing
   await see(page, /^This response already has 2 tickets/);
   await screenshot(page, 'ticket-new-again');
 
+  await fill(page, { Title: 'Call back' });
   await tap(page, 'View #2 · Resolved');
   await see(page, /changed the title to “Ring 0123”$/);
   await admin.delete(`/responses/${responseId}`);
@@ -121,6 +122,10 @@ test('the form names a response’s tickets, whose timelines tell of its erasing
   await see(page, /changed the title$/);
   await eventually(async () => assert.equal(await text(page, /0123/).count(), 0));
   await screenshot(page, 'ticket-erased');
+
+  await tap(page, 'Back');
+  await see(page, /^This response has been erased/);
+  assert.equal(await field(page, 'Title').inputValue(), 'Call back');
 });
 
 const SQLITE_ONLY = { skip: ENGINE !== 'sqlite' && 'needs SQLite' };

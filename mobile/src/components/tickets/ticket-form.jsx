@@ -29,8 +29,8 @@ function TheirWording({ name, wording }) {
 }
 
 /**
- * `ticket` gives the starting values, and `theirs` any title or description that a colleague saved
- * first. `onSubmit` gets every field, and those that were changed.
+ * Fields follow `ticket` until they are edited. `theirs` is any title or description that a colleague
+ * saved first. `onSubmit` gets every field, those that were changed, and what each was changed from.
  */
 export function TicketForm({ ticket, theirs = {}, action, onSubmit }) {
   const form = useSchemaForm(ticketForm, {
@@ -42,7 +42,10 @@ export function TicketForm({ ticket, theirs = {}, action, onSubmit }) {
   });
 
   return (
-    <Form form={form} onSubmit={onSubmit}>
+    <Form
+      form={form}
+      onSubmit={(values, changes) => onSubmit(values, changes, form.formState.defaultValues)}
+    >
       <FormField name="title" label="Title" placeholder="What needs doing?" next="description" />
       <TheirWording name="title" wording={theirs.title} />
       <FormField name="description" label="Description" placeholder="Optional" multiline />

@@ -4,23 +4,27 @@ import { TicketForm } from '@/components/tickets/ticket-form';
 import { goBack, Loaded, Screen } from '@/components/ui';
 import { useSaveTicket, useTicket } from '@/hooks/use-tickets';
 
+const WORDINGS = ['title', 'description'];
+
 function EditTicket({ ticket, refetch }) {
   const save = useSaveTicket();
-  // The form does not follow the ticket, so a version that arrives meanwhile has not been seen.
+  // An edited field does not follow the ticket, so a later version may not have been seen.
   const [seen, setSeen] = useState(ticket);
-  const [theirs, setTheirs] = useState({});
+  const [clashes, setClashes] = useState([]);
+  const theirs = Object.fromEntries(clashes.map((name) => [name, ticket[name]]));
 
   async function showClash(changes) {
     const { data: now = seen } = await refetch();
-    const clashes = ([name, value]) => name in changes && value !== seen[name];
-    setTheirs(Object.fromEntries(Object.entries(now).filter(clashes)));
+    setClashes(WORDINGS.filter((name) => name in changes && now[name] !== seen[name]));
     setSeen(now);
   }
 
   // Only what was changed is sent, so a colleague's change to another field stands.
-  async function submit(values, changes) {
+  async function submit(values, changes, changedFrom) {
+    const wasOvertaken = (name) => name in changes && ticket[name] !== changedFrom[name];
+    const { version } = WORDINGS.some(wasOvertaken) ? seen : ticket;
     try {
-      await save.mutateAsync({ id: ticket.id, seenVersion: seen.version, ...changes });
+      await save.mutateAsync({ id: ticket.id, seenVersion: version, ...changes });
     } catch (error) {
       if (error.code === 'wording_changed') await showClash(changes);
       throw error;
@@ -28,7 +32,7 @@ function EditTicket({ ticket, refetch }) {
     goBack();
   }
 
-  return <TicketForm ticket={seen} theirs={theirs} action="Save" onSubmit={submit} />;
+  return <TicketForm ticket={ticket} theirs={theirs} action="Save" onSubmit={submit} />;
 }
 
 export default function EditTicketScreen() {

@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { describeScore, ticketDraftFor } from '@domain/responses';
 import { plural } from '@domain/text';
@@ -9,11 +10,11 @@ import { useResponse } from '@/hooks/use-responses';
 import { useResponseTickets, useSaveTicket } from '@/hooks/use-tickets';
 import { ticketLink } from '@/utils/links';
 
-function NewTicket({ draft = {} }) {
+function NewTicket({ draft = {}, onError }) {
   const save = useSaveTicket();
 
   async function create(values) {
-    const ticket = await save.mutateAsync({ ...values, responseId: draft.responseId });
+    const ticket = await save.mutateAsync({ ...values, responseId: draft.responseId }, { onError });
     router.replace(ticketLink(ticket.id));
   }
 
@@ -43,14 +44,42 @@ function EarlierTickets({ responseId }) {
   );
 }
 
-function FromResponse({ id }) {
+function LinkedResponse({ response }) {
   return (
-    <Loaded query={useResponse(id)}>
-      {(response) => (
+    <>
+      <Notice icon="link-variant">{`Linked to the response: ${describeScore(response)}`}</Notice>
+      <EarlierTickets responseId={response.id} />
+    </>
+  );
+}
+
+const ERASED =
+  'This response has been erased. You can still create the ticket, without a link to it. If what you typed quotes the response, take that out.';
+
+/** A draft outlasts its response, without the words, so that the form stays open. */
+function useDraft(responseId, { data, error }) {
+  const [site, setSite] = useState(null);
+  const [isErased, setErased] = useState(false);
+  if (data && !site) setSite({ siteId: data.siteId, siteName: data.siteName });
+  if (error?.code === 'not_found' && !isErased) setErased(true);
+
+  if (isErased) return { isErased, draft: site && { ...site, responseId: null } };
+  if (!data) return { draft: site && { ...site, responseId } };
+  return { response: data, draft: { ...ticketDraftFor(data), siteName: data.siteName } };
+}
+
+function FromResponse({ id }) {
+  const query = useResponse(id);
+  const { draft, response, isErased } = useDraft(id, query);
+  // With the socket down, a refused save is the first word of the erasure.
+  const checkResponse = (error) => error.fields?.responseId && query.refetch();
+  return (
+    <Loaded query={draft ? { data: draft } : query}>
+      {() => (
         <>
-          <Notice icon="link-variant">{`Linked to the response: ${describeScore(response)}`}</Notice>
-          <EarlierTickets responseId={id} />
-          <NewTicket draft={{ ...ticketDraftFor(response), siteName: response.siteName }} />
+          {isErased && <Notice tone="caution">{ERASED}</Notice>}
+          {response && <LinkedResponse response={response} />}
+          <NewTicket draft={draft} onError={checkResponse} />
         </>
       )}
     </Loaded>
