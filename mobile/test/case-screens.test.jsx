@@ -1,6 +1,7 @@
 import { pageOf, refusal, server } from './support/fake-server';
 import { system } from './support/system-notifications';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { queueStorage } from '@/data/storage/queue-storage';
 import { anAlert, anEvent, aResponse, aTicket } from './support/records';
 import { findButton, openAs, PATIENCE, press, see } from './support/screens';
 
@@ -105,6 +106,17 @@ test('tapping an alert marks it read and opens its response', async () => {
   await press(/^Unread: NPS score/);
   await see('Detractor');
   expect(server.bodiesOf('POST /alerts/a_1/read')).toHaveLength(1);
+});
+
+test('an alert that a full device cannot mark read says so', async () => {
+  await openAs('manager', '/alerts', {
+    'GET /alerts': { ...pageOf([anAlert()]), unreadCount: 1 },
+    'GET /responses/r_1': aResponse(),
+  });
+  jest.spyOn(queueStorage, 'write').mockRejectedValueOnce(new Error('Full'));
+  await press(/^Unread: NPS score/);
+  await press('Back');
+  expect(await see(/could not be saved on your device/)).toBeOnTheScreen();
 });
 
 test('tapping a notification opens its ticket', async () => {

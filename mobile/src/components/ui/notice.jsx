@@ -29,17 +29,21 @@ export function Notice({ tone = 'accent', icon = ICONS[tone], action, className,
 }
 
 /** Says why a write failed. Once the server answers again, it no longer claims that it can't. */
-export function ErrorNotice({ error }) {
+export function ErrorNotice({ error, className }) {
   const isOver = useConnection(({ online }) => online) && error.code === 'no_answer';
   return isOver ? (
-    <Notice tone="caution">The connection dropped and is back, try again</Notice>
+    <Notice tone="caution" className={className}>
+      The connection dropped and is back, try again
+    </Notice>
   ) : (
-    <Notice tone="bad">{error.message}</Notice>
+    <Notice tone="bad" className={className}>
+      {error.message}
+    </Notice>
   );
 }
 
 /** Says why the latest of these writes failed, if it did. */
-export function Failure({ of }) {
+export function Failure({ of, className }) {
   const { error } = [of].flat().reduce((a, b) => (b.submittedAt > a.submittedAt ? b : a));
-  return error && <ErrorNotice error={error} />;
+  return error && <ErrorNotice error={error} className={className} />;
 }

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useCallback } from 'react';
-import { View } from 'react-native';
 import { LIMITS } from '@domain/limits';
 import { cappedCount } from '@domain/text';
 import { AlertRow } from '@/components/alerts/alert-row';
@@ -57,9 +56,8 @@ function PermissionOffer() {
   );
 }
 
-function Alerts() {
+function Alerts({ markRead }) {
   const timeZone = useTimeZone();
-  const { mutate: markRead } = useMarkRead();
   const renderRow = useCallback(
     (alert) => <AlertRow alert={alert} timeZone={timeZone} onRead={markRead} />,
     [timeZone, markRead],
@@ -77,6 +75,7 @@ function Alerts() {
 
 export default function AlertsScreen() {
   const unread = useUnreadCount();
+  const markRead = useMarkRead();
   const markAllRead = useMarkAllRead();
   const count = cappedCount(unread, LIMITS.unreadCount);
   return (
@@ -99,12 +98,8 @@ export default function AlertsScreen() {
         )
       }
     >
-      {markAllRead.error && (
-        <View className="px-4 pb-2">
-          <Failure of={markAllRead} />
-        </View>
-      )}
-      <Alerts />
+      <Failure of={[markRead, markAllRead]} className="mx-4 mb-2" />
+      <Alerts markRead={markRead.mutate} />
     </Screen>
   );
 }
