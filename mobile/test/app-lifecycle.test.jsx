@@ -2,11 +2,12 @@ import { pageOf, server, signInAs } from './support/fake-server';
 import { system } from './support/system-notifications';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from 'expo-router/testing-library';
+import { range } from '@domain/range';
 import { updateAccount } from '@/data/session';
 import { moveAppTo } from './support/app-state';
 import { closeApp, launchApp } from './support/launch';
 import { anAlert, anEvent, anOrganisation, aTicket } from './support/records';
-import { openAs, PATIENCE, press, see, type } from './support/screens';
+import { findButton, openAs, PATIENCE, press, see, type } from './support/screens';
 
 const MY_TICKET = {
   'GET /tickets': ({ query }) => pageOf(query.segment === 'resolved' ? [] : [aTicket()]),
@@ -51,6 +52,32 @@ test('a cold start with no network shows stored tickets, and unsent work outlast
   server.emit('connect');
   await untilAsked('POST /tickets/t_1/comments');
   expect(server.bodiesOf('POST /tickets/t_1/comments')).toMatchObject([{ text: 'Done' }]);
+});
+
+test('pages too long to store whole say offline that there is more, and lead on to it', async () => {
+  // Stands for long wording, in a field that is not drawn.
+  const padding = 'x'.repeat(100_000);
+  const four = (make) => pageOf(range(1, 4).map((n) => ({ ...make(n), padding })));
+  await openAs('staff', '/', {
+    ...MY_TICKET,
+    'GET /tickets': four((n) => aTicket({ id: `t_${n}`, number: n })),
+    'GET /tickets/t_1/events': four((n) =>
+      anEvent({ id: `e_${n}`, seq: 5 - n, text: `Note ${n}` }),
+    ),
+  });
+  await untilAsked('GET /tickets/t_4/events');
+  await closeApp();
+  server.reachable = false;
+  await launchApp();
+  await findButton('Load more');
+  await press(ITS_ROW);
+  await see('Note 1');
+  expect(screen.queryByText('Note 4')).toBeNull();
+
+  server.reachable = true;
+  await press('Show earlier activity');
+  await see('Note 4');
+  expect(server.requests.filter(({ query }) => query.cursor)).toEqual([]);
 });
 
 test('a return from the background shows what changed, and one summary', async () => {

@@ -84,6 +84,17 @@ describe('a ticket that was mine', () => {
   });
 });
 
+test.each([
+  ['before the last catch-up is not news when it is reopened', 1, []],
+  ['since the last catch-up is news', 6, ASSIGNED],
+])('a ticket unknown here that was given to me %s', async (name, day, expected) => {
+  server.now = onDay(5);
+  await shownOnOpening({ 'GET /tickets': pageOf([]) });
+  server.now = onDay(8);
+  const reopened = myTicketAfter(givenOn(day, ME), eventOn(7, { kind: 'status', to: 'open' }));
+  expect(await shownOnOpening(reopened)).toEqual(expected);
+});
+
 describe('a new alert is news, and older ones are not,', () => {
   beforeEach(() => shownOnOpening(alertsAre(alertOn(20), alertOn(19))));
 

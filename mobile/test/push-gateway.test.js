@@ -124,14 +124,28 @@ test('the member’s switch silences it, and signing out takes down what is show
   expect(system.shown).toEqual([]);
 });
 
-test('an erasure takes down what is showing', async () => {
-  await register();
-  server.emit('alert:new', anAlert());
-  await pass();
-  expect(titles()).toEqual(['New alert']);
-  hint('erased');
-  await pass();
-  expect(titles()).toEqual([]);
+describe('an erasure', () => {
+  beforeEach(register);
+
+  test.each([
+    ['showing', 2_000, false],
+    ['waiting', 0, true],
+  ])('puts a summary that quotes nothing in place of what is %s', async (state, ms, sound) => {
+    server.emit('alert:new', anAlert({ message: 'Ring 0123' }));
+    await pass(ms);
+    for (const content of [{ sound }, { sound: false }]) {
+      hint('erased');
+      await pass();
+      expect(system.shown).toMatchObject([{ content: { ...content, data: { link: '/alerts' } } }]);
+      expect(JSON.stringify(system.shown)).not.toContain('0123');
+    }
+  });
+
+  test('shows nothing where there was nothing', async () => {
+    hint('erased');
+    await pass();
+    expect(titles()).toEqual([]);
+  });
 });
 
 test('in Expo Go, which cannot make a channel, it still asks and shows', async () => {

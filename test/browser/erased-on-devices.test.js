@@ -4,7 +4,7 @@ import { ERASED_WORDING } from '../../domain/responses.js';
 import { eventually } from '../support/eventually.js';
 import { addRule, addSurvey, answer, answerAll, createTeam } from '../support/fixtures.js';
 import { startApp } from './support/app.js';
-import { button, openTab, see, tap } from './support/controls.js';
+import { button, field, fill, openTab, see, tap } from './support/controls.js';
 import { screenshot } from './support/inspect.js';
 import { applyFilters, expectRows, listOn, openTicket } from './support/lists.js';
 import { networkOf, SLOW_MS, storageOf, untilStored } from './support/network.js';
@@ -16,7 +16,7 @@ const ROW = new RegExp(WORDS);
 const untilForgotten = (page) =>
   eventually(async () => {
     const stored = await storageOf(page);
-    assert.ok(stored.includes('/erasures'), 'The device has yet to finish');
+    assert.ok(stored.includes(String.raw`/erasures":"{\"data\":1`), 'The device has yet to wipe');
     assert.doesNotMatch(stored, ROW);
     assert.ok(!(await page.content()).includes(WORDS), 'The page has the words');
   });
@@ -104,4 +104,43 @@ test('erased words leave open screens, alerts, tickets and earlier wordings', as
   await see(onTicket, ERASED_WORDING.description);
   assert.equal(await draft.inputValue(), 'Half a thought');
   await untilStored(onList, ERASED_WORDING.description, 'timeline');
+});
+
+test('open ticket forms lose erased words, keep what was typed, and can be saved', async (t) => {
+  const { server, open, admin, manager, survey } = await startTeam(t);
+  await addRule(admin, { autoTicket: true });
+  const id = await answer(server, survey, 1, { comment: WORDS });
+  const [ticket] = await admin.all('/tickets');
+
+  const editing = await open({ as: manager });
+  await openTicket(editing, ticket);
+  await tap(editing, 'Edit ticket');
+  const creating = await open({ as: manager });
+  await creating.goto(`${server.url}/app/ticket/new?responseId=${id}`);
+  await fill(creating, { Title: 'Check the boiler' });
+
+  await admin.delete(`/responses/${id}`);
+  for (const [page, description] of [
+    [editing, ERASED_WORDING.description],
+    [creating, ''],
+  ]) {
+    await untilForgotten(page);
+    assert.equal(await field(page, 'Description').inputValue(), description);
+  }
+  await see(creating, /^This response has been erased/);
+  await screenshot(creating, 'ticket-new-erased');
+  await screenshot(editing, 'ticket-edit-erased');
+
+  await tap(creating, 'Create ticket');
+  await fill(editing, { Title: 'Call back' });
+  await tap(editing, 'Save');
+  await eventually(async () =>
+    assert.deepEqual(
+      (await admin.all('/tickets')).map(({ title, responseId }) => [title, responseId]).sort(),
+      [
+        ['Call back', null],
+        ['Check the boiler', null],
+      ],
+    ),
+  );
 });

@@ -2,14 +2,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { forgetSeen } from '@/data/push/seen';
 import { queryClient, startQueriesAfresh } from '@/data/queries/client';
-import { openCache } from '@/data/storage/cache';
+import { isCacheEmpty, openCache, stampCache } from '@/data/storage/cache';
 import { queueStorage } from '@/data/storage/queue-storage';
 import { parseRecord } from '@/data/storage/records';
 import { tokenStorage } from '@/data/storage/token-storage';
 import { useConnection } from '@/stores/connection';
 import { clearFilters } from '@/stores/filters';
 import { useQueue } from '@/stores/queue';
-import { currentOwner, ownerOf, useSession } from '@/stores/session';
+import { currentOwner, erasuresOf, ownerOf, useSession } from '@/stores/session';
 
 const ACCOUNT_KEY = 'account';
 
@@ -17,6 +17,7 @@ const storeAccount = (account) => AsyncStorage.setItem(ACCOUNT_KEY, JSON.stringi
 
 async function enter(session) {
   await openCache(ownerOf(session));
+  if (isCacheEmpty()) stampCache(erasuresOf(session));
   useQueue.setState({ items: await queueStorage.read(ownerOf(session)) });
   queryClient.clear();
   useSession.setState({ ...session, status: 'signedIn', expired: false });
@@ -86,5 +87,6 @@ export async function updateAccount(changes) {
   clearFilters();
   await openCache(null);
   await openCache(currentOwner());
+  stampCache(erasuresOf(useSession.getState()));
   startQueriesAfresh();
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { accountApi } from '@/data/api/account';
 import { newRequestId } from '@/data/api/request-id';
+import { refreshAccount } from '@/data/realtime/sync';
 import { beginSession, endSession, updateAccount } from '@/data/session';
 import { useWrite } from '@/hooks/use-write';
 import { useQueue } from '@/stores/queue';
@@ -52,9 +53,6 @@ export const useUpdateProfile = () =>
   useWrite(accountApi.update, { onSuccess: (member) => updateAccount({ member }) });
 
 export const useChangePassword = () => useWrite(useOneRequest(accountApi.update));
-
-// If this fails the app is offline, and it asks again on its return.
-export const refreshAccount = () => accountApi.get().then(updateAccount, () => {});
 
 export const useUpdateOrganisation = () =>
   useWrite(accountApi.updateOrganisation, { onSuccess: refreshAccount });

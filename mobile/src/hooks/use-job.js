@@ -40,7 +40,7 @@ export function useJob(name, { onEnd } = {}) {
   useEffect(() => {
     if (!job || job.state === 'running' || job.id === endedId.current) return;
     endedId.current = job.id;
-    // A job's end can empty every query, this one too.
+    // The outcome must outlast this query, which is dropped once no screen uses it.
     follow(job);
     onEnd?.(job);
   });

@@ -42,8 +42,7 @@ export function useLiveList(paged, { event, matches, onlyGrows }) {
   useEffect(() => onHint('erased', () => list.send({ type: 'erased' })), [list]);
   // A covered list reads again when it is next in front.
   useEffect(() => (isInFront ? list.follow() : undefined), [list, isInFront]);
-  // Whoever comes to this list next starts at its top.
-  useEffect(() => list.rewind, [list]);
+  useEffect(() => list.attend(), [list]);
 
   return {
     ...shown,

@@ -1,7 +1,7 @@
 import { hashKey, useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef } from 'react';
-import { compact, settled } from '@/data/queries/client';
-import { afterRefetches, pagedQuery, rewind, rowsOf, slicePages } from '@/data/queries/pages';
+import { compact, queryClient, settled } from '@/data/queries/client';
+import { afterRefetches, MORE, pagedQuery, rewind, rowsOf, slicePages } from '@/data/queries/pages';
 import { useIsInFront } from '@/hooks/use-is-in-front';
 import { useErasable, useShownAt } from '@/hooks/use-read';
 
@@ -48,7 +48,9 @@ export function usePagedList(options) {
     async loadMore() {
       await afterRefetches(queryKey);
       grewUpwards.current = false;
-      await fetchNextPage({ cancelRefetch: false });
+      // The rest of a page that was stored in part comes by reading that page again.
+      const isPartial = queryClient.getQueryData(queryKey)?.pages.at(-1).nextCursor === MORE;
+      await (isPartial ? refetch : fetchNextPage)({ cancelRefetch: false });
     },
 
     async loadAbove() {

@@ -40,3 +40,6 @@ export const ownerOf = ({ token, serverUrl, member }) =>
   token ? `${encodeURIComponent(serverUrl)}/${member.userId}` : null;
 
 export const currentOwner = () => ownerOf(useSession.getState());
+
+// An account that an earlier release stored has no count.
+export const erasuresOf = ({ organisation }) => organisation.erasures ?? 0;

@@ -7,7 +7,7 @@ import mockEmitter from 'mitt';
 import { queryClient } from '@/data/queries/client';
 import { beginSession, endSession } from '@/data/session';
 import { currentOwner } from '@/stores/session';
-import { anOrganisation } from './records';
+import { anOrganisation, AT } from './records';
 
 const mockSocketEvents = mockEmitter();
 
@@ -56,6 +56,7 @@ export const server = {
   routes: {},
   requests: [],
   reachable: true,
+  now: AT,
   answer: (routes) => Object.assign(server.routes, routes),
   bodiesOf: (route) =>
     server.requests.filter((sent) => sent.route === route).map(({ body }) => body),
@@ -77,10 +78,11 @@ async function answerRequest(address, options) {
   const route = request.route in server.routes ? server.routes[request.route] : unset;
   const body = typeof route === 'function' ? await route(request) : route;
   const status = body === null ? 204 : (body.refusal?.status ?? 200);
-  return { status, ok: status < 300, json: async () => body.refusal?.body ?? body };
+  const headers = new Map([['date', new Date(server.now).toUTCString()]]);
+  return { status, headers, ok: status < 300, json: async () => body.refusal?.body ?? body };
 }
 
-export async function signInAs(role, details) {
+export async function signInAs(role, details, organisation = anOrganisation()) {
   const account = {
     member: {
       userId: `u_${role}`,
@@ -90,7 +92,7 @@ export async function signInAs(role, details) {
       pushEnabled: true,
       ...details,
     },
-    organisation: anOrganisation(),
+    organisation,
   };
   server.answer({ 'GET /me': account, 'GET /alerts': { ...pageOf([]), unreadCount: 0 } });
   await beginSession({ serverUrl: SERVER_URL, token: `token-${role}`, ...account });
@@ -98,7 +100,7 @@ export async function signInAs(role, details) {
 }
 
 beforeEach(() => {
-  Object.assign(server, { routes: {}, requests: [], reachable: true });
+  Object.assign(server, { routes: {}, requests: [], reachable: true, now: AT });
   global.fetch = answerRequest;
   // Timers that collect unused queries would keep Jest from exiting.
   const defaults = queryClient.getDefaultOptions();

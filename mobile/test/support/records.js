@@ -1,4 +1,4 @@
-const AT = '2025-05-31T15:30:00.000Z';
+export const AT = '2025-05-31T15:30:00.000Z';
 
 export const anOrganisation = (details) => ({
   id: 'o_1',

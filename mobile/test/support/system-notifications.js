@@ -21,6 +21,9 @@ jest.mock('expo-notifications/build/scheduleNotificationAsync', () => ({
 jest.mock('expo-notifications/build/dismissAllNotificationsAsync', () => ({
   dismissAllNotificationsAsync: async () => mockSystem.shown.splice(0),
 }));
+jest.mock('expo-notifications/build/getPresentedNotificationsAsync', () => ({
+  getPresentedNotificationsAsync: async () => mockSystem.shown.map((request) => ({ request })),
+}));
 jest.mock('expo-notifications/build/NotificationsHandler', () => ({
   setNotificationHandler: (handler) => Object.assign(mockSystem, { handler }),
 }));

@@ -22,7 +22,8 @@ async function exchange(url, options, timeoutMs) {
   try {
     const reply = await fetch(url, { ...options, signal: controller.signal });
     const body = reply.status === 204 ? null : await reply.json();
-    return reply.ok || body.message ? { status: reply.status, body } : NO_ANSWER;
+    if (!reply.ok && !body.message) return NO_ANSWER;
+    return { status: reply.status, headers: reply.headers, body };
   } catch {
     return NO_ANSWER;
   } finally {
@@ -30,7 +31,7 @@ async function exchange(url, options, timeoutMs) {
   }
 }
 
-async function request(method, path, { query, body, serverUrl }) {
+async function answerTo(method, path, { query, body, serverUrl }) {
   const session = useSession.getState();
   const headers = {
     ...(session.token && { authorization: `Bearer ${session.token}` }),
@@ -51,14 +52,21 @@ async function request(method, path, { query, body, serverUrl }) {
   setOnline(!error?.isOutage);
   if (error?.status === 401 && session.token) await expireSession();
   if (error) throw error;
-  return answer.body;
+  return answer;
 }
+
+const request = async (...call) => (await answerTo(...call)).body;
 
 /** Tags a path so that its ids, which can come from a link, stay one segment each. */
 export const path = (parts, ...ids) => String.raw(parts, ...ids.map(encodeURIComponent));
 
 export const http = {
   get: (route, query) => request('GET', route, { query }),
+  /** Adds `servedAt`, by the server's clock. It is NaN if the reply does not say. */
+  async getDated(route, query) {
+    const { body, headers } = await answerTo('GET', route, { query });
+    return { ...body, servedAt: Date.parse(headers.get('date')) };
+  },
   post: (route, body, serverUrl) => request('POST', route, { body, serverUrl }),
   put: (route, body) => request('PUT', route, { body }),
   patch: (route, body) => request('PATCH', route, { body }),

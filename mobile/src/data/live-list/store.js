@@ -7,13 +7,10 @@ import { RANK_OF } from '@/data/live-list/ranks';
 import { reduceList } from '@/data/live-list/reducer';
 import { hasAbove, isBehind, startList } from '@/data/live-list/state';
 import { emptyQuery, queryClient, REFETCH_REST_MS } from '@/data/queries/client';
-import { FIRST_PAGE, firstPageOf, rowsOf } from '@/data/queries/pages';
+import { FIRST_PAGE, firstPageOf, MORE, rowsOf } from '@/data/queries/pages';
 import { throttle } from '@/utils/throttle';
 
-/** The list keeps the real cursors. Other code asks only whether there is one. */
-const MORE = 'more';
-
-/** The first page is set apart because that is what the device stores. */
+/** The first page is set apart because that is what the device stores. The list keeps the cursors. */
 function toPages(list) {
   const rest = list.rows.slice(LIMITS.defaultPage);
   const page = (items, goesOn) => ({ items, nextCursor: goesOn ? MORE : null });
@@ -36,6 +33,8 @@ function createLiveList(query) {
   const store = createStore(() => ({ ...first, isStale: false }));
   const apply = (change) => store.setState(reduceList(store.getState(), change), true);
   let reading = null;
+  /** The reading that went on after a screen had left, with nobody to hear what overtook it. */
+  let unattended = null;
 
   function takeEdits() {
     if (query.state.data === cached) return;
@@ -104,6 +103,9 @@ function createLiveList(query) {
     if (isBehind(list) && !list.tasks.check && !list.isStalled) catchUpSoon();
   }
 
+  const rewind = () =>
+    record({ type: 'rewound', firstPage: firstPageOf(query.options.initialData?.()) });
+
   return {
     store,
     takeEdits,
@@ -111,8 +113,15 @@ function createLiveList(query) {
       record(change);
       return read();
     },
-    rewind: () =>
-      record({ type: 'rewound', firstPage: firstPageOf(query.options.initialData?.()) }),
+    rewind,
+    /** Says that a screen has this list, until the result is called. The next starts at its top. */
+    attend() {
+      if (reading && reading === unattended) record({ type: 'outdated' });
+      return () => {
+        unattended = reading;
+        rewind();
+      };
+    },
     /** Brings in what arrives while the list is at its top, until the result is called. */
     follow() {
       keepUp(store.getState());

@@ -14,14 +14,16 @@ export function gatherBursts(show) {
   let burst = null;
   let quietTimer;
 
+  const noticeOfBurst = () =>
+    burst.alerts + burst.assignments === 1 ? burst.latest : summaryNotice(burst);
+
   function present() {
     clearTimeout(quietTimer);
     if (!burst?.waitingSince) return;
     const silent = Date.now() - burst.soundedAt < LONGEST_WAIT_MS;
     if (!silent) burst.soundedAt = Date.now();
     burst.waitingSince = null;
-    const notice = burst.alerts + burst.assignments === 1 ? burst.latest : summaryNotice(burst);
-    show({ ...notice, silent });
+    show({ ...noticeOfBurst(), silent });
   }
 
   function add(notices, { missed = false } = {}) {
@@ -40,6 +42,13 @@ export function gatherBursts(show) {
     if (!canWait() || now - burst.waitingSince >= LONGEST_WAIT_MS) present();
   }
 
+  /** Ends the burst, and gives what it had yet to show. */
+  function withdraw() {
+    const waiting = burst?.waitingSince ? [noticeOfBurst()] : [];
+    burst = null;
+    return waiting;
+  }
+
   const appState = AppState.addEventListener('change', () => canWait() || present());
 
   function stop() {
@@ -47,5 +56,5 @@ export function gatherBursts(show) {
     appState.remove();
   }
 
-  return { add, stop };
+  return { add, withdraw, stop };
 }

@@ -1,6 +1,7 @@
 import * as Linking from 'expo-linking';
 // The package's index registers for remote push, which throws in Expo Go on Android.
 import { dismissAllNotificationsAsync } from 'expo-notifications/build/dismissAllNotificationsAsync';
+import { getPresentedNotificationsAsync } from 'expo-notifications/build/getPresentedNotificationsAsync';
 import { AndroidImportance } from 'expo-notifications/build/NotificationChannelManager.types';
 import {
   getPermissionsAsync,
@@ -61,6 +62,12 @@ export const deviceNotifications = {
       content: { title: notice.title, body: notice.body, data: notice, sound: !notice.silent },
       trigger: Platform.OS === 'android' ? { channelId: CHANNEL } : null,
     }),
+
+  async listShowing() {
+    const showing = await getPresentedNotificationsAsync();
+    // The system can add one of its own, to head a group.
+    return showing.map(({ request }) => request.content.data).filter((notice) => notice?.link);
+  },
 
   dismissAll: () => dismissAllNotificationsAsync(),
 

@@ -22,15 +22,23 @@ export const deviceNotifications = {
 
   /** A notice replaces an earlier one with the same id, also one from another tab. */
   async show(notice) {
-    const notification = new Notification(notice.title, { body: notice.body, tag: notice.id });
-    shown.set(notice.id, notification);
-    notification.onclose = () => shown.get(notice.id) === notification && shown.delete(notice.id);
+    const { id, title, body, silent } = notice;
+    const notification = new Notification(title, {
+      body,
+      tag: id,
+      data: notice,
+      ...(silent && { silent }),
+    });
+    shown.set(id, notification);
+    notification.onclose = () => shown.get(id) === notification && shown.delete(id);
     notification.onclick = () => {
       window.focus();
       notification.close();
       taps.emit('tap', notice);
     };
   },
+
+  listShowing: async () => [...shown.values()].map(({ data }) => data),
 
   async dismissAll() {
     for (const notification of shown.values()) notification.close();

@@ -4,6 +4,7 @@ import mitt from 'mitt';
 import { gatherBursts } from '@/data/push/bursts';
 import { deviceNotifications } from '@/data/push/device-notifications';
 import { watchNews } from '@/data/push/news';
+import { wordlessNotice } from '@/data/push/notices';
 import { onHint } from '@/data/realtime/hints';
 import { useSession } from '@/stores/session';
 import { throttle } from '@/utils/throttle';
@@ -23,7 +24,20 @@ async function deliver(notice) {
 /** By id, so that a summary which changes faster than the system shows it skips to its latest. */
 const undelivered = new Map();
 
+/** After an erasure, the notices that it kept from being shown, until they are summed up. */
+let withdrawn = null;
+
+async function replaceWithSummary() {
+  const unshown = withdrawn;
+  withdrawn = null;
+  const notices = [...unshown, ...(await deviceNotifications.listShowing())];
+  await deviceNotifications.dismissAll();
+  if (notices.length === 0) return;
+  await deliver({ ...wordlessNotice(notices), silent: unshown.length === 0 });
+}
+
 const deliverAll = throttle(async () => {
+  if (withdrawn) await replaceWithSummary();
   for (const notice of undelivered.values()) {
     undelivered.delete(notice.id);
     await deliver(notice);
@@ -32,6 +46,13 @@ const deliverAll = throttle(async () => {
 
 function deliverSoon(notice) {
   undelivered.set(notice.id, notice);
+  deliverAll();
+}
+
+/** Nothing says which notices quote an erased answer, so all give way, shown or waiting. */
+function withdrawAll(bursts) {
+  withdrawn = [...(withdrawn ?? []), ...undelivered.values(), ...bursts.withdraw()];
+  undelivered.clear();
   deliverAll();
 }
 
@@ -47,8 +68,7 @@ export const PushGateway = {
     if (!stopWatching) {
       const bursts = gatherBursts(deliverSoon);
       const stopNews = watchNews(bursts.add);
-      // What is showing may quote an erased answer.
-      const stopErasing = onHint('erased', deviceNotifications.dismissAll);
+      const stopErasing = onHint('erased', () => withdrawAll(bursts));
       stopWatching = () => [stopNews, stopErasing, bursts.stop].forEach((stop) => stop());
     }
     const { userId } = useSession.getState().member;
@@ -60,6 +80,7 @@ export const PushGateway = {
   async unregister() {
     stopWatching?.();
     stopWatching = null;
+    withdrawn = null;
     undelivered.clear();
     await deviceNotifications.dismissAll();
   },

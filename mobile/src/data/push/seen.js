@@ -10,7 +10,8 @@ const REMEMBERED = 2 * LIMITS.page;
 
 /**
  * `alerts` and `assignments` are ids already told of. The rest is how the last catch-up left things,
- * if `hasCaughtUp`: the newest alert, and each of the member's tickets' `updatedAt`.
+ * if `hasCaughtUp`: its time by the server's clock, the newest alert, and each of the member's
+ * tickets' `updatedAt`.
  */
 export async function readSeen(owner) {
   const record = parseRecord(await AsyncStorage.getItem(KEY));

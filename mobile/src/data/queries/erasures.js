@@ -2,13 +2,12 @@
 // and nothing says which, so all that was read before an erasure is dropped or read again.
 import { create } from 'zustand';
 import { queryClient, settled } from '@/data/queries/client';
+import { withholdUntilRead } from '@/data/queries/offline';
 import { hint, onHint } from '@/data/realtime/hints';
-import { clearCache, readCached, saveCached } from '@/data/storage/cache';
-import { useSession } from '@/stores/session';
+import { clearCache, readCacheStamp, stampCache } from '@/data/storage/cache';
+import { erasuresOf, useSession } from '@/stores/session';
 import { throttle } from '@/utils/throttle';
 
-/** The cache's entry for the organisation's count of erasures, as of when it was last cleaned. */
-const CLEAN_AS_OF = 'erasures';
 const REST_MS = 1_000;
 
 /** Covered screens don't observe their queries, so they render again when this count changes. */
@@ -29,48 +28,60 @@ const isInUse = (query) =>
 
 const hasRead = ({ state }) => state.data !== undefined;
 
-const dropUnused = () => queryClient.removeQueries({ predicate: (query) => !isInUse(query) });
-
-/** Resolves to whether everything could be read again. */
-async function clean() {
+/** Drops those of the queries that no screen has, and gives the others that hold data. */
+function dropUnused(queries) {
   const cache = queryClient.getQueryCache();
-  // A reply that is on its way may be from before the erasure.
-  await settled([]);
-  dropUnused();
-  await clearCache();
-  hint('erased');
-
-  // Emptying these instead would cost the reader their place, and a form what was typed in it.
-  const reads = await Promise.allSettled(cache.findAll({ predicate: hasRead }).map(readAgain));
-  for (const query of cache.findAll({ predicate: ({ state }) => state.error?.isRefusal })) {
-    query.setState({ data: undefined });
-  }
-  useCleanings.setState((count) => count + 1);
-  return reads.every(({ reason }) => !reason || reason.isRefusal);
+  for (const query of queries) if (!isInUse(query)) cache.remove(query);
+  return cache.findAll({ predicate: (query) => queries.includes(query) && hasRead(query) });
 }
 
-async function readAgain(query) {
-  await settled(query.queryKey);
-  await query.fetch();
+/**
+ * Gives those that must be tried again. Emptying the queries instead would cost the reader their
+ * place, and a form what was typed in it.
+ */
+async function readAgain(queries) {
+  const reads = await Promise.allSettled(
+    queries.map((query) => settled(query.queryKey).then(() => query.fetch())),
+  );
+  const failed = queries.filter((query, index) => reads[index].reason);
+  const refused = queries.filter((query, index) => reads[index].reason?.isRefusal);
+  // An emptied record starts again from its row, so it is gone only once every list has been read.
+  for (const query of refused) query.setState({ data: undefined });
+  return failed.length > refused.length ? failed : [];
 }
 
 export function forgetErased() {
-  let cleanAsOf = readCached(CLEAN_AS_OF)?.data ?? 0;
+  let wipedAsOf = readCacheStamp();
+  /** Queries that have yet to be read since the last wipe. */
+  let outdated = [];
   let stopped = false;
 
-  // An account that an earlier release stored has no count.
-  const erasures = () => useSession.getState().organisation.erasures ?? 0;
-  const isDue = () => !stopped && erasures() !== cleanAsOf;
+  const erasures = () => erasuresOf(useSession.getState());
+  const isWipeDue = () => erasures() !== wipedAsOf;
+
+  async function wipe() {
+    wipedAsOf = erasures();
+    // A reply that is on its way may be from before the erasure.
+    await settled([]);
+    if (stopped) return;
+    outdated = dropUnused(queryClient.getQueryCache().getAll());
+    outdated.forEach(withholdUntilRead);
+    await clearCache();
+    stampCache(wipedAsOf);
+    hint('erased');
+  }
 
   const cleanSoon = throttle(async () => {
-    const count = erasures();
-    if (!isDue() || !(await clean()) || stopped) return;
-    cleanAsOf = count;
-    saveCached(CLEAN_AS_OF, count, { pinned: true });
+    if (isWipeDue()) await wipe();
+    if (stopped) return;
+    outdated = await readAgain(dropUnused(outdated));
+    useCleanings.setState((count) => count + 1);
   }, REST_MS);
-  const check = () => isDue() && cleanSoon();
 
-  const stops = [useSession.subscribe(check), onHint('resync', check)];
+  const stops = [
+    useSession.subscribe(() => isWipeDue() && cleanSoon()),
+    onHint('resync', () => (isWipeDue() || outdated.length > 0) && cleanSoon()),
+  ];
   return () => {
     stopped = true;
     stops.forEach((stop) => stop());

@@ -1,7 +1,7 @@
 // Joins queries to the device's cache: marked ones start from it and are saved to it.
 import { hashKey } from '@tanstack/react-query';
 import { queryClient } from '@/data/queries/client';
-import { asPages, firstPageOf } from '@/data/queries/pages';
+import { asPages, firstPageOf, isRefetch, MORE } from '@/data/queries/pages';
 import { CACHE_LIMITS, forgetCached, readCached, saveCached } from '@/data/storage/cache';
 
 /** Query options. `pinned` is for what the app opens on, which outlasts everything else. */
@@ -17,7 +17,7 @@ function withinEntryLimit(page) {
   const fits = JSON.stringify(data).length < CACHE_LIMITS.entryCharacters - 100;
   if (fits || page.items.length === 0) return data;
   const items = page.items.slice(0, Math.floor(page.items.length / 2));
-  return withinEntryLimit({ ...page, items, nextCursor: null });
+  return withinEntryLimit({ ...page, items, nextCursor: MORE });
 }
 
 function save({ queryHash, meta, state }) {
@@ -27,9 +27,19 @@ function save({ queryHash, meta, state }) {
   if (page) saveCached(queryHash, withinEntryLimit(page), options);
 }
 
+const withheld = new WeakSet();
+
+/** Keeps the query's data off the device, however it is edited, until it has been read afresh. */
+export const withholdUntilRead = (query) => withheld.add(query);
+
+function onData(query, { manual }) {
+  if (!manual && isRefetch(query)) withheld.delete(query);
+  if (!withheld.has(query)) save(query);
+}
+
 export const saveQueriesOffline = () =>
   queryClient.getQueryCache().subscribe(({ type, action, query }) => {
     if (type !== 'updated' || !query.meta?.keptOffline) return;
-    if (action.type === 'success') save(query);
+    if (action.type === 'success') onData(query, action);
     else if (action.type === 'error' && action.error.isRefusal) forgetCached(query.queryHash);
   });

@@ -4,6 +4,9 @@ import { queryClient, settled } from '@/data/queries/client';
 // Cursors only lead forwards, so each page's position also holds the position of the one above.
 export const FIRST_PAGE = { cursor: null, above: null };
 
+/** Says that a list goes on, where the cursor that leads there is not at hand. */
+export const MORE = 'more';
+
 export const asPages = (page) => ({ pages: [page], pageParams: [FIRST_PAGE] });
 
 export const firstPageOf = (data) =>
@@ -20,7 +23,7 @@ export const pagedQuery = ({ queryKey, fetchPage }) => ({
     page.nextCursor && { cursor: page.nextCursor, above: position },
 });
 
-const isRefetch = ({ state }) => !state.fetchMeta?.fetchMore;
+export const isRefetch = ({ state }) => !state.fetchMeta?.fetchMore;
 
 /** A page asked for during a refetch is never fetched, and one refetch can be waiting on another. */
 export async function afterRefetches(queryKey) {

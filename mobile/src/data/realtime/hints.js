@@ -25,6 +25,9 @@ export function hint(name, record) {
   timer ??= setTimeout(deliver, BATCH_MS);
 }
 
+/** Goes with a 'resync' that is only for failed reads: no event of the socket was missed. */
+export const RETRY = 'retry';
+
 export function dropHints() {
   clearTimeout(timer);
   timer = null;

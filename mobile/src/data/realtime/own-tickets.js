@@ -9,7 +9,7 @@ import {
   ticketBelongsIn,
   timelineQuery,
 } from '@/data/queries/tickets';
-import { onHint } from '@/data/realtime/hints';
+import { onHint, RETRY } from '@/data/realtime/hints';
 import { CACHE_LIMITS } from '@/data/storage/cache';
 import { useSession } from '@/stores/session';
 import { throttle } from '@/utils/throttle';
@@ -44,18 +44,22 @@ function keepSegment(segment, onChange) {
 export function keepOwnTicketsOffline() {
   /** Ids of the tickets whose timelines have not changed since they were stored. */
   const upToDate = new Set();
+  /** A timeline that failed goes last, so that it holds up no other. */
+  const failedAt = new Map();
+  const byFailure = (a, b) => (failedAt.get(a.id) ?? 0) - (failedAt.get(b.id) ?? 0);
   let stopped = false;
 
   const storeTimelines = throttle(async () => {
     const mine = rowsOf(queryClient.getQueryData(storedTicketsQuery('mine').queryKey));
-    for (const { id } of mine.slice(0, STORED_TIMELINES)) {
+    for (const { id } of mine.slice(0, STORED_TIMELINES).sort(byFailure)) {
       if (stopped || upToDate.has(id)) continue;
       upToDate.add(id);
       try {
         await queryClient.fetchInfiniteQuery(timelineQuery(id));
       } catch (error) {
         upToDate.delete(id);
-        // The resync that follows any other failure starts this over.
+        failedAt.set(id, Date.now());
+        // The resync that follows any other failure takes this up again.
         if (!error.isRefusal) return;
       }
     }
@@ -67,8 +71,13 @@ export function keepOwnTicketsOffline() {
       const own = events.filter(({ ticketId }) => upToDate.delete(ticketId));
       if (own.length > 0) storeTimelines();
     }),
-    // Each of these also refetches the tickets, and their timelines follow.
-    ...['resync', 'erased'].map((name) => onHint(name, () => upToDate.clear())),
+    // This also refetches the tickets, and their timelines follow. A ticket's row does not show
+    // whether a comment was missed, so after a break all are read.
+    onHint('resync', (causes) => causes.every((cause) => cause === RETRY) || upToDate.clear()),
+    onHint('erased', () => {
+      upToDate.clear();
+      storeTimelines();
+    }),
   ];
   return () => {
     stopped = true;

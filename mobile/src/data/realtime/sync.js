@@ -23,10 +23,13 @@ const CLOCK_SLACK_MS = 60_000;
 // NetInfo would otherwise call a third party to decide whether the phone is online.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
-/** Asking who we are also tells whether the server is there and still takes the token. */
-const checkSession = throttle(async () => {
+/** If this fails, the resync that follows asks again. */
+export async function refreshAccount() {
   if (currentOwner()) await accountApi.get().then(updateAccount, () => {});
-}, 0);
+}
+
+/** Asking who we are also tells whether the server is there and still takes the token. */
+const checkSession = throttle(refreshAccount, 0);
 
 function checkDay() {
   const timeZone = zoneOf(useSession.getState().organisation);

@@ -96,3 +96,12 @@ export async function clearCache() {
   for (const key of await keysUnder(ROOT)) changedKeys.add(key);
   await flushCache();
 }
+
+export const isCacheEmpty = () => entries.size === 0;
+
+const STAMP = 'erasures';
+
+/** Records that nothing here is from before the organisation's count of erasures reached this. */
+export const stampCache = (erasures) => saveCached(STAMP, erasures, { pinned: true });
+
+export const readCacheStamp = () => readCached(STAMP)?.data ?? 0;

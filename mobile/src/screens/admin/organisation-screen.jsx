@@ -12,7 +12,8 @@ import {
   SubmitButton,
   useSchemaForm,
 } from '@/components/ui';
-import { refreshAccount, useUpdateOrganisation } from '@/hooks/use-account';
+import { refreshAccount } from '@/data/realtime/sync';
+import { useUpdateOrganisation } from '@/hooks/use-account';
 import { useJob } from '@/hooks/use-job';
 import { useOrganisation } from '@/stores/session';
 
