@@ -9,10 +9,13 @@ export const withKeywords = (query, columns, q) =>
     return narrowed.where((eb) => eb.or(columns.map(has)));
   }, query);
 
+/** A text column in a form for which no index is used. */
+export const unindexed = (column) => sql`${sql.ref(column)} || ''`;
+
 /** Narrows by each of `values` that is set. */
-export const withEqual = (query, values) =>
+export const withEqual = (query, values, refer = sql.ref) =>
   Object.entries(values).reduce(
     (narrowed, [column, value]) =>
-      value === undefined ? narrowed : narrowed.where(column, '=', value),
+      value === undefined ? narrowed : narrowed.where(refer(column), '=', value),
     query,
   );

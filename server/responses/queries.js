@@ -5,7 +5,7 @@ import { originOf } from '../db/rows.js';
 import { notFound } from '../problems.js';
 import { isoTime } from '../time.js';
 import { findResponses } from './search.js';
-import { countThatFit, selectSizes } from './sizes.js';
+import { answersIfShort, countThatFit } from './sizes.js';
 import { feedPosition, spanOf } from './spans.js';
 
 export function toResponse(row) {
@@ -32,10 +32,11 @@ export function toResponse(row) {
 const ticketOf = (db) =>
   db.select('response_tickets').select('ticketId').whereRef('responseId', '=', 'responses.id');
 
-const selectResponses = (db) =>
+const selectResponses = (db, answers = 'answers') =>
   db
     .select('responses')
-    .select(['id', 'orgId', 'seq', 'surveyId', 'siteId', 'score', 'comment', 'answers'])
+    .select(['id', 'orgId', 'seq', 'surveyId', 'siteId', 'score', 'comment'])
+    .select(answers)
     .select(['questions', 'answeredAt', 'lateByMs', ticketOf(db).as('ticketId')])
     .select(originOf(db, 'responses'));
 
@@ -55,12 +56,19 @@ export async function listResponses(db, organisation, filter) {
   const found = await findResponses(
     db,
     organisation,
-    selectSizes(db),
+    selectResponses(db, answersIfShort),
     filter,
     span,
     filter.limit + 1,
   );
   const limit = Math.min(filter.limit, countThatFit(found));
-  const { items: seqs, nextCursor } = toPage(found, limit, feedPosition, ({ seq }) => seq);
-  return { items: (await rowsAt(selectResponses(db), 'seq', seqs)).map(toResponse), nextCursor };
+  const { items: rows, nextCursor } = toPage(found, limit, feedPosition, (row) => row);
+  const whole = rows.some(({ answers }) => answers === null)
+    ? await rowsAt(
+        selectResponses(db),
+        'seq',
+        rows.map(({ seq }) => seq),
+      )
+    : rows;
+  return { items: whole.map(toResponse), nextCursor };
 }

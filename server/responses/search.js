@@ -3,8 +3,8 @@
 import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import { keywordsOf } from '../../domain/keywords.js';
 import { rowsAt } from '../db/candidates.js';
-import { withEqual, withKeywords } from '../db/filters.js';
-import { countRows } from '../db/rows.js';
+import { unindexed, withEqual, withKeywords } from '../db/filters.js';
+import { countRows, rowsWhereIn } from '../db/rows.js';
 import {
   compareInFeed,
   feedPosition,
@@ -32,14 +32,17 @@ export function describeSearch(responses, filter) {
   const flags = allowed.filter((flag) => flag === 1 || !hasText || inAnswers);
   const onlyFlag = flags.length > 1 ? undefined : allowed.at(-1);
   const scores = ALL_SCORES.filter((score) => score >= minScore && score <= maxScore);
-  const query = withKeywords(
-    withEqual(responses, { surveyId, siteId, hasComment: onlyFlag })
+  const anywhere = withKeywords(
+    withEqual(responses, { hasComment: onlyFlag })
       .where('score', '>=', minScore)
       .where('score', '<=', maxScore),
     inAnswers ? ['searchText', 'answersText'] : ['searchText'],
     q,
   );
-  return { query, scores, flags, ...(hasText ? WITH_TEXT : WITHOUT_TEXT) };
+  const query = withEqual(anywhere, { surveyId, siteId });
+  // Given a few seqs, the planner might otherwise walk the whole index of a busy site.
+  const lookUp = withEqual(anywhere, { surveyId, siteId }, unindexed);
+  return { query, lookUp, scores, flags, ...(hasText ? WITH_TEXT : WITHOUT_TEXT) };
 }
 
 async function* partsOf(db, span, step) {
@@ -75,7 +78,11 @@ async function likelySeqs(db, organisation, needs, span, size) {
   const indexed = await db.keysWith('response_terms', [...needs, ...inTime], max);
   if (!indexed) return null;
   const seqs = [...new Set([...indexed, ...unindexedSeqs(organisation)])];
-  const times = await rowsAt(db.select('responses').select(['answeredAt', 'seq']), 'seq', seqs);
+  const times = await rowsWhereIn(
+    db.select('responses').select(['answeredAt', 'seq']),
+    'seq',
+    seqs,
+  );
   return times
     .map(feedPosition)
     .filter((at) => compareInFeed(at, span.from) >= 0 && compareInFeed(at, span.before) < 0)
@@ -86,7 +93,7 @@ async function likelySeqs(db, organisation, needs, span, size) {
 /** The newest `wanted` rows of `responses` in the span that pass the filter. */
 export async function findResponses(db, organisation, responses, filter, span, wanted) {
   const search = describeSearch(responses, filter);
-  const { query, scores, flags, first, fewAtSite } = search;
+  const { query, lookUp, scores, flags, first, fewAtSite } = search;
   if (scores.length === 0 || flags.length === 0) return [];
   let { part, rest } = await splitSpan(db, span, first);
   const rows = await newest(query, part, wanted);
@@ -111,7 +118,7 @@ export async function findResponses(db, organisation, responses, filter, span, w
     const needs = filterNeeds(db.orgId, { ...filter, scores, flags });
     const seqs = await likelySeqs(db, organisation, needs, part, size);
     rows.push(
-      ...(await (seqs ? rowsAt(query, 'seq', seqs, missing) : scan(db, search, part, missing))),
+      ...(await (seqs ? rowsAt(lookUp, 'seq', seqs, missing) : scan(db, search, part, missing))),
     );
   }
   return rows;

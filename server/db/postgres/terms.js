@@ -1,5 +1,6 @@
 // The search index on PostgreSQL: arrays of terms under GIN, which needs no extension or locale.
 import { sql } from 'kysely';
+import { unindexed } from '../filters.js';
 import { overwriting } from '../rows.js';
 
 // New entries wait in a list that every search reads whole. Whichever write fills the list has to
@@ -34,11 +35,8 @@ export function postgresTerms({ kysely, insertRows, log }) {
     find: (handle, table, orgId, needs) =>
       needs.reduce(
         (query, terms) => query.where('terms', '&&', sql.val(terms)),
-        // As an expression, so that the planner cannot walk the primary key in place of the terms.
-        handle
-          .selectFrom(table)
-          .select('key')
-          .where(sql`"orgId" || ''`, '=', orgId),
+        // The planner must not walk the primary key in place of the terms.
+        handle.selectFrom(table).select('key').where(unindexed('orgId'), '=', orgId),
       ),
   };
 }
