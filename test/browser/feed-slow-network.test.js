@@ -152,9 +152,11 @@ test('scrolling up by hand keeps the place, and goes on into the new rows', asyn
 
 test('“Updating…” moves no row', async (t) => {
   const { page, say } = await openSlowFeed(t, 10);
+  let isHeld = false;
+  await page.route(/\/responses$/, () => (isHeld = true));
+  // A read that was already on its way may bring the first of these.
+  await eventually(async () => isHeld || say('Awaited').then(() => false), { interval: 500 });
   const place = await heightOf(page, 'Old 10');
-  await page.route(/\/responses$/, () => {});
-  await say('Awaited');
   await see(page, 'Updating…');
   assert.equal(await heightOf(page, 'Old 10'), place);
   await screenshot(page, 'feed-updating');
