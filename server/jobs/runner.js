@@ -3,7 +3,7 @@ import { pause } from '../time.js';
 import { failJob, JOB_STARTED, stepJob } from './jobs.js';
 
 // A step holds its organisation's lock, and on SQLite the whole process.
-const [SHORT_STEP_MS, LONG_STEP_MS] = [15, 250];
+const [SHORT_STEP_MS, LONG_STEP_MS] = [21, 250];
 // Long enough for the requests that waited to be answered.
 const REST_MS = 2;
 const [FEWEST_ROWS, MOST_ROWS] = [100, 4000];
