@@ -23,13 +23,14 @@ function rememberedSpanOf({ from, to }, timeZone) {
 
 /** The feed's filter, for one response. The server's SQL is tested against this. */
 export function matchesResponseFilter(response, filter, timeZone) {
-  const { surveyId, siteId, minScore, maxScore, hasComment, q, inAnswers } = filter;
+  const { surveyId, siteId, regionId, minScore, maxScore, hasComment, q, inAnswers } = filter;
   const { start = -Infinity, end = Infinity } = rememberedSpanOf(filter, timeZone);
   const answeredAt = Date.parse(response.answeredAt);
   const searched = [response.comment, ...(inAnswers ? Object.values(response.answers) : [])];
   return (
     (!surveyId || response.surveyId === surveyId) &&
     (!siteId || response.siteId === siteId) &&
+    (!regionId || response.regionId === regionId) &&
     (!isSet(minScore) || response.score >= minScore) &&
     (!isSet(maxScore) || response.score <= maxScore) &&
     answeredAt >= start &&

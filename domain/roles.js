@@ -8,18 +8,17 @@ const ROLES_WHO_MAY = {
   work: ROLES,
   // KPIs, responses, and the lists of surveys and members.
   monitor: ['admin', 'manager'],
-  // See every ticket and alert; create, edit, assign and close tickets.
+  // See every ticket and alert in their scope; create, edit, assign and close tickets.
   manageTickets: ['admin', 'manager'],
   // Intake keys, rules, integrations, invites, and the organisation's members, sites and surveys.
   administer: ['admin'],
 };
 
-export const ABILITIES = Object.keys(ROLES_WHO_MAY);
-
 export const may = (member, ability) => ROLES_WHO_MAY[ability].includes(member.role);
-
-export const maySeeTicket = (member, ticket) =>
-  may(member, 'manageTickets') || ticket.assigneeId === member.userId;
 
 export const mayChangeTicket = (member, field, value) =>
   may(member, 'manageTickets') || (field === 'status' && value !== 'closed');
+
+/** Staff see the tickets that are offered to them, but must take one before they work on it. */
+export const mayWorkOn = (member, ticket) =>
+  may(member, 'manageTickets') || ticket.assigneeId === member.userId;

@@ -24,6 +24,10 @@ export const nextStatuses = (status) => Object.keys(MOVES[status]);
 /** The statuses passed through, ending in `to`; null if the move is not allowed. */
 export const statusSteps = (from, to) => (from === to ? [] : (MOVES[from][to] ?? null));
 
+/** The same, where closing may first resolve, as a change to many tickets does. */
+export const statusPath = (from, to) =>
+  statusSteps(from, to) ?? (to === 'closed' ? [...MOVES[from].resolved, to] : null);
+
 export const isDone = (status) => status === 'resolved' || status === 'closed';
 
 const PRIORITY_SPAN = 2 ** 32;
@@ -41,15 +45,37 @@ export function listPosition({ priority, status, number }) {
 
 export const searchableTitle = ({ number, title }) => `#${number} ${title}`;
 
+/** Stands for no assignee in a filter. */
+export const NOBODY = 'none';
+
+/** A search for `#13` is for that ticket alone, whatever the segment. */
+export const numberSought = (q = '') =>
+  Number(/^#(\d{1,15})$/.exec(q.normalize('NFKC').trim())?.[1]) || null;
+
 export function matchesTicketFilter(ticket, filter, viewer) {
-  const { segment = 'open', siteId, priority, assigneeId, responseId, q } = filter;
-  return (
+  const {
+    segment = 'open',
+    siteId,
+    regionId,
+    priority,
+    assigneeId,
+    overdue,
+    responseId,
+    q,
+  } = filter;
+  const inSegment =
     isDone(ticket.status) === (segment === 'resolved') &&
-    (segment !== 'mine' || ticket.assigneeId === viewer.userId) &&
+    (segment !== 'mine' || ticket.assigneeId === viewer.userId);
+  const number = numberSought(q);
+  return (
+    (number
+      ? ticket.number === number
+      : inSegment && containsKeywords(searchableTitle(ticket), q)) &&
     (!siteId || ticket.siteId === siteId) &&
+    (!regionId || ticket.regionId === regionId) &&
     (!priority || ticket.priority === priority) &&
-    (!assigneeId || ticket.assigneeId === assigneeId) &&
-    (!responseId || ticket.responseId === responseId) &&
-    containsKeywords(searchableTitle(ticket), q)
+    (!assigneeId || (ticket.assigneeId ?? NOBODY) === assigneeId) &&
+    (overdue ?? ticket.overdue) === ticket.overdue &&
+    (!responseId || ticket.responseId === responseId)
   );
 }

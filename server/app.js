@@ -20,7 +20,7 @@ import { kpiRoutes } from './kpis/routes.js';
 import { notFound } from './problems.js';
 import { responseRoutes } from './responses/routes.js';
 import { ruleRoutes } from './rules/routes.js';
-import { siteRoutes } from './sites/routes.js';
+import { regionRoutes, siteRoutes } from './sites/routes.js';
 import { surveyRoutes } from './surveys/routes.js';
 import { ticketRoutes } from './tickets/routes.js';
 import { version } from './version.js';
@@ -69,6 +69,7 @@ export async function buildApp(services, webRoot) {
     addRoutes(api, services, [
       ...healthRoutes(services),
       ...accountRoutes(services),
+      ...regionRoutes,
       ...siteRoutes,
       ...surveyRoutes,
       ...responseRoutes,

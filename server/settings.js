@@ -30,6 +30,7 @@ const environment = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
     .optional(),
+  PUBLIC_URL: webAddress.optional(),
   MATTERMOST_URL: webAddress.optional(),
   MATTERMOST_TOKEN: token.optional(),
   MATRIX_URL: webAddress.optional(),
@@ -65,6 +66,7 @@ export function readSettings(env) {
     host: values.HOST,
     dataDir: resolve(values.DATA_DIR),
     databaseUrl: values.DATABASE_URL,
+    publicUrl: values.PUBLIC_URL,
     allowSignup: values.ALLOW_SIGNUP === 'true',
     trustProxy: values.TRUST_PROXY,
     rateLimits: values.RATE_LIMITS === 'on',

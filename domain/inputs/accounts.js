@@ -13,6 +13,7 @@ import {
   text,
 } from './fields.js';
 import { nameQuery } from './queries.js';
+import { scope } from './sites.js';
 
 const name = named('Name', LIMITS.personName);
 const organisationName = named('Organisation name', LIMITS.organisationName);
@@ -95,5 +96,12 @@ export const organisationChanges = record({
 const role = choice('Role', ROLES);
 
 export const roleInput = record({ role });
+
+export const accessChanges = record({ role, scope })
+  .partial()
+  .refine((changes) => Object.keys(changes).length > 0, {
+    path: ['role'],
+    error: 'Role is required',
+  });
 
 export const memberQuery = nameQuery.extend({ role: optional(role) });

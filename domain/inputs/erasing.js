@@ -1,14 +1,15 @@
 // Erasing cannot be undone, so a misspelt or blank field is refused: ignored, it would erase more.
 import * as z from 'zod';
-import { keywordsOf } from '../keywords.js';
-import { LIMITS } from '../limits.js';
-import { dayOrInstant, flag, id, requestId, string, text, wholeNumber } from './fields.js';
-
-const exactly = (label, shape) =>
-  z.strictObject(shape, {
-    error: ({ keys }) =>
-      keys ? `${label} has no field named ${keys.join(', ')}` : `${label} must be a JSON object`,
-  });
+import {
+  dayOrInstant,
+  exactly,
+  flag,
+  id,
+  keywords,
+  requestId,
+  string,
+  wholeNumber,
+} from './fields.js';
 
 const score = (label) =>
   z.number({ error: `${label} must be a number` }).pipe(wholeNumber(label, 0, 10));
@@ -16,15 +17,13 @@ const score = (label) =>
 const filter = exactly('filter', {
   surveyId: id('surveyId'),
   siteId: id('siteId'),
+  regionId: id('regionId'),
   minScore: score('minScore'),
   maxScore: score('maxScore'),
   from: dayOrInstant('from'),
   to: dayOrInstant('to'),
   hasComment: flag('hasComment'),
-  q: text('q', LIMITS.keywords).refine(
-    (q) => keywordsOf(q).length > 0,
-    'q has no word to look for',
-  ),
+  q: keywords,
   inAnswers: flag('inAnswers'),
 })
   .partial()

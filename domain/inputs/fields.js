@@ -2,6 +2,7 @@
 // and the server's routes alike. Every message is a sentence that a form can show.
 import * as z from 'zod';
 import { isDay, parseInstant } from '../calendar.js';
+import { keywordsOf } from '../keywords.js';
 import { LIMITS } from '../limits.js';
 import { isBlank, lengthOf, plural, storable } from '../text.js';
 
@@ -11,6 +12,13 @@ const missingOr = (label, expected) => (issue) =>
     : `${label} must be ${expected}`;
 
 export const record = (shape) => z.object(shape, { error: 'Send the fields as a JSON object' });
+
+/** A record in which a misspelt field is refused, because ignoring it would do harm. */
+export const exactly = (label, shape) =>
+  z.strictObject(shape, {
+    error: ({ keys }) =>
+      keys ? `${label} has no field named ${keys.join(', ')}` : `${label} must be a JSON object`,
+  });
 
 export const string = (label) => z.string({ error: missingOr(label, 'text') });
 
@@ -36,6 +44,12 @@ export const name = (label, max) =>
   );
 
 export const id = (label) => text(label, LIMITS.id);
+
+/** A job's search. One with no word in it would match everything. */
+export const keywords = text('q', LIMITS.keywords).refine(
+  (q) => keywordsOf(q).length > 0,
+  'q has no word to look for',
+);
 
 export const choice = (label, values) =>
   z.enum(values, { error: missingOr(label, `one of ${values.join(', ')}`) });

@@ -1,5 +1,4 @@
-import { DEFAULT_PERIOD, PERIODS } from '../calendar.js';
-import { KINDS } from '../kpi.js';
+import { RULE_TYPES } from '../alert-rules.js';
 import { LIMITS } from '../limits.js';
 import { PRIORITIES, SEGMENTS } from '../tickets.js';
 import {
@@ -14,17 +13,15 @@ import {
   wholeNumber,
 } from './fields.js';
 
-const withDefault = (schema, value) => blankAs(undefined, schema.prefault(value)).prefault(value);
-const yesOrNo = (label) => choice(label, ['true', 'false']).transform((word) => word === 'true');
+export const withDefault = (schema, value) =>
+  blankAs(undefined, schema.prefault(value)).prefault(value);
+export const yesOrNo = (label) =>
+  choice(label, ['true', 'false']).transform((word) => word === 'true');
 
 const q = optional(optionalText('Search', LIMITS.keywords));
-const surveyId = optional(id('surveyId'));
-const siteId = optional(id('siteId'));
-const kind = choice('kind', KINDS);
-const period = withDefault(
-  choice('period', PERIODS.map(String)).transform(Number),
-  String(DEFAULT_PERIOD),
-);
+export const surveyId = optional(id('surveyId'));
+export const siteId = optional(id('siteId'));
+export const regionId = optional(id('regionId'));
 
 export const pageQuery = record({
   cursor: optional(string('cursor')),
@@ -37,11 +34,12 @@ export const archivableQuery = nameQuery.extend({
   archived: withDefault(choice('archived', ['true', 'false', 'any']), 'false'),
 });
 
-export const siteQuery = archivableQuery.extend({ surveyId });
+export const siteQuery = archivableQuery.extend({ surveyId, regionId });
 
 export const responseQuery = pageQuery.extend({
   surveyId,
   siteId,
+  regionId,
   minScore: optional(wholeNumber('Lowest score', 0, 10)),
   maxScore: optional(wholeNumber('Highest score', 0, 10)),
   from: optional(dayOrInstant('From')),
@@ -54,17 +52,17 @@ export const responseQuery = pageQuery.extend({
 export const ticketQuery = pageQuery.extend({
   segment: withDefault(choice('segment', SEGMENTS), 'open'),
   siteId,
+  regionId,
+  overdue: optional(yesOrNo('overdue')),
   priority: optional(choice('priority', PRIORITIES)),
   assigneeId: optional(id('assigneeId')),
   responseId: optional(id('responseId')),
   q,
 });
 
-export const kpiQuery = record({ period, surveyId, siteId });
-
-export const trendQuery = kpiQuery.extend({
-  kind,
-  interval: withDefault(choice('interval', ['day', 'week']), 'day'),
+export const alertQuery = pageQuery.extend({
+  unread: optional(yesOrNo('unread')),
+  type: optional(choice('type', RULE_TYPES)),
+  siteId,
+  regionId,
 });
-
-export const siteKpiQuery = pageQuery.extend({ kind, period, surveyId });

@@ -1,8 +1,12 @@
+import * as z from 'zod';
 import { LIMITS } from '../limits.js';
-import { PRIORITIES, STATUSES } from '../tickets.js';
+import { PRIORITIES, SEGMENTS, STATUSES } from '../tickets.js';
 import {
   choice,
+  exactly,
+  flag,
   id,
+  keywords,
   nullable,
   optionalText,
   record,
@@ -30,3 +34,41 @@ export const ticketChanges = editable
   .partial();
 
 export const commentInput = record({ text: text('Comment', LIMITS.ticketComment), requestId });
+
+const bulkFilter = exactly('filter', {
+  siteId: id('siteId'),
+  regionId: id('regionId'),
+  priority: choice('priority', PRIORITIES),
+  assigneeId: id('assigneeId'),
+  responseId: id('responseId'),
+  overdue: flag('overdue'),
+  q: keywords,
+})
+  .partial()
+  .extend({ segment: choice('segment', SEGMENTS).default('open') });
+
+const bulkChange = exactly('change', {
+  status: choice('Status', STATUSES),
+  priority: choice('Priority', PRIORITIES),
+  assigneeId: id('Assignee').nullable(),
+})
+  .partial()
+  .refine(
+    (change) => Object.keys(change).length > 0,
+    'change must set status, priority or assigneeId',
+  );
+
+export const bulkInput = exactly('The body', {
+  ids: z
+    .array(id('ids'), { error: 'ids must be a list of ids' })
+    .min(1, 'ids must name a ticket')
+    .max(LIMITS.bulkIds, `ids can name at most ${LIMITS.bulkIds} tickets. Use a filter for more`)
+    .optional(),
+  filter: bulkFilter.optional(),
+  change: bulkChange,
+  dryRun: flag('dryRun').optional(),
+  requestId,
+}).refine(({ ids, filter }) => !ids !== !filter, {
+  path: ['ids'],
+  error: 'Send either ids or filter',
+});

@@ -12,8 +12,8 @@ export async function getMemberRow(db, userId) {
   return row;
 }
 
-export async function addMember(tx, { id, name, email, passwordHash, role }) {
-  const row = { id, ...nameColumns(name, email), email, passwordHash, role };
+export async function addMember(tx, { id, name, email, passwordHash, role, scope = null }) {
+  const row = { id, ...nameColumns(name, email), email, passwordHash, role, scope };
   Object.assign(row, { orgId: tx.orgId, pushEnabled: 1, joinedAt: tx.now });
   await tx.insert('member_ids', [{ id }]);
   const added = await tx.insert('members', [row], (clash) => clash.column('email').doNothing());

@@ -1,6 +1,8 @@
 import { announceAccessChange, announceChange } from '../announcements.js';
 import { pageByName } from '../db/names.js';
 import { Problem } from '../problems.js';
+import { storedScope } from '../sites/scopes.js';
+import { freeSitesOf } from '../sites/sites.js';
 import { unassignOpenTickets } from '../tickets/unassign.js';
 import { withdrawCodesIssuedBy } from './codes.js';
 import { getMemberRow } from './member-rows.js';
@@ -26,15 +28,18 @@ async function stepDownAsAdmin(tx, userId) {
   await withdrawCodesIssuedBy(tx, userId);
 }
 
-export async function changeRole(tx, userId, role) {
+export async function changeAccess(tx, userId, changes) {
   const row = await getMemberRow(tx, userId);
-  if (row.role !== role) {
+  const { role = row.role } = changes;
+  const keepsScope = changes.scope === undefined && role !== 'admin';
+  const scope = keepsScope ? row.scope : await storedScope(tx, role, changes.scope);
+  if (row.role !== role || row.scope !== scope) {
     if (row.role === 'admin') await stepDownAsAdmin(tx, userId);
-    await tx.update('members').set({ role }).where('id', '=', userId).execute();
+    await tx.update('members').set({ role, scope }).where('id', '=', userId).execute();
     announceAccessChange(tx, userId);
     announceChange(tx, 'members');
   }
-  return toMember({ ...row, role });
+  return toMember({ ...row, role, scope });
 }
 
 /** Sessions, reset codes and read marks go with the row. Events keep only the id. */
@@ -44,5 +49,6 @@ export async function removeMember(tx, userId, actor) {
   await tx.remove('members').where('id', '=', userId).execute();
   announceAccessChange(tx, userId);
   announceChange(tx, 'members');
-  await unassignOpenTickets(tx, userId, actor);
+  await freeSitesOf(tx, { assigneeId: userId });
+  await unassignOpenTickets(tx.unscoped, userId, actor);
 }

@@ -5,7 +5,7 @@ import { rowById } from '../db/rows.js';
 import { invalid, notSignedIn, Problem } from '../problems.js';
 import { emailTaken, getMemberRow } from './member-rows.js';
 import { hashPassword, passwordMatches } from './passwords.js';
-import { toMember } from './records.js';
+import { viewerOf } from './records.js';
 import { isRepeat, rememberRequest, requireSameContent } from './repeats.js';
 import { replacePassword } from './sessions.js';
 
@@ -41,7 +41,7 @@ async function storeProfile(tx, { member, session, body }, passwordHash) {
     announceAccessChange(tx, userId);
     if (body.name || body.email) announceChange(tx, 'members');
   }
-  return toMember(await getMemberRow(tx, userId));
+  return viewerOf(tx, await getMemberRow(tx, userId));
 }
 
 // Emails are unique across organisations, so no lock covers them and the database's index decides.
@@ -60,7 +60,7 @@ export function updateProfile(services, call) {
   return attemptAsCaller(services, call, async (row) => {
     if (body.password && (await isRepeat(db, row, body))) {
       await requireSameContent(row, body);
-      return toMember(row);
+      return viewerOf(db, row);
     }
     await requireMatch(row, body, 'currentPassword');
     return saveProfile(services, call, body.password && (await hashPassword(body.password)));

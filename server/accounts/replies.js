@@ -3,6 +3,7 @@ import { ROLES } from '../../domain/roles.js';
 import { count, flag, text, time } from '../http/replies.js';
 
 const role = z.enum(ROLES);
+const scope = z.strictObject({ regionIds: z.array(text), siteIds: z.array(text) }).nullable();
 
 export const member = z.strictObject({
   userId: text,
@@ -10,6 +11,8 @@ export const member = z.strictObject({
   name: text,
   email: text,
   role,
+  scope,
+  siteIds: z.array(text).optional().describe("The sites that the caller's own scope covers now"),
   pushEnabled: flag,
   joinedAt: time,
 });
@@ -25,6 +28,7 @@ export const organisation = z.strictObject({
   createdAt: time,
 });
 export const session = z.strictObject({ token: text, member, organisation });
+export const address = z.strictObject({ publicUrl: text.nullable() });
 export const code = z.strictObject({ code: text, expiresAt: time });
 export const codeState = z.strictObject({ expiresAt: time.nullable() });
 export const invite = code.extend({ role });

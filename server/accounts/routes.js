@@ -3,7 +3,7 @@ import { nothing, pageOf } from '../http/replies.js';
 import { waitForJob } from '../jobs/jobs.js';
 import { job } from '../jobs/replies.js';
 import { describeResetCode, issueInvite, issueResetCode } from './codes.js';
-import { changeRole, listMembers, removeMember } from './members.js';
+import { changeAccess, listMembers, removeMember } from './members.js';
 import { updateOrganisation } from './organisation.js';
 import { updateProfile } from './profile.js';
 import { toOrganisation } from './records.js';
@@ -65,6 +65,13 @@ export const accountRoutes = (services) => [
     }),
   },
   {
+    route: 'GET /address',
+    summary: 'The address at which people reach this server, if the operator has set one',
+    access: 'work',
+    reply: { 200: replies.address },
+    handler: () => ({ publicUrl: services.settings.publicUrl ?? null }),
+  },
+  {
     route: 'PATCH /me',
     summary: 'Change my name, email, password or notifications',
     access: 'work',
@@ -111,11 +118,11 @@ export const accountRoutes = (services) => [
   },
   {
     route: 'PATCH /members/:userId',
-    summary: "Change a member's role",
+    summary: "Change a member's role or scope",
     access: 'administer',
-    body: inputs.roleInput,
+    body: inputs.accessChanges,
     reply: { 200: replies.member },
-    handler: ({ write, params, body }) => write((tx) => changeRole(tx, params.userId, body.role)),
+    handler: ({ write, params, body }) => write((tx) => changeAccess(tx, params.userId, body)),
   },
   {
     route: 'DELETE /members/:userId',

@@ -4,7 +4,7 @@ import { announceAccessChange, announceChange } from '../announcements.js';
 import { digest } from '../digest.js';
 import { notSignedIn } from '../problems.js';
 import { withdrawCodesIssuedBy } from './codes.js';
-import { toMember, toOrganisation } from './records.js';
+import { toOrganisation, viewerOf } from './records.js';
 
 const IDLE_LIMIT_MS = 90 * DAY_MS;
 const NOTE_USE_AFTER_MS = 600_000;
@@ -19,7 +19,7 @@ export async function identify(database, token, now) {
   const { timeZone, lastResponseSeq } = row;
   return {
     tokenHash,
-    member: toMember(row),
+    member: await viewerOf(database.read(row.orgId), row),
     organisation: { timeZone, lastResponseSeq },
   };
 }
@@ -29,7 +29,7 @@ export async function confirmMember(tx, { tokenHash }) {
   const holder = tx.select('sessions').select('memberId').where('tokenHash', '=', tokenHash);
   const row = await tx.select('members').selectAll().where('id', '=', holder).executeTakeFirst();
   if (!row) throw notSignedIn();
-  return toMember(row);
+  return viewerOf(tx, row);
 }
 
 async function noteUse(database, orgId, tokenHash) {
@@ -59,7 +59,7 @@ export async function startSession(tx, memberRow) {
   ]);
   return {
     token,
-    member: toMember(memberRow),
+    member: await viewerOf(tx, memberRow),
     organisation: toOrganisation(tx.organisation, tx.now),
   };
 }

@@ -41,7 +41,7 @@ export async function signIn({ database, limits }, { body: { email, password }, 
   });
 }
 
-async function createOrganisation(database, { body, now }) {
+export async function createOrganisation(database, { body, now }) {
   const passwordHash = await hashPassword(body.password);
   const organisation = {
     id: newId('o', 10),

@@ -1,80 +1,56 @@
-// An alert is read if it has a row in alert_reads, or the member has marked all read since. For
-// that, those who see every alert keep its last `seq`. Staff keep a round instead, because the
-// older alerts of a ticket that they get later are still new to them.
 import { LIMITS } from '../../domain/limits.js';
-import { may, maySeeTicket } from '../../domain/roles.js';
-import { announceChange } from '../announcements.js';
-import { keysetPage, NEWEST_FIRST } from '../db/paging.js';
-import { columnOf, originOf, rowById } from '../db/rows.js';
-import { notFound, notSignedIn } from '../problems.js';
+import { may } from '../../domain/roles.js';
+import { unindexed, withEqual } from '../db/filters.js';
+import { NUMBER, readCursor, toPage } from '../db/paging.js';
+import { mergeRows, pathTo, unindexedNumber } from '../db/paths.js';
+import { columnOf, originOf } from '../db/rows.js';
+import { sitesMatching } from '../sites/scopes.js';
+import { loadReadMarks } from './read-marks.js';
 import { toAlert, toStaffAlert } from './records.js';
 
-const seesAll = (viewer) => may(viewer, 'manageTickets');
+const whole = (part) => [{ part, bound: (query) => query }];
 
-function visibleAlerts(db, viewer) {
-  const all = db.select('alerts');
-  return seesAll(viewer) ? all : all.where('assigneeId', '=', viewer.userId);
+async function countUnread(db, { isUnread, stretches }) {
+  const unreadIn = ({ part, bound }) =>
+    bound(db.select('alerts', part))
+      .select('seq')
+      .where(isUnread)
+      .limit(LIMITS.unreadCount)
+      .execute();
+  const lists = await Promise.all(db.parts('alerts').flatMap(stretches).map(unreadIn));
+  return mergeRows(lists, 'seq', 'desc', LIMITS.unreadCount).length;
 }
 
-const readMarkOf = (db, viewer) =>
-  db
-    .select('alert_reads')
-    .select('alertSeq')
-    .where('memberId', '=', viewer.userId)
-    .whereRef('alertSeq', '=', 'alerts.seq');
+async function findAlerts(db, marks, { unread, type, cursor, limit, ...where }) {
+  const [before = Number.MAX_SAFE_INTEGER] = readCursor(cursor, [NUMBER]) ?? [];
+  const isRead = (eb) => eb.not(marks.isUnread(eb));
 
-const isUnread =
-  (db, viewer, { alertsReadThrough, ownAlertsReadBefore }) =>
-  (eb) =>
-    eb.and([
-      eb('seq', '>', alertsReadThrough),
-      eb('readRound', '>=', ownAlertsReadBefore).or(
-        'assigneeId',
-        'is distinct from',
-        viewer.userId,
-      ),
-      eb(readMarkOf(db, viewer), 'is', null),
-    ]);
+  async function newestIn({ part, bound }) {
+    const older = (query) => bound(query).where('seq', '<', before);
+    const { query, isGathered } = await pathTo(db, 'alerts', part, older);
+    const hasOwnIndex = isGathered || Object.values(part).some((values) => values?.length === 1);
+    return withEqual(query, { type }, hasOwnIndex ? unindexed : undefined)
+      .$if(unread !== undefined, (alerts) => alerts.where(unread ? marks.isUnread : isRead))
+      .selectAll()
+      .select((eb) => isRead(eb).as('read'))
+      .select(columnOf(db, 'tickets', 'title', 'alerts.ticketId').as('ticketTitle'))
+      .select(originOf(db, 'alerts'))
+      .orderBy(isGathered ? unindexedNumber('seq') : 'seq', 'desc')
+      .limit(limit + 1)
+      .execute();
+  }
 
-function unreadAlerts(db, viewer, marks) {
-  const unread = visibleAlerts(db, viewer)
-    .select('seq')
-    .where(isUnread(db, viewer, marks));
-  if (seesAll(viewer)) return unread.orderBy('seq', 'desc');
-  return unread.where('readRound', '>=', marks.ownAlertsReadBefore).orderBy('readRound', 'desc');
+  const parts = db.parts('alerts', { siteId: await sitesMatching(db, where) });
+  const lists = await Promise.all(parts.flatMap(unread ? marks.stretches : whole).map(newestIn));
+  return mergeRows(lists, 'seq', 'desc', limit + 1);
 }
 
-export async function listAlerts(db, page, viewer) {
-  const marks = await rowById(db, 'members', viewer.userId);
-  if (!marks) throw notSignedIn();
-  const query = visibleAlerts(db, viewer)
-    .selectAll()
-    .select((eb) => eb.not(isUnread(db, viewer, marks)(eb)).as('read'))
-    .select(columnOf(db, 'tickets', 'title', 'alerts.ticketId').as('ticketTitle'))
-    .select(originOf(db, 'alerts'));
-  const [alerts, unread] = await Promise.all([
-    keysetPage(query, NEWEST_FIRST, page, seesAll(viewer) ? toAlert : toStaffAlert),
-    unreadAlerts(db, viewer, marks).limit(LIMITS.unreadCount).execute(),
+export async function listAlerts(db, filter) {
+  const marks = await loadReadMarks(db);
+  const [rows, unreadCount] = await Promise.all([
+    findAlerts(db, marks, filter),
+    countUnread(db, marks),
   ]);
-  return { ...alerts, unreadCount: unread.length };
-}
-
-const tellOtherDevices = (tx, { userId }) => announceChange(tx, 'alerts', { memberIds: [userId] });
-
-export async function markRead(tx, id, viewer) {
-  const alert = await rowById(tx, 'alerts', id);
-  if (!alert || !maySeeTicket(viewer, alert)) throw notFound('Alert');
-  const mark = { memberId: viewer.userId, alertSeq: alert.seq };
-  const isNew = await tx.insert('alert_reads', [mark], (clash) => clash.doNothing());
-  if (isNew) tellOtherDevices(tx, viewer);
-}
-
-export async function markAllRead(tx, viewer) {
-  const marks = seesAll(viewer)
-    ? { alertsReadThrough: tx.organisation.lastAlertSeq }
-    : { ownAlertsReadBefore: tx.next('lastReadRound') };
-  await tx.update('members').set(marks).where('id', '=', viewer.userId).execute();
-  if (seesAll(viewer))
-    await tx.remove('alert_reads').where('memberId', '=', viewer.userId).execute();
-  tellOtherDevices(tx, viewer);
+  const toRecord = may(db.viewer, 'manageTickets') ? toAlert : toStaffAlert;
+  return { ...toPage(rows, filter.limit, ({ seq }) => [seq], toRecord), unreadCount };
 }

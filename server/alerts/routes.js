@@ -1,6 +1,7 @@
-import { pageQuery } from '../../domain/inputs/queries.js';
+import { alertQuery } from '../../domain/inputs/queries.js';
 import { nothing } from '../http/replies.js';
-import { listAlerts, markAllRead, markRead } from './inbox.js';
+import { listAlerts } from './inbox.js';
+import { markAllRead, markRead } from './read-marks.js';
 import { alertPage } from './replies.js';
 
 export const alertRoutes = [
@@ -8,22 +9,22 @@ export const alertRoutes = [
     route: 'GET /alerts',
     summary: 'List alerts, newest first',
     access: 'work',
-    query: pageQuery,
+    query: alertQuery,
     reply: { 200: alertPage },
-    handler: ({ db, query, member }) => listAlerts(db, query, member),
+    handler: ({ db, query }) => listAlerts(db, query),
   },
   {
     route: 'POST /alerts/:id/read',
     summary: 'Mark an alert read',
     access: 'work',
     reply: nothing,
-    handler: ({ write, params, member }) => write((tx) => markRead(tx, params.id, member)),
+    handler: ({ write, params }) => write((tx) => markRead(tx, params.id)),
   },
   {
     route: 'POST /alerts/read-all',
-    summary: 'Mark every alert read',
+    summary: 'Mark read every alert that the caller sees',
     access: 'work',
     reply: nothing,
-    handler: ({ write, member }) => write((tx) => markAllRead(tx, member)),
+    handler: ({ write }) => write(markAllRead),
   },
 ];

@@ -1,14 +1,22 @@
-// Every write to alerts. An alert carries its ticket's assignee, by whom staff's lists are indexed.
+// Every write to alerts. An alert carries those facts of its ticket that decide who sees it.
+import { ticketFacts } from '../../domain/sight.js';
 import { announceChange, ticketAudience } from '../announcements.js';
+import { unindexed } from '../db/filters.js';
+import { columnOf } from '../db/rows.js';
 import { newRisingId } from '../ids.js';
 import { toAlert, toStaffAlert } from './records.js';
 
 export const newAlertId = (tx) => newRisingId('a', tx.now);
 
+const factsOf = ({ siteId, assigneeId, offeredSiteId }) => ({ siteId, assigneeId, offeredSiteId });
+
 /** The round makes the alert new to its assignee, whatever they have marked read before. */
 const handedTo = (tx, assigneeId) => ({ assigneeId, readRound: tx.organisation.lastReadRound });
 
-/** Each has an id, the names of its survey and site, and with an assignee its `ticketTitle`. */
+/**
+ * Each has an id and the names of its survey and site. One with a ticket also has that ticket's
+ * `ticketTitle`, `assigneeId` and `offeredSiteId`.
+ */
 export async function addAlerts(tx, alerts) {
   const rows = alerts.map((alert) => ({
     id: alert.id,
@@ -20,6 +28,7 @@ export async function addAlerts(tx, alerts) {
     ticketId: alert.ticketId ?? null,
     openedTicket: alert.openedTicket,
     ...handedTo(tx, alert.assigneeId ?? null),
+    offeredSiteId: alert.offeredSiteId ?? null,
     surveyId: alert.surveyId,
     siteId: alert.siteId,
     firedAt: tx.now,
@@ -27,30 +36,42 @@ export async function addAlerts(tx, alerts) {
   await tx.insert('alerts', rows);
   for (const [index, row] of rows.entries()) {
     const alert = { ...alerts[index], ...row, orgId: tx.orgId };
-    const theirs = row.assigneeId ? toStaffAlert(alert) : undefined;
-    tx.announce('alert:new', toAlert(alert), ticketAudience([row.assigneeId], theirs));
+    const staffPayload = row.ticketId && toStaffAlert(alert);
+    tx.announce('alert:new', toAlert(alert), ticketAudience([factsOf(row)], { staffPayload }));
   }
 }
 
-async function change(tx, update, assigneeIds) {
-  const { numUpdatedRows } = await update.executeTakeFirst();
-  if (numUpdatedRows > 0) announceChange(tx, 'alerts', ticketAudience([...new Set(assigneeIds)]));
+/** Tells whoever sees one of `tickets`, if any alert changed. */
+async function change(tx, update, tickets) {
+  if (tickets.length === 0 || !(await update.executeTakeFirst()).numUpdatedRows) return;
+  const distinct = new Map(tickets.map(ticketFacts).map((facts) => [JSON.stringify(facts), facts]));
+  announceChange(tx, 'alerts', ticketAudience([...distinct.values()]));
 }
 
-/** The alerts of these tickets, given as they were, follow them to their new assignee. */
-export function handOverAlerts(tx, tickets, assigneeId) {
-  const ids = tickets.map(({ id }) => id);
-  const update = tx.update('alerts').set(handedTo(tx, assigneeId)).where('ticketId', 'in', ids);
-  return change(tx, update, [assigneeId, ...tickets.map((ticket) => ticket.assigneeId)]);
+/** Brings alerts into step with their tickets, which have been saved. Takes `{ before, row }`s. */
+export async function followTickets(tx, revisions) {
+  const ofTicket = (column) => columnOf(tx, 'tickets', column, 'alerts.ticketId');
+  function follow(column, update, changes = { [column]: ofTicket(column) }) {
+    const changed = revisions.filter(({ before, row }) => row[column] !== before[column]);
+    const ids = changed.map(({ row }) => row.id);
+    const tickets = changed.flatMap(({ before, row }) => [before, row]);
+    return change(tx, update.set(changes).where('ticketId', 'in', ids), tickets);
+  }
+  const alerts = tx.update('alerts');
+  await follow('assigneeId', alerts, handedTo(tx, ofTicket('assigneeId')));
+  await follow('offeredSiteId', alerts);
+  // These show the ticket's present title, so they must not stay at a site that it has left.
+  await follow('siteId', alerts.where(unindexed('type'), '=', 'unresolved_ticket_over'));
 }
 
 /** A response's alerts lead to its first ticket. */
-export function linkAlerts(tx, { id: ticketId, responseId, assigneeId }) {
+export function linkAlerts(tx, ticket, response) {
+  const { assigneeId, offeredSiteId } = ticketFacts(ticket);
   const update = tx
     .update('alerts')
-    .set({ ticketId, ...handedTo(tx, assigneeId) })
-    .where('responseId', '=', responseId);
-  return change(tx, update, [assigneeId]);
+    .set({ ticketId: ticket.id, offeredSiteId, ...handedTo(tx, assigneeId) })
+    .where('responseId', '=', response.id);
+  return change(tx, update, [ticket, { ...ticket, siteId: response.siteId }]);
 }
 
 export async function removeAlertsAbout(tx, responseIds) {

@@ -3,9 +3,27 @@ import { OperatorError } from '../problems.js';
 import { core } from './migrations/001-core.js';
 import { chat } from './migrations/002-chat.js';
 import { answerTimes } from './migrations/003-answer-times.js';
+import { regions } from './migrations/004-regions.js';
+import { invites } from './migrations/005-invites.js';
+import { grouping } from './migrations/006-grouping.js';
+import { forms } from './migrations/007-forms.js';
+import { chatReach } from './migrations/008-chat-reach.js';
+import { imports } from './migrations/009-imports.js';
+import { figures } from './migrations/010-figures.js';
 
 /** Each gives SQL statements for an engine's `schema` words. A released one never changes. */
-const MIGRATIONS = [core, chat, answerTimes];
+const MIGRATIONS = [
+  core,
+  chat,
+  answerTimes,
+  regions,
+  invites,
+  grouping,
+  forms,
+  chatReach,
+  imports,
+  figures,
+];
 
 async function appliedCount(kysely, location) {
   const { length } = await kysely.selectFrom('migrations').select('number').execute();

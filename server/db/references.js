@@ -3,6 +3,7 @@ import { rowById } from './rows.js';
 
 const REFERENCES = {
   siteId: ['sites', 'Site'],
+  regionId: ['regions', 'Region'],
   surveyId: ['surveys', 'Survey'],
   assigneeId: ['members', 'Assignee'],
 };

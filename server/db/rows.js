@@ -1,6 +1,6 @@
 /** A subquery for one column of the `table` row whose id is in the outer query's `idColumn`. */
 export const columnOf = (db, table, column, idColumn) =>
-  db.select(table).select(`${table}.${column}`).whereRef(`${table}.id`, '=', idColumn);
+  db.unscoped.select(table).select(`${table}.${column}`).whereRef(`${table}.id`, '=', idColumn);
 
 export const nameOf = (db, table, idColumn) => columnOf(db, table, 'name', idColumn);
 
@@ -8,7 +8,11 @@ export const nameOf = (db, table, idColumn) => columnOf(db, table, 'name', idCol
 export const kindOf = (db, table) =>
   columnOf(db, 'surveys', 'kind', `${table}.surveyId`).as('kind');
 
-/** That `kind`, with the row's `surveyName` and `siteName`. */
+/** The `regionId` of the site that a row of `table` is at. */
+export const regionOf = (db, table) =>
+  columnOf(db, 'sites', 'regionId', `${table}.siteId`).as('regionId');
+
+/** The survey's `kind`, with the row's `surveyName` and `siteName`. */
 export const originOf = (db, table) => [
   kindOf(db, table),
   nameOf(db, 'surveys', `${table}.surveyId`).as('surveyName'),
@@ -29,10 +33,10 @@ export async function countRows(query) {
 
 /** Makes `tx.insert` change these columns of rows that exist: many updates in one statement. */
 export const overwriting =
-  (columns, key = 'id') =>
+  (columns, key = 'id', ...restOfKey) =>
   (clash) =>
     clash
-      .columns(['orgId', key])
+      .columns(['orgId', key, ...restOfKey])
       .doUpdateSet((eb) =>
         Object.fromEntries(columns.map((name) => [name, eb.ref(`excluded.${name}`)])),
       );

@@ -1,9 +1,29 @@
-// How feature code reaches data: every query starts out bound to one organisation. Names from other
-// tables come from subqueries, which are bound in the same way, never from joins.
+// How feature code reaches data: every query starts out bound to one organisation, and for a member
+// to what they may see. Names from other tables come from subqueries, never from joins.
+import { partsInSight, selectInSight } from './sight.js';
 
-/** @typedef {ReturnType<typeof readScope>} Db One organisation's data, to read. Named `db`. */
+/**
+ * @typedef {object} Db One organisation's data, to read. Named `db`.
+ * @property {Viewer} [viewer] Whose sight it has. The server's own work has none, and sees all.
+ * @property {(table, part?) => object} select Starts a query of the rows in sight.
+ * @property {(table, part?) => Part[]} parts What is in sight, in pieces that are quick to list.
+ * @property {(viewer) => Db} as The same handle with a member's sight.
+ * @property {Db} unscoped The same without one: for what follows from a record that is in sight.
+ */
+function withSight(handle, viewer, unscoped) {
+  const bound = {
+    ...handle,
+    viewer,
+    select: selectInSight(handle.select, viewer),
+    parts: (table, part = {}) => partsInSight(viewer, table, part),
+    as: (member) => withSight(handle, member, bound.unscoped),
+  };
+  return Object.assign(bound, { unscoped: unscoped ?? bound });
+}
 
-export const readScope = (engine, orgId, kysely = engine.kysely) => ({
+export const readScope = (engine, orgId) => withSight(reading(engine, orgId, engine.kysely));
+
+const reading = (engine, orgId, kysely) => ({
   orgId,
   select: (table) => kysely.selectFrom(table).where(`${table}.orgId`, '=', orgId),
   organisationColumn: (column) =>
@@ -42,7 +62,7 @@ export function writeScope(engine, trx, organisation, now) {
   }
 
   const tx = {
-    ...readScope(engine, orgId, trx),
+    ...reading(engine, orgId, trx),
     organisation,
     now,
     changeOrganisation,
@@ -85,5 +105,5 @@ export function writeScope(engine, trx, organisation, now) {
     return { announcements, whenCommitted };
   }
 
-  return { tx, finish };
+  return { tx: withSight(tx), finish };
 }

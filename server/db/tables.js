@@ -7,6 +7,7 @@ const table = (name, key, terms) => ({ name, key, terms });
 export const TABLES = [
   table('jobs', ['id']),
   table('member_ids', ['id']),
+  table('regions', ['id']),
   table('sites', ['id']),
   table('surveys', ['id']),
   table('alert_rules', ['id']),
@@ -26,6 +27,7 @@ export const TABLES = [
   table('chat_messages', ['platform', 'remoteId']),
   table('members', ['id']),
   table('alert_reads', ['memberId', 'alertSeq']),
+  table('alert_site_reads', ['memberId', 'siteId']),
   table('sessions', ['memberId', 'tokenHash']),
   table('invites', ['issuedBy', 'codeHash']),
   table('reset_codes', ['memberId', 'codeHash']),

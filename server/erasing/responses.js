@@ -7,11 +7,11 @@ import { notFound } from '../problems.js';
 import { removeResponses } from '../responses/record.js';
 import { countMatches, describeSearch } from '../responses/search.js';
 import { feedPosition, newestIn, spanOf, splitSpan } from '../responses/spans.js';
+import { sitesMatching } from '../sites/scopes.js';
 import { unlinkResponses } from '../tickets/unlink.js';
 
-const selectForErasing = (db) =>
-  db
-    .select('responses')
+const selectForErasing = (db, responses = db.select('responses')) =>
+  responses
     .select(['id', 'seq', 'surveyId', 'siteId', 'score', 'answeredAt', kindOf(db, 'responses')])
     .select((eb) => eb('hasComment', '=', 1).or('answers', '!=', '{}').as('hasWords'));
 
@@ -38,20 +38,20 @@ export async function eraseResponse(tx, id, member) {
   announceErasure(tx);
 }
 
-/** Fixes what a filter means now, so that neither later answers nor a new zone can widen it. */
-export const describeErasure = (
+/** Fixes what a filter means now, so that no later answer, zone or move of a site can widen it. */
+export const describeErasure = async (
+  db,
   { timeZone, lastResponseSeq },
   { filter, throughSeq = Infinity },
-  { userId },
 ) => ({
-  filter,
+  filter: { ...filter, siteIds: await sitesMatching(db, filter) },
   times: timeSpanOf(filter, timeZone),
   throughSeq: Math.min(throughSeq, lastResponseSeq),
-  userId,
+  userId: db.viewer.userId,
 });
 
 const searchOf = (db, { filter, throughSeq }) =>
-  describeSearch(selectForErasing(db).where(arrivedBy(throughSeq)), filter);
+  describeSearch(db, (all) => selectForErasing(db, all).where(arrivedBy(throughSeq)), filter);
 
 // The sum keeps the planner from walking the whole index of arrivals.
 const arrivedBy = (seq) => (eb) => eb(eb('seq', '+', eb.lit(0)), '<=', seq);

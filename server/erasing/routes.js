@@ -21,8 +21,8 @@ export const erasingRoutes = (services) => [
     access: 'administer',
     body: eraseInput,
     reply: { 202: job, 200: dryRun.extend({ throughSeq: count }).or(job) },
-    handler: async ({ db, writeOnce, organisation, member, body, reply }) => {
-      const task = describeErasure(organisation, body, member);
+    handler: async ({ db, writeOnce, organisation, body, reply }) => {
+      const task = await describeErasure(db, organisation, body);
       const total = await countErasure(db, task);
       if (!body.dryRun) return writeOnce((tx) => startErasure(tx, task, total), getJob);
       reply.code(200);

@@ -25,26 +25,26 @@ async function writeOnce(tx, { request, reply, member }, work, reload) {
   return record;
 }
 
-/** What a handler gets. Its `db` and `write` are bound to the caller's organisation. */
+/** What a handler gets. Its `db` and `write` have the caller's organisation and sight. */
 function describeCall({ database, clock, sessions }, access, request, reply) {
   const { body, query, params, session } = request;
   if (Object.values(params).some((id) => id !== storable(id))) throw notFound('Record');
   const call = { body, query, params, reply, ip: request.ip, now: clock() };
   if (!session) return call;
   const { member, organisation } = session;
-  // The caller may have been removed, or given another role, while the request was on its way.
+  // The caller may have been removed, or given another role or scope, while the request was on its way.
   const write = (work) =>
     database.write(member.orgId, async (tx) => {
-      Object.assign(member, await sessions.confirmMember(tx, session));
+      Object.assign(member, { siteIds: undefined }, await sessions.confirmMember(tx, session));
       if (!may(member, access)) throw forbidden();
-      return work(tx);
+      return work(tx.as(member));
     });
   return {
     ...call,
     session,
     member,
     organisation,
-    db: database.read(member.orgId),
+    db: database.read(member.orgId).as(member),
     write,
     writeOnce: (work, reload) =>
       write((tx) => writeOnce(tx, { request, reply, member }, work, reload)),

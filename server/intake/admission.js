@@ -24,7 +24,7 @@ const takesSite = ({ siteIds }, { id }) => siteIds === '[]' || siteIds.includes(
 export async function loadAdmission(tx, inputs) {
   const siteIds = distinct(inputs.map((input) => input.siteId));
   const sites = await rowsWhereIn(
-    tx.select('sites').select(['id', 'name', 'archived']),
+    tx.select('sites').select(['id', 'name', 'regionId', 'archived']),
     'id',
     siteIds,
   );

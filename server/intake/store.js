@@ -1,3 +1,4 @@
+import { responseAudience } from '../announcements.js';
 import { allFinished } from '../db/all-finished.js';
 import { describeRequest, openRequestLog } from '../db/requests.js';
 import { Problem } from '../problems.js';
@@ -18,7 +19,7 @@ function announceAndJudge(tx, rules, responses) {
   const ticketOf = new Map(findings.map(({ about }) => [about.responseId, about.ticketId]));
   for (const response of responses) {
     const record = toResponse({ ...response, ticketId: ticketOf.get(response.id) ?? null });
-    tx.announce('response:new', record, { ability: 'monitor' });
+    tx.announce('response:new', record, responseAudience(response));
   }
   return fileFindings(tx, findings);
 }

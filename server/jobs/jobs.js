@@ -8,29 +8,32 @@ import { pause } from '../time.js';
 /**
  * @callback Stage One step of one part of a job. A kind of job is a list of stages.
  * @param {Tx} tx
- * @param {{ task: object, position: any, size: number }} step What the job was started with, where
- *   this stage got to (null at first), and how many rows to take.
- * @returns {Promise<{ done?: number, rows?: number, position?: any } | void>} `done` counts towards
- *   the job's total, and `rows` is how many it took, if not the same. With no `position` it ends.
+ * @param {{ task: object, position: any, size: number, outcome: object }} step What the job was
+ *   started with, where this stage got to (null at first), how many rows to take, and the fields
+ *   that this kind of job adds to its record.
+ * @returns {Promise<{ done?, rows?, position?, outcome? } | void>} `done` counts towards the job's
+ *   total, and `rows` is how many it took, if not the same. With no `position` it ends.
  */
 
 export const JOB_STARTED = 'job:started';
 const LOOK_AGAIN_MS = 25;
 
-const toJob = ({ id, kind, state, done, total, message }) => ({
+const toJob = ({ id, kind, state, done, total, message, outcome }) => ({
   id,
   kind,
   state,
   done,
   total,
   message,
+  ...JSON.parse(outcome),
 });
 
-export async function startJob(tx, { kind, total, task = null, startedBy = null }) {
+export async function startJob(tx, { kind, total, task = null, startedBy = null, outcome = null }) {
   const job = { id: newId('j'), kind, state: 'running', done: 0, total, message: null };
-  await tx.insert('jobs', [{ ...job, startedBy, task: JSON.stringify(task) }]);
+  const row = { ...job, startedBy, task: JSON.stringify(task), outcome: JSON.stringify(outcome) };
+  await tx.insert('jobs', [row]);
   tx.announce(JOB_STARTED);
-  return job;
+  return toJob(row);
 }
 
 export async function getJob(db, id, viewer) {
@@ -66,14 +69,15 @@ export async function stepJob(tx, id, kinds, size) {
   const row = await rowById(tx, 'jobs', id);
   if (row?.state !== 'running') return null;
   const { stages } = kinds[row.kind];
-  const step = { task: JSON.parse(row.task), position: JSON.parse(row.position), size };
-  const { done = 0, rows = done, position = null } = (await stages[row.stage](tx, step)) ?? {};
+  const [task, from, soFar] = [row.task, row.position, row.outcome].map((text) => JSON.parse(text));
+  const result = await stages[row.stage](tx, { task, position: from, size, outcome: soFar });
+  const { done = 0, rows = done, position = null, outcome = soFar } = result ?? {};
   const stage = position === null ? row.stage + 1 : row.stage;
   const columns =
     stage === stages.length
       ? { ...FORGOTTEN, state: 'done', done: row.total }
       : { stage, position: JSON.stringify(position), done: Math.min(row.done + done, row.total) };
-  await updateJob(tx, id, columns);
+  await updateJob(tx, id, { ...columns, outcome: JSON.stringify(outcome) });
   return { ...row, ...columns, rows };
 }
 

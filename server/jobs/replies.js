@@ -8,6 +8,10 @@ export const job = z.strictObject({
   done: count,
   total: count,
   message: maybeText,
+  skipped: count
+    .optional()
+    .describe('Tickets that a bulk change could not change, or rows that an import left out'),
+  importId: text.optional(),
 });
 
 export const dryRun = z.strictObject({ total: count });

@@ -1,15 +1,16 @@
 import { kpiValue } from '../../domain/kpi.js';
 import { range } from '../../domain/range.js';
 import { NUMBER, readCursor, TEXT, toPage } from '../db/paging.js';
+import { sitesInView } from '../sites/scopes.js';
 import { ALL_SITES, BLOCK_DAYS, blockOf, countsIn, localDay, sumsBy } from './counts.js';
 import { sourcesFor } from './figures.js';
 
 const NO_VALUE_RANK = 101;
 
 /** Adds the rows of `table` on these days to `totals`, which maps a site to its count and points. */
-async function addCounts(totals, { db, source }, table, days) {
+async function addCounts(totals, { db, source, siteIds }, table, days) {
   if (days.length === 0) return totals;
-  const counts = countsIn(db, table)
+  const counts = countsIn(db, table, siteIds)
     .where('period', 'in', days)
     .where('source', '=', source)
     .where('siteId', '!=', ALL_SITES);
@@ -58,7 +59,7 @@ export async function listSiteKpis(db, organisation, query, now) {
   const today = localDay(now, organisation);
   const source = (await sourcesFor(db, query.surveyId))(query.kind);
   const days = range(today - query.period + 1, today);
-  const totals = await totalsBySite({ db, source }, days);
+  const totals = await totalsBySite({ db, source, siteIds: await sitesInView(db, query) }, days);
   const figureOf = new Map(contenders(totals, after?.[0], query.limit).map((one) => [one.id, one]));
   const sites = await db
     .select('sites')

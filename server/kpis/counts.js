@@ -14,8 +14,10 @@ export const hourOf = (time) => Math.floor(time / HOUR_MS);
 export const scoreColumn = (score) => `score${score}`;
 
 /** The live generation is looked up by the query itself, as a recount may end at any moment. */
-export const countsIn = (db, table) =>
-  db.select(table).where('generation', '=', db.organisationColumn('countsGeneration'));
+export const countsIn = (db, table, siteIds) =>
+  db
+    .select(table, { siteId: siteIds })
+    .where('generation', '=', db.organisationColumn('countsGeneration'));
 
 export const sumsBy = (counts, ...columns) =>
   counts

@@ -2,6 +2,7 @@ import { dayAt, dayFromNumber, dayNumber, daysEnding, groupDays } from '../../do
 import { KINDS, kpiChange, kpiValue, scoresOf } from '../../domain/kpi.js';
 import { range } from '../../domain/range.js';
 import { rowById } from '../db/rows.js';
+import { sitesInView } from '../sites/scopes.js';
 import { ALL_SITES, countsIn, localDay, scoreColumn, sumsBy } from './counts.js';
 
 const sum = (rows, column) => rows.reduce((total, row) => total + row[column], 0);
@@ -19,17 +20,16 @@ export async function sourcesFor(db, surveyId) {
 }
 
 // Days are listed, not given as a range, so that each row is one step in the index.
-const dailyCounts = (db, sources, days, siteId = ALL_SITES) =>
-  countsIn(db, 'day_counts')
-    .where('source', 'in', sources)
-    .where('period', 'in', days)
-    .where('siteId', '=', siteId);
+const dailyCounts = (db, sources, days, siteIds = [ALL_SITES]) =>
+  countsIn(db, 'day_counts', siteIds).where('source', 'in', sources).where('period', 'in', days);
 
-export async function readKpis(db, organisation, { period, surveyId, siteId }, now) {
+export async function readKpis(db, organisation, { period, surveyId, ...where }, now) {
+  const siteIds = await sitesInView(db, where);
   const last = localDay(now, organisation);
   const first = last - period + 1;
   const sourceOf = await sourcesFor(db, surveyId);
-  const totalsOver = (days) => sumsBy(dailyCounts(db, KINDS.map(sourceOf), days, siteId), 'source');
+  const totalsOver = (days) =>
+    sumsBy(dailyCounts(db, KINDS.map(sourceOf), days, siteIds), 'source');
   const [current, earlier] = await Promise.all([
     totalsOver(range(first, last)),
     totalsOver(range(first - period, first - 1)),
@@ -49,11 +49,14 @@ export async function readKpis(db, organisation, { period, surveyId, siteId }, n
 }
 
 export async function readTrend(db, organisation, query, now) {
-  const { kind, period, interval, surveyId, siteId } = query;
+  const { kind, period, interval, surveyId } = query;
+  const siteIds = await sitesInView(db, query);
   const days = daysEnding(dayAt(now, organisation.timeZone), period);
   const source = (await sourcesFor(db, surveyId))(kind);
-  const rows = await dailyCounts(db, [source], days.map(dayNumber), siteId)
-    .select(['period', 'count', 'points', ...scoresOf(kind).map(scoreColumn)])
+  const totals = ['count', 'points', ...scoresOf(kind).map(scoreColumn)];
+  const rows = await dailyCounts(db, [source], days.map(dayNumber), siteIds)
+    .select(({ fn }) => ['period', ...totals.map((total) => fn.sum(total).as(total))])
+    .groupBy('period')
     .execute();
   const rowOf = new Map(rows.map((row) => [dayFromNumber(row.period), row]));
   return {

@@ -1,4 +1,4 @@
-import { kpiQuery, siteKpiQuery, trendQuery } from '../../domain/inputs/queries.js';
+import { kpiQuery, siteKpiQuery, trendQuery } from '../../domain/inputs/figures.js';
 import { pageOf } from '../http/replies.js';
 import { kpis, siteKpi, trend } from './replies.js';
 import { listSiteKpis } from './by-site.js';

@@ -1,29 +1,14 @@
 import { Server } from 'socket.io';
-import { ABILITIES, may } from '../../domain/roles.js';
+import { may } from '../../domain/roles.js';
 import { identify } from '../accounts/sessions.js';
-import { ACCESS_CHANGED } from '../announcements.js';
+import { ACCESS_CHANGED, isAffected, isInAudience } from '../announcements.js';
 import { bearerToken } from '../http/routing.js';
 import { Problem, unavailable } from '../problems.js';
 import { limitBacklogs } from './backlogs.js';
 
 const RECHECK_MS = 60_000;
 
-const abilityRoom = (orgId, ability) => `${orgId}:${ability}`;
-const memberRoom = (userId) => `member:${userId}`;
-
-function seat(socket, member) {
-  socket.data.member = member;
-  socket.join(memberRoom(member.userId));
-  for (const ability of ABILITIES) {
-    const room = abilityRoom(member.orgId, ability);
-    if (may(member, ability)) socket.join(room);
-    else socket.leave(room);
-  }
-}
-
-function unseat(socket) {
-  for (const room of [...socket.rooms]) if (room !== socket.id) socket.leave(room);
-}
+const accessOf = ({ role, siteIds }) => JSON.stringify([role, siteIds]);
 
 export async function startSockets(httpServer, { database, bus, clock, log }) {
   const link = await database.linkProcesses();
@@ -36,6 +21,8 @@ export async function startSockets(httpServer, { database, bus, clock, log }) {
   if (link) bus.joinOthers(io);
   await link?.listening;
   const everySocket = () => [...io.sockets.sockets.values()];
+  const socketsOf = (orgId) =>
+    [...(io.sockets.adapter.rooms.get(orgId) ?? [])].map((id) => io.sockets.sockets.get(id));
   let accessChanges = 0;
 
   /** Asks again if anyone's access changed meanwhile, as the answer could be from before it. */
@@ -52,9 +39,9 @@ export async function startSockets(httpServer, { database, bus, clock, log }) {
     try {
       const member = await currentMember(socket);
       if (!socket.connected) return;
-      const roleChanged = member.role !== socket.data.member.role;
-      seat(socket, member);
-      if (tell || roleChanged) socket.emit('session:changed');
+      const hasChanged = accessOf(member) !== accessOf(socket.data.member);
+      socket.data = { member };
+      if (tell || hasChanged) socket.emit('session:changed');
     } catch (error) {
       // Closing only the transport lets the client reconnect when the database is back.
       if (error instanceof Problem) socket.disconnect(true);
@@ -72,30 +59,34 @@ export async function startSockets(httpServer, { database, bus, clock, log }) {
       next(Object.assign(new Error(message), { data: { status } }));
     }
   });
-  io.on('connection', (socket) => seat(socket, socket.data.member));
+  io.on('connection', (socket) => socket.join(socket.data.member.orgId));
 
-  function changeAccess(orgId, userId) {
+  function changeAccess(orgId, change) {
     accessChanges += 1;
-    for (const socket of everySocket()) {
-      const { member } = socket.data;
-      if (member.orgId !== orgId || (userId && member.userId !== userId)) continue;
-      unseat(socket);
+    for (const socket of socketsOf(orgId)) {
+      if (socket.data.isInDoubt || !isAffected(socket.data.member, change)) continue;
+      socket.data.isInDoubt = true;
       recheck(socket, { tell: true });
     }
   }
 
-  function emit(name, payload, { rooms, except = [] }) {
-    if (!rooms.some((room) => io.sockets.adapter.rooms.has(room))) return;
-    io.local.to(rooms).except(except).emit(name, payload);
+  function emit(sockets, name, payload) {
+    if (sockets.length > 0) io.local.to(sockets.map(({ id }) => id)).emit(name, payload);
+  }
+
+  function tellAudience(orgId, { name, payload, audience }) {
+    const hears = ({ data }) => !data.isInDoubt && isInAudience(data.member, audience);
+    const hearsAll = ({ data }) => !audience.staffPayload || may(data.member, 'manageTickets');
+    const sockets = socketsOf(orgId).filter(hears);
+    const staff = sockets.filter((socket) => !hearsAll(socket));
+    emit(sockets.filter(hearsAll), name, payload);
+    emit(staff, name, audience.staffPayload);
   }
 
   bus.subscribe((orgId, announcements) => {
-    for (const { name, payload, audience = {} } of announcements) {
-      if (name === ACCESS_CHANGED) changeAccess(orgId, payload.userId);
-      const { ability, memberIds = [], theirPayload = payload } = audience;
-      const able = ability ? [abilityRoom(orgId, ability)] : [];
-      emit(name, payload, { rooms: able });
-      emit(name, theirPayload, { rooms: memberIds.map(memberRoom), except: able });
+    for (const announcement of announcements) {
+      if (announcement.name === ACCESS_CHANGED) changeAccess(orgId, announcement.payload);
+      else if (announcement.audience) tellAudience(orgId, announcement);
     }
   });
 

@@ -1,8 +1,9 @@
 import { timeSpanOf } from '../../domain/responses.js';
 import { rowsAt } from '../db/candidates.js';
 import { NUMBER, readCursor, toPage } from '../db/paging.js';
-import { originOf } from '../db/rows.js';
+import { originOf, regionOf } from '../db/rows.js';
 import { notFound } from '../problems.js';
+import { sitesInView } from '../sites/scopes.js';
 import { isoTime } from '../time.js';
 import { findResponses } from './search.js';
 import { answersIfShort, countThatFit } from './sizes.js';
@@ -19,6 +20,7 @@ export function toResponse(row) {
     kind: row.kind,
     siteId: row.siteId,
     siteName: row.siteName,
+    regionId: row.regionId,
     score: row.score,
     comment: row.comment,
     answers,
@@ -32,13 +34,12 @@ export function toResponse(row) {
 const ticketOf = (db) =>
   db.select('response_tickets').select('ticketId').whereRef('responseId', '=', 'responses.id');
 
-const selectResponses = (db, answers = 'answers') =>
-  db
-    .select('responses')
+const selectResponses = (db, answers = 'answers', responses = db.select('responses')) =>
+  responses
     .select(['id', 'orgId', 'seq', 'surveyId', 'siteId', 'score', 'comment'])
     .select(answers)
     .select(['questions', 'answeredAt', 'lateByMs', ticketOf(db).as('ticketId')])
-    .select(originOf(db, 'responses'));
+    .select([...originOf(db, 'responses'), regionOf(db, 'responses')]);
 
 export const findResponseRow = (db, id) =>
   selectResponses(db).where('id', '=', id).executeTakeFirst();
@@ -56,8 +57,8 @@ export async function listResponses(db, organisation, filter) {
   const found = await findResponses(
     db,
     organisation,
-    selectResponses(db, answersIfShort),
-    filter,
+    (responses) => selectResponses(db, answersIfShort, responses),
+    { ...filter, siteIds: await sitesInView(db, filter) },
     span,
     filter.limit + 1,
   );

@@ -19,6 +19,7 @@ export function newResponse(tx, survey, site, { score, comment, answers, answere
     kind: survey.kind,
     siteId: site?.id ?? null,
     siteName: site?.name ?? null,
+    regionId: site?.regionId ?? null,
     score: score + 0, // Turns -0 into 0.
     comment: comment ?? null,
     answers: JSON.stringify(answerTo),
@@ -34,7 +35,7 @@ export const searchColumns = ({ comment, answers }) => ({
   answersText: fold(Object.values(JSON.parse(answers)).join('\n')) || null,
 });
 
-const toRow = ({ surveyName, kind, siteName, ticketId, ...stored }) => ({
+const toRow = ({ surveyName, kind, siteName, regionId, ticketId, ...stored }) => ({
   ...stored,
   hasComment: Number(stored.comment !== null),
   ...searchColumns(stored),

@@ -8,6 +8,7 @@ export const response = stored({
   kind,
   siteId: maybeText,
   siteName: maybeText,
+  regionId: maybeText,
   score: count,
   comment: maybeText,
   answers: z.record(text, text),

@@ -24,25 +24,33 @@ const MAX_INDEX_STEP = 1_200_000;
 const MIN_CANDIDATES = 1000;
 const SCANNED_PER_LOOK_UP = 50;
 
-/** The feed's filter, less its times, as a `query` on `responses`, with how best to go through it. */
-export function describeSearch(responses, filter) {
-  const { surveyId, siteId, minScore = 0, maxScore = 10, hasComment, q, inAnswers } = filter;
+/**
+ * The feed's filter, less its times, as a `query` with the columns that `select` adds, and how best
+ * to go through it. The filter has `siteIds` in place of its site and region.
+ */
+export function describeSearch(db, select, filter) {
+  const { surveyId, siteIds, minScore = 0, maxScore = 10, hasComment, q, inAnswers } = filter;
   const hasText = keywordsOf(q).length > 0;
   const allowed = hasComment === undefined ? [0, 1] : [Number(hasComment)];
   const flags = allowed.filter((flag) => flag === 1 || !hasText || inAnswers);
   const onlyFlag = flags.length > 1 ? undefined : allowed.at(-1);
   const scores = ALL_SCORES.filter((score) => score >= minScore && score <= maxScore);
-  const anywhere = withKeywords(
-    withEqual(responses, { hasComment: onlyFlag })
-      .where('score', '>=', minScore)
-      .where('score', '<=', maxScore),
-    inAnswers ? ['searchText', 'answersText'] : ['searchText'],
-    q,
-  );
-  const query = withEqual(anywhere, { surveyId, siteId });
+  const matching = (responses) =>
+    withKeywords(
+      withEqual(select(responses), { hasComment: onlyFlag })
+        .where('score', '>=', minScore)
+        .where('score', '<=', maxScore),
+      inAnswers ? ['searchText', 'answersText'] : ['searchText'],
+      q,
+    );
+  const atSites = db.select('responses', { siteId: siteIds });
+  const query = withEqual(matching(atSites), { surveyId });
   // Given a few seqs, the planner might otherwise walk the whole index of a busy site.
-  const lookUp = withEqual(anywhere, { surveyId, siteId }, unindexed);
-  return { query, lookUp, scores, flags, ...(hasText ? WITH_TEXT : WITHOUT_TEXT) };
+  const lookUp = withEqual(matching(db.select('responses')), { surveyId }, unindexed).$if(
+    Boolean(siteIds),
+    (responses) => responses.where(unindexed('siteId'), 'in', siteIds),
+  );
+  return { query, lookUp, atSites, scores, flags, ...(hasText ? WITH_TEXT : WITHOUT_TEXT) };
 }
 
 async function* partsOf(db, span, step) {
@@ -90,18 +98,17 @@ async function likelySeqs(db, organisation, needs, span, size) {
     .map(([, seq]) => seq);
 }
 
-/** The newest `wanted` rows of `responses` in the span that pass the filter. */
-export async function findResponses(db, organisation, responses, filter, span, wanted) {
-  const search = describeSearch(responses, filter);
-  const { query, lookUp, scores, flags, first, fewAtSite } = search;
-  if (scores.length === 0 || flags.length === 0) return [];
+/** The newest `wanted` responses in the span that pass the filter. */
+export async function findResponses(db, organisation, select, filter, span, wanted) {
+  const search = describeSearch(db, select, filter);
+  const { query, lookUp, atSites, scores, flags, first, fewAtSite } = search;
+  if ([scores, flags, filter.siteIds].some((values) => values?.length === 0)) return [];
   let { part, rest } = await splitSpan(db, span, first);
   const rows = await newest(query, part, wanted);
   const isFinished = () => !rest || rows.length === wanted;
 
-  if (filter.siteId && !isFinished()) {
-    const atSite = responses.where('siteId', '=', filter.siteId);
-    if (!(await nthNewest(atSite, rest, fewAtSite))) {
+  if (filter.siteIds?.length === 1 && !isFinished()) {
+    if (!(await nthNewest(atSites, rest, fewAtSite))) {
       return [...rows, ...(await newest(query, rest, wanted - rows.length))];
     }
   }

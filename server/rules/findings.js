@@ -24,7 +24,11 @@ export function chooseTickets(tx, findings) {
   return findings.map((finding) => {
     const { opener, id: ticketId = finding.about.ticketId } = tickets.get(subjectOf(finding)) ?? {};
     const draft = opener === finding ? finding.draft : undefined;
-    return { ...finding, draft, about: { ...finding.about, ticketId } };
+    const ticket = opener && {
+      ticketTitle: opener.draft.title,
+      offeredSiteId: opener.about.siteId,
+    };
+    return { ...finding, draft, about: { ...finding.about, ...ticket, ticketId } };
   });
 }
 

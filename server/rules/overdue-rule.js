@@ -17,6 +17,7 @@ function describeOverdue(rule, ticket) {
       ticketId,
       ticketTitle: title,
       assigneeId: ticket.assigneeId,
+      offeredSiteId: ticket.offeredSiteId,
       surveyId,
       surveyName,
       kind,
@@ -39,7 +40,16 @@ export async function judgeOverdueRule(tx, rule, state) {
     .limit(1);
   const unresolved = tx
     .select('tickets')
-    .select(['id', 'number', 'title', 'assigneeId', 'surveyId', 'siteId', 'createdAt'])
+    .select([
+      'id',
+      'number',
+      'title',
+      'assigneeId',
+      'offeredSiteId',
+      'surveyId',
+      'siteId',
+      'createdAt',
+    ])
     .select([alerted.as('alerted'), ...originOf(tx, 'tickets')])
     .where('done', '=', 0);
   const oldest = await inOrderAfter(unresolved, ['createdAt', 'number'], 'asc', state.checked)

@@ -1,3 +1,11 @@
-import { flag, stored, text } from '../http/replies.js';
+import { flag, maybeText, stored, text } from '../http/replies.js';
 
-export const site = stored({ name: text, archived: flag });
+export const region = stored({ name: text });
+export const site = stored({
+  name: text,
+  regionId: maybeText,
+  regionName: maybeText,
+  assigneeId: maybeText,
+  assigneeName: maybeText,
+  archived: flag,
+});

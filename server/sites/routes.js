@@ -1,7 +1,8 @@
-import { siteQuery } from '../../domain/inputs/queries.js';
-import { siteChanges, siteInput } from '../../domain/inputs/sites.js';
-import { pageOf } from '../http/replies.js';
-import { site } from './replies.js';
+import { nameQuery, siteQuery } from '../../domain/inputs/queries.js';
+import { regionInput, siteChanges, siteInput } from '../../domain/inputs/sites.js';
+import { nothing, pageOf } from '../http/replies.js';
+import { createRegion, deleteRegion, getRegion, listRegions, renameRegion } from './regions.js';
+import { region, site } from './replies.js';
 import { createSite, getSite, listSites, updateSite } from './sites.js';
 
 export const siteRoutes = [
@@ -30,11 +31,53 @@ export const siteRoutes = [
   },
   {
     route: 'PATCH /sites/:id',
-    summary: 'Rename, archive or restore a site',
+    summary: "Change a site's name, region or person, or archive or restore it",
     access: 'administer',
     body: siteChanges,
     reply: { 200: site },
     handler: ({ writeOnce, params, body }) =>
       writeOnce((tx) => updateSite(tx, params.id, body), getSite),
+  },
+];
+
+export const regionRoutes = [
+  {
+    route: 'GET /regions',
+    summary: 'List regions by name',
+    access: 'work',
+    query: nameQuery,
+    reply: { 200: pageOf(region) },
+    handler: ({ db, query }) => listRegions(db, query),
+  },
+  {
+    route: 'GET /regions/:id',
+    summary: 'One region',
+    access: 'work',
+    reply: { 200: region },
+    handler: ({ db, params }) => getRegion(db, params.id),
+  },
+  {
+    route: 'POST /regions',
+    summary: 'Add a region',
+    access: 'administer',
+    body: regionInput,
+    reply: { 201: region, 200: region },
+    handler: ({ writeOnce, body }) => writeOnce((tx) => createRegion(tx, body), getRegion),
+  },
+  {
+    route: 'PATCH /regions/:id',
+    summary: 'Rename a region',
+    access: 'administer',
+    body: regionInput.partial(),
+    reply: { 200: region },
+    handler: ({ writeOnce, params, body }) =>
+      writeOnce((tx) => renameRegion(tx, params.id, body), getRegion),
+  },
+  {
+    route: 'DELETE /regions/:id',
+    summary: 'Delete a region; its sites stay',
+    access: 'administer',
+    reply: nothing,
+    handler: ({ write, params }) => write((tx) => deleteRegion(tx, params.id)),
   },
 ];

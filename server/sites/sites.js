@@ -1,53 +1,73 @@
-import { announceChange } from '../announcements.js';
-import { nameColumns, pageByName, whereArchived } from '../db/names.js';
-import { rowById } from '../db/rows.js';
+import { announceChange, announceRegionsChange } from '../announcements.js';
+import { withEqual } from '../db/filters.js';
+import { nameColumns, pageByName, requireFreeName, whereArchived } from '../db/names.js';
+import { referencedName } from '../db/references.js';
+import { nameOf, rowById } from '../db/rows.js';
 import { newId } from '../ids.js';
-import { fieldProblem, notFound } from '../problems.js';
+import { notFound } from '../problems.js';
 
-const toSite = ({ id, orgId, name, archived }) => ({ id, orgId, name, archived: archived === 1 });
+const toSite = (row) => ({
+  id: row.id,
+  orgId: row.orgId,
+  name: row.name,
+  regionId: row.regionId,
+  regionName: row.regionName,
+  assigneeId: row.assigneeId,
+  assigneeName: row.assigneeName,
+  archived: row.archived === 1,
+});
+
+const selectSites = (db) =>
+  db
+    .select('sites')
+    .selectAll()
+    .select([
+      nameOf(db, 'regions', 'sites.regionId').as('regionName'),
+      nameOf(db, 'members', 'sites.assigneeId').as('assigneeName'),
+    ]);
 
 export async function getSite(db, id) {
-  const row = await rowById(db, 'sites', id);
+  const row = await selectSites(db).where('id', '=', id).executeTakeFirst();
   if (!row) throw notFound('Site');
   return toSite(row);
 }
 
 /** With a `surveyId`, only the sites that the survey takes answers for. */
-export async function listSites(db, { archived, surveyId, ...page }) {
-  let query = whereArchived(db.select('sites').selectAll(), archived);
+export async function listSites(db, { archived, surveyId, regionId, ...page }) {
+  let query = withEqual(whereArchived(selectSites(db), archived), { regionId });
   const survey = surveyId && (await rowById(db, 'surveys', surveyId));
   if (surveyId && survey?.siteIds !== '[]')
     query = query.where('id', 'in', JSON.parse(survey?.siteIds ?? '[]'));
   return pageByName(query, page, toSite);
 }
 
-async function requireFreeName(tx, id, name) {
-  const twin = await tx
-    .select('sites')
-    .select(['name', 'archived'])
-    .where('nameKey', '=', nameColumns(name).nameKey)
-    .where('id', '!=', id)
-    .limit(1)
-    .executeTakeFirst();
-  if (!twin) return;
-  const which = twin.archived ? 'An archived site' : 'Another site';
-  throw fieldProblem('name_taken', 'name', `${which} is already named “${twin.name}”`);
+async function checkedColumns(tx, before, changes) {
+  const { name = before.name, archived = before.archived } = changes;
+  const { regionId = before.regionId, assigneeId = before.assigneeId } = changes;
+  if (name.trim() !== before.name.trim())
+    await requireFreeName(tx, 'sites', 'site', { id: before.id, name });
+  await referencedName(tx, 'regionId', regionId);
+  await referencedName(tx, 'assigneeId', assigneeId);
+  announceChange(tx, 'sites');
+  if (regionId !== before.regionId) announceRegionsChange(tx, [before.regionId, regionId]);
+  return { ...nameColumns(name), archived: Number(archived), regionId, assigneeId };
 }
 
-export async function createSite(tx, { name }) {
-  const row = { id: newId('s'), orgId: tx.orgId, ...nameColumns(name), archived: 0 };
-  await requireFreeName(tx, row.id, name);
-  await tx.insert('sites', [row]);
-  announceChange(tx, 'sites');
-  return toSite(row);
+export async function createSite(tx, input) {
+  const blank = { id: newId('s'), name: '', archived: false, regionId: null, assigneeId: null };
+  await tx.insert('sites', [{ id: blank.id, ...(await checkedColumns(tx, blank, input)) }]);
+  return getSite(tx, blank.id);
 }
 
 export async function updateSite(tx, id, changes) {
-  const site = await getSite(tx, id);
-  const { name = site.name, archived = site.archived } = changes;
-  if (name.trim() !== site.name.trim()) await requireFreeName(tx, id, name);
-  const columns = { ...nameColumns(name), archived: Number(archived) };
+  const columns = await checkedColumns(tx, await getSite(tx, id), changes);
   await tx.update('sites').set(columns).where('id', '=', id).execute();
-  announceChange(tx, 'sites');
-  return { ...site, name, archived };
+  return getSite(tx, id);
+}
+
+/** Takes `{ regionId }` or `{ assigneeId }` off the sites that have it. */
+export async function freeSitesOf(tx, holder) {
+  const [[column, id]] = Object.entries(holder);
+  const freeing = tx.update('sites').set(column, null).where(column, '=', id);
+  if ((await freeing.executeTakeFirst()).numUpdatedRows > 0) announceChange(tx, 'sites');
 }

@@ -2,6 +2,7 @@ import { may } from '../../domain/roles.js';
 import { announceChange } from '../announcements.js';
 import { nameColumns, pageByName, whereArchived } from '../db/names.js';
 import { rowById } from '../db/rows.js';
+import { inBoth } from '../db/sight.js';
 import { newId } from '../ids.js';
 import { invalid, notFound, unknownId } from '../problems.js';
 import { isoTime } from '../time.js';
@@ -13,7 +14,7 @@ const toSurvey = (row, viewer) => ({
   orgId: row.orgId,
   name: row.name,
   kind: row.kind,
-  siteIds: JSON.parse(row.siteIds),
+  siteIds: inBoth(JSON.parse(row.siteIds), viewer.siteIds),
   ...(may(viewer, 'administer') && { intakeKey: row.intakeKey }),
   archived: row.archived === 1,
   createdAt: isoTime(row.createdAt),

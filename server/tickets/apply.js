@@ -1,9 +1,9 @@
 // Changing any number of tickets in a few statements, each with the events that tell of it.
-import { isDone, STATUS_LABELS, statusSteps } from '../../domain/tickets.js';
-import { handOverAlerts } from '../alerts/store.js';
+import { ticketFacts } from '../../domain/sight.js';
+import { isDone, statusPath } from '../../domain/tickets.js';
+import { followTickets } from '../alerts/store.js';
 import { ticketAudience } from '../announcements.js';
 import { overwriting } from '../db/rows.js';
-import { Problem } from '../problems.js';
 import { toRow } from './columns.js';
 import { recordEvents } from './events.js';
 import { toTicket } from './queries.js';
@@ -18,11 +18,7 @@ const EVENT_OF_FIELD = {
 };
 
 function statusEvents(from, to) {
-  const steps = statusSteps(from, to);
-  if (!steps) {
-    const [was, wanted] = [from, to].map((status) => STATUS_LABELS[status].toLowerCase());
-    throw new Problem('status_move', `This ticket is ${was}, so it cannot be set to ${wanted}`);
-  }
+  const steps = statusPath(from, to);
   return steps.map((step, index) => ({ kind: 'status', from: steps[index - 1] ?? from, to: step }));
 }
 
@@ -36,6 +32,9 @@ const eventsBetween = (before, after) => [
 function revise(tx, before, changes) {
   const ticket = { ...before, ...changes, version: before.version + 1, updatedAt: tx.now };
   ticket.resolvedAt = isDone(ticket.status) ? (before.resolvedAt ?? tx.now) : null;
+  if (isDone(ticket.status)) ticket.overdue = 0;
+  // A former member keeps the tickets that they finished, but cannot take one up again.
+  else if (ticket.assigneeName === null && 'status' in changes) ticket.assigneeId = null;
   // An erasure is one event, whose text says whether the wording went with the response.
   const events =
     ticket.responseId === before.responseId
@@ -45,11 +44,22 @@ function revise(tx, before, changes) {
   return { before, ticket, row: toRow(ticket), entries };
 }
 
+/** Whoever loses sight of a ticket hears only its id, but for the member that it was taken from. */
+export function announceTicket(tx, ticket, before = ticket) {
+  const [was, is] = [before, ticket].map(ticketFacts);
+  const told = [is, { assigneeId: was.assigneeId }];
+  tx.announce('ticket:updated', toTicket(ticket), ticketAudience(told));
+  if (['siteId', 'offeredSiteId'].some((fact) => was[fact] && was[fact] !== is[fact])) {
+    const { id, version } = ticket;
+    tx.announce('ticket:gone', { id, version }, ticketAudience([was], { noneOf: told }));
+  }
+}
+
 /**
  * Makes the same changes to rows of `selectTickets`, and gives those that changed. `changes` carries
  * the name of any site or assignee that it sets.
  */
-export async function applyChanges(tx, tickets, changes, author) {
+export async function applyChanges({ unscoped: tx }, tickets, changes, author) {
   const revisions = tickets
     .map((before) => revise(tx, before, changes))
     .filter(({ entries }) => entries.length > 0);
@@ -67,13 +77,9 @@ export async function applyChanges(tx, tickets, changes, author) {
     tx,
     changing('searchText').map(({ row }) => row),
   );
-  const reassigned = changing('assigneeId').map(({ before }) => before);
-  if (reassigned.length > 0) await handOverAlerts(tx, reassigned, changes.assigneeId);
+  await followTickets(tx, revisions);
 
-  for (const { before, ticket } of revisions) {
-    const audience = ticketAudience([ticket.assigneeId, before.assigneeId]);
-    tx.announce('ticket:updated', toTicket(ticket), audience);
-  }
+  for (const { before, ticket } of revisions) announceTicket(tx, ticket, before);
   await recordEvents(
     tx,
     revisions.flatMap(({ entries }) => entries),

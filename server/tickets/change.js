@@ -1,10 +1,12 @@
-import { mayChangeTicket } from '../../domain/roles.js';
+// What a member does to one ticket, from the app or from chat. `tx` has their sight.
+import { mayChangeTicket, mayWorkOn } from '../../domain/roles.js';
 import { authorOf } from '../../domain/ticket-events.js';
-import { isDone } from '../../domain/tickets.js';
+import { isDone, STATUS_LABELS, statusSteps } from '../../domain/tickets.js';
 import { referencedName } from '../db/references.js';
-import { fieldProblem, forbidden } from '../problems.js';
+import { fieldProblem, forbidden, Problem } from '../problems.js';
 import { applyChanges } from './apply.js';
 import { recordEvents } from './events.js';
+import { placeAt } from './open.js';
 import { getTicketRow, toTicket } from './queries.js';
 import { selectEvents, toEvent } from './timeline.js';
 
@@ -33,32 +35,52 @@ async function refuseUnseen(tx, ticket, changes, seenVersion, { userId }) {
   }
 }
 
-export async function changeTicket(tx, id, { requestId, seenVersion, ...given }, member) {
-  const before = await getTicketRow(tx, id, member);
+async function getTicketToWorkOn(tx, id) {
+  const ticket = await getTicketRow(tx, id);
+  if (!mayWorkOn(tx.viewer, ticket)) throw forbidden('Take this ticket first');
+  return ticket;
+}
+
+function requireMove(from, to = from) {
+  if (statusSteps(from, to)) return;
+  const [was, wanted] = [from, to].map((status) => STATUS_LABELS[status].toLowerCase());
+  throw new Problem('status_move', `This ticket is ${was}, so it cannot be set to ${wanted}`);
+}
+
+/** @param {Author} author */
+export async function changeTicket(tx, id, { requestId, seenVersion, ...given }, author) {
+  const before = await getTicketToWorkOn(tx, id);
   const changes = Object.fromEntries(Object.entries(given).filter(([, to]) => to !== undefined));
-  if (!Object.entries(changes).every(([field, to]) => mayChangeTicket(member, field, to))) {
+  if (!Object.entries(changes).every(([field, to]) => mayChangeTicket(tx.viewer, field, to))) {
     throw forbidden('Only an admin or manager can make this change');
   }
-  if (seenVersion < before.version) await refuseUnseen(tx, before, changes, seenVersion, member);
+  if (seenVersion < before.version) await refuseUnseen(tx, before, changes, seenVersion, author);
   if (changes.description === null) changes.description = '';
-  for (const [field, name] of [
-    ['siteId', 'siteName'],
-    ['assigneeId', 'assigneeName'],
-  ]) {
-    const isNew = field in changes && changes[field] !== before[field];
-    if (isNew) changes[name] = await referencedName(tx, field, changes[field]);
+  const isNew = (field) => field in changes && changes[field] !== before[field];
+  if (isNew('siteId')) Object.assign(changes, await placeAt(tx, changes.siteId));
+  if (isNew('assigneeId')) {
+    changes.assigneeName = await referencedName(tx, 'assigneeId', changes.assigneeId);
   }
-  // A former member keeps the tickets that they finished, but cannot take one up again.
-  const { assigneeName, status } = { ...before, ...changes };
-  if (assigneeName === null && !isDone(status)) changes.assigneeId = null;
-  const author = { userId: member.userId, requestId };
+  requireMove(before.status, changes.status);
   const [ticket = before] = await applyChanges(tx, [before], changes, author);
   return toTicket(ticket);
 }
 
-export async function addComment(tx, id, { text, requestId }, member) {
-  const ticket = await getTicketRow(tx, id, member);
-  const author = { userId: member.userId, requestId };
+/** Staff who lose the race no longer see the ticket, but are still told why. */
+export async function takeTicket(tx, id, author) {
+  const { userId, siteIds } = tx.viewer;
+  const found = await getTicketRow(tx.unscoped, id);
+  const wasOffered = siteIds?.includes(found.siteId) && !isDone(found.status);
+  const before = wasOffered ? found : await getTicketRow(tx, id);
+  if (before.assigneeId === userId) return toTicket(before);
+  if (before.assigneeId) throw new Problem('ticket_taken', 'Someone else has this ticket already');
+  const assigneeName = await referencedName(tx, 'assigneeId', userId);
+  const [ticket] = await applyChanges(tx, [before], { assigneeId: userId, assigneeName }, author);
+  return toTicket(ticket);
+}
+
+export async function addComment(tx, id, text, author) {
+  const ticket = await getTicketToWorkOn(tx, id);
   const [event] = await recordEvents(tx, [{ ticket, kind: 'comment', text }], author);
   return event;
 }

@@ -1,3 +1,4 @@
+import { ticketFacts } from '../../domain/sight.js';
 import { isRewording } from '../../domain/ticket-events.js';
 import { ticketAudience } from '../announcements.js';
 import { newRisingId } from '../ids.js';
@@ -10,6 +11,7 @@ import { selectEvents, toEvent, withoutEarlierWording } from './timeline.js';
  * @property {string} [requestId] That member's request.
  * @property {string} [source] A chat platform, if not the app.
  * @property {string} [chatAuthor] The display name there.
+ * @property {boolean} [inBulk] Whether it is one of many tickets that they change at once.
  */
 
 /** @type {Author} */
@@ -19,7 +21,7 @@ export const BY_RULE = {};
  * Every ticket change passes through here, whether from the app, a rule, a job or chat.
  * An entry is `{ ticket, kind, text?, from?, to? }` with `ticket` as it is after the change.
  */
-export async function recordEvents(tx, entries, author) {
+export async function recordEvents({ unscoped: tx }, entries, author) {
   const rows = entries.map(({ ticket, kind, text = null, from = null, to = null }) => ({
     id: newRisingId('e', tx.now),
     seq: tx.next('lastEventSeq'),
@@ -49,8 +51,8 @@ export async function recordEvents(tx, entries, author) {
   const events = (await withNames(tx, rows)).map(toEvent);
   for (const [index, event] of events.entries()) {
     const { ticket } = entries[index];
-    const theirs = isRewording(event) ? withoutEarlierWording(event, ticket) : undefined;
-    tx.announce('event:new', event, ticketAudience([ticket.assigneeId], theirs));
+    const staffPayload = isRewording(event) && withoutEarlierWording(event, ticket);
+    tx.announce('event:new', event, ticketAudience([ticketFacts(ticket)], { staffPayload }));
   }
   return events;
 }

@@ -1,10 +1,11 @@
 import { linkAlerts } from '../alerts/store.js';
-import { ticketAudience } from '../announcements.js';
 import { referencedName } from '../db/references.js';
+import { rowById } from '../db/rows.js';
 import { newRisingId } from '../ids.js';
-import { unknownId } from '../problems.js';
+import { invalid, unknownId } from '../problems.js';
 import { findResponseRow } from '../responses/queries.js';
 import { linkToTickets } from '../responses/record.js';
+import { announceTicket } from './apply.js';
 import { toRow } from './columns.js';
 import { recordEvents } from './events.js';
 import { toTicket } from './queries.js';
@@ -16,17 +17,20 @@ const UNSET = {
   assigneeId: null,
   siteId: null,
   siteName: null,
+  regionId: null,
   surveyId: null,
   responseId: null,
   alertId: null,
   resolvedAt: null,
+  overdue: 0,
 };
 
-/** Drafts have an id, and carry the names of their site and assignee. */
+/** Drafts have an id, and carry the names of their site and assignee, and the site's `regionId`. */
 export async function openTickets(tx, drafts, author) {
   if (drafts.length === 0) return [];
   const tickets = drafts.map((draft) => ({
     ...UNSET,
+    responseCount: Number(Boolean(draft.responseId)),
     ...draft,
     orgId: tx.orgId,
     number: tx.next('lastTicketNumber'),
@@ -39,19 +43,24 @@ export async function openTickets(tx, drafts, author) {
   const rows = tickets.map(toRow);
   await tx.insert('tickets', rows);
   await indexTickets(tx, rows);
-  const records = tickets.map(toTicket);
-  for (const record of records) {
-    tx.announce('ticket:updated', record, ticketAudience([record.assigneeId]));
-  }
+  for (const ticket of tickets) announceTicket(tx, ticket);
   const entries = tickets.flatMap((ticket) => [
     { ticket, kind: 'created' },
     ...(ticket.assigneeId ? [{ ticket, kind: 'assign', to: ticket.assigneeId }] : []),
   ]);
   await recordEvents(tx, entries, author);
-  return records;
+  return tickets.map(toTicket);
 }
 
-export async function createTicket(tx, input, member) {
+/** What a ticket says of its site. With a scope, a member can put one only at their own sites. */
+export async function placeAt(tx, siteId) {
+  if (!siteId && tx.viewer.siteIds) throw invalid('siteId', 'Choose one of your sites');
+  const site = siteId && (await rowById(tx, 'sites', siteId));
+  if (site === undefined) throw unknownId('siteId', 'Site');
+  return { siteId, siteName: site?.name ?? null, regionId: site?.regionId ?? null };
+}
+
+export async function createTicket(tx, input, author) {
   const response = input.responseId ? await findResponseRow(tx, input.responseId) : null;
   if (response === undefined) throw unknownId('responseId', 'Response');
   const { siteId = response?.siteId ?? null, assigneeId = null, priority = 'medium' } = input;
@@ -62,16 +71,14 @@ export async function createTicket(tx, input, member) {
     priority,
     assigneeId,
     assigneeName: await referencedName(tx, 'assigneeId', assigneeId),
-    siteId,
-    siteName: await referencedName(tx, 'siteId', siteId),
+    ...(await placeAt(tx, siteId)),
     surveyId: response?.surveyId ?? null,
     responseId: response?.id ?? null,
   };
-  const author = { userId: member.userId, requestId: input.requestId };
   const [ticket] = await openTickets(tx, [draft], author);
   if (response?.ticketId === null) {
     await linkToTickets(tx, [{ responseId: response.id, ticketId: ticket.id }]);
-    await linkAlerts(tx, ticket);
+    await linkAlerts(tx, ticket, response);
   }
   return ticket;
 }

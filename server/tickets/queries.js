@@ -1,11 +1,7 @@
-import { FORMER_MEMBER, may, maySeeTicket } from '../../domain/roles.js';
-import { priorityPositions } from '../../domain/tickets.js';
-import { withEqual } from '../db/filters.js';
-import { NUMBER, readCursor, toPage } from '../db/paging.js';
-import { nameOf } from '../db/rows.js';
+import { FORMER_MEMBER } from '../../domain/roles.js';
+import { nameOf, regionOf } from '../db/rows.js';
 import { notFound } from '../problems.js';
 import { isoTime } from '../time.js';
-import { findTickets } from './search.js';
 
 export const toTicket = (row) => ({
   id: row.id,
@@ -19,7 +15,10 @@ export const toTicket = (row) => ({
   assigneeName: row.assigneeId && (row.assigneeName ?? FORMER_MEMBER),
   siteId: row.siteId,
   siteName: row.siteName,
+  regionId: row.regionId,
   responseId: row.responseId,
+  responseCount: row.responseCount,
+  overdue: row.overdue === 1,
   alertId: row.alertId,
   createdBy: row.createdBy,
   createdAt: isoTime(row.createdAt),
@@ -29,41 +28,28 @@ export const toTicket = (row) => ({
 });
 
 const openingAlertOf = (db) =>
-  db
+  db.unscoped
     .select('alerts')
     .select('alerts.id')
     .whereRef('ticketId', '=', 'tickets.id')
     .where('openedTicket', '=', 1);
 
-export const selectTickets = (db) =>
-  db
-    .select('tickets')
+/** Gives a query of tickets all the columns that `toTicket` needs. */
+export const selectTickets = (db, tickets = db.select('tickets')) =>
+  tickets
     .selectAll()
     .select([
       nameOf(db, 'members', 'tickets.assigneeId').as('assigneeName'),
       nameOf(db, 'sites', 'tickets.siteId').as('siteName'),
+      regionOf(db, 'tickets'),
       openingAlertOf(db).as('alertId'),
     ]);
 
 /** A ticket that the viewer may not see is no different from one that does not exist. */
-export async function getTicketRow(db, id, viewer) {
+export async function getTicketRow(db, id) {
   const row = await selectTickets(db).where('id', '=', id).executeTakeFirst();
-  if (!row || !maySeeTicket(viewer, row)) throw notFound('Ticket');
+  if (!row) throw notFound('Ticket');
   return row;
 }
 
-export const getTicket = async (db, id, viewer) => toTicket(await getTicketRow(db, id, viewer));
-
-export async function listTickets(db, filter, viewer) {
-  const { segment, siteId, priority, assigneeId, responseId, q, cursor, limit } = filter;
-  const done = Number(segment === 'resolved');
-  let query = withEqual(selectTickets(db), { done, siteId, assigneeId, responseId });
-  if (segment === 'mine' || !may(viewer, 'manageTickets')) {
-    query = query.where('assigneeId', '=', viewer.userId);
-  }
-  const [position = -1] = readCursor(cursor, [NUMBER]) ?? [];
-  const { first = 0, last = Number.MAX_SAFE_INTEGER } = priority ? priorityPositions(priority) : {};
-  const range = { after: Math.max(position, first - 1), through: last };
-  const rows = await findTickets(db, query, q, range, limit + 1);
-  return toPage(rows, limit, (row) => [row.position], toTicket);
-}
+export const getTicket = async (db, id) => toTicket(await getTicketRow(db, id));

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { EVENT_KINDS, PLATFORMS } from '../../domain/ticket-events.js';
 import { PRIORITIES, STATUSES } from '../../domain/tickets.js';
-import { count, maybeText, stored, text, time } from '../http/replies.js';
+import { count, flag, maybeText, stored, text, time } from '../http/replies.js';
 
 export const ticket = stored({
   number: count,
@@ -13,7 +13,10 @@ export const ticket = stored({
   assigneeName: maybeText,
   siteId: maybeText,
   siteName: maybeText,
+  regionId: maybeText,
   responseId: maybeText,
+  responseCount: count,
+  overdue: flag,
   alertId: maybeText,
   createdBy: maybeText,
   createdAt: time,

@@ -1,11 +1,23 @@
 import { pageQuery, ticketQuery } from '../../domain/inputs/queries.js';
-import { commentInput, ticketChanges, ticketInput } from '../../domain/inputs/tickets.js';
+import {
+  bulkInput,
+  commentInput,
+  ticketChanges,
+  ticketInput,
+} from '../../domain/inputs/tickets.js';
 import { pageOf } from '../http/replies.js';
-import { event, ticket } from './replies.js';
-import { addComment, changeTicket } from './change.js';
+import { getJob } from '../jobs/jobs.js';
+import { dryRun, job } from '../jobs/replies.js';
+import { chooseForBulk, startBulkChange } from './bulk.js';
+import { addComment, changeTicket, takeTicket } from './change.js';
+import { listTickets } from './list.js';
 import { createTicket } from './open.js';
-import { getTicket, listTickets } from './queries.js';
+import { getTicket } from './queries.js';
+import { event, ticket } from './replies.js';
 import { getEvent, listEvents } from './timeline.js';
+
+/** @returns {Author} */
+const authorOf = ({ userId }, { requestId } = {}) => ({ userId, requestId });
 
 export const ticketRoutes = [
   {
@@ -14,7 +26,7 @@ export const ticketRoutes = [
     access: 'work',
     query: ticketQuery,
     reply: { 200: pageOf(ticket) },
-    handler: ({ db, query, member }) => listTickets(db, query, member),
+    handler: ({ db, query }) => listTickets(db, query),
   },
   {
     route: 'POST /tickets',
@@ -23,14 +35,14 @@ export const ticketRoutes = [
     body: ticketInput,
     reply: { 201: ticket, 200: ticket },
     handler: ({ writeOnce, body, member }) =>
-      writeOnce((tx) => createTicket(tx, body, member), getTicket),
+      writeOnce((tx) => createTicket(tx, body, authorOf(member, body)), getTicket),
   },
   {
     route: 'GET /tickets/:id',
     summary: 'One ticket',
     access: 'work',
     reply: { 200: ticket },
-    handler: ({ db, params, member }) => getTicket(db, params.id, member),
+    handler: ({ db, params }) => getTicket(db, params.id),
   },
   {
     route: 'PATCH /tickets/:id',
@@ -39,7 +51,28 @@ export const ticketRoutes = [
     body: ticketChanges,
     reply: { 200: ticket },
     handler: ({ writeOnce, params, body, member }) =>
-      writeOnce((tx) => changeTicket(tx, params.id, body, member), getTicket),
+      writeOnce((tx) => changeTicket(tx, params.id, body, authorOf(member, body)), getTicket),
+  },
+  {
+    route: 'POST /tickets/:id/take',
+    summary: 'Assign an unassigned ticket to the caller',
+    access: 'work',
+    reply: { 200: ticket },
+    handler: ({ write, params, member }) =>
+      write((tx) => takeTicket(tx, params.id, authorOf(member))),
+  },
+  {
+    route: 'POST /tickets/bulk',
+    summary: 'Make one change to many tickets, or count them with dryRun',
+    access: 'manageTickets',
+    body: bulkInput,
+    reply: { 202: job, 200: dryRun.or(job) },
+    handler: async ({ db, writeOnce, body, reply }) => {
+      const numbers = await chooseForBulk(db, body);
+      if (!body.dryRun) return writeOnce((tx) => startBulkChange(tx, numbers, body.change), getJob);
+      reply.code(200);
+      return { total: numbers.length };
+    },
   },
   {
     route: 'GET /tickets/:id/events',
@@ -47,7 +80,7 @@ export const ticketRoutes = [
     access: 'work',
     query: pageQuery,
     reply: { 200: pageOf(event) },
-    handler: ({ db, params, query, member }) => listEvents(db, params.id, query, member),
+    handler: ({ db, params, query }) => listEvents(db, params.id, query),
   },
   {
     route: 'POST /tickets/:id/comments',
@@ -56,6 +89,6 @@ export const ticketRoutes = [
     body: commentInput,
     reply: { 201: event, 200: event },
     handler: ({ writeOnce, params, body, member }) =>
-      writeOnce((tx) => addComment(tx, params.id, body, member), getEvent),
+      writeOnce((tx) => addComment(tx, params.id, body.text, authorOf(member, body)), getEvent),
   },
 ];

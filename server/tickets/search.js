@@ -4,6 +4,7 @@ import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import { keywordsOf } from '../../domain/keywords.js';
 import { rowsAt } from '../db/candidates.js';
 import { withKeywords } from '../db/filters.js';
+import { unindexedNumber } from '../db/paths.js';
 import { positionAtRow } from '../db/positions.js';
 import { keywordTerms, textTerms } from '../db/terms.js';
 
@@ -25,7 +26,7 @@ async function likelyPositions(db, q, { after, through }) {
   const numbers = await db.keysWith('ticket_terms', needs, MAX_CANDIDATES);
   if (!numbers) return null;
   const tickets = await rowsAt(
-    db.select('tickets').select(['number', 'position']),
+    db.unscoped.select('tickets').select(['number', 'position']),
     'number',
     numbers,
   );
@@ -33,13 +34,22 @@ async function likelyPositions(db, q, { after, through }) {
   return [...positions].filter((at) => at > after && at <= through).sort((a, b) => a - b);
 }
 
-const inRange = (query, { after, through }) =>
-  query.where('position', '>', after).where('position', '<=', through).orderBy('position');
+export const inRange = (query, { after, through }) =>
+  query.where('position', '>', after).where('position', '<=', through);
+
+const inOrder = (query, range) => inRange(query, range).orderBy('position');
+
+/** As `searchTickets`, for tickets that are few enough to be looked at all at once. */
+export const searchFew = (_db, tickets, q, range, wanted) =>
+  withKeywords(inRange(tickets, range), ['searchText'], q)
+    .orderBy(unindexedNumber('position'))
+    .limit(wanted)
+    .execute();
 
 /** The first `wanted` rows of `tickets` that match `q`, in `after < position <= through`. */
-export async function findTickets(db, tickets, q, { after, through }, wanted) {
+export async function searchTickets(db, tickets, q, { after, through }, wanted) {
   if (keywordsOf(q).length === 0)
-    return inRange(tickets, { after, through }).limit(wanted).execute();
+    return inOrder(tickets, { after, through }).limit(wanted).execute();
   const matching = withKeywords(tickets, ['searchText'], q);
   const rows = [];
   for (let step = 0, from = after; from < through && rows.length < wanted; step += 1) {
@@ -49,9 +59,9 @@ export async function findTickets(db, tickets, q, { after, through }, wanted) {
     const positions = step === 1 && (await likelyPositions(db, q, rest));
     if (positions) return [...rows, ...(await rowsAt(matching, 'position', positions, missing))];
     const count = step === 0 ? FIRST_STEP : STEP;
-    [from] = (await positionAtRow(inRange(tickets, rest), ['position'], count)) ?? [through];
+    [from] = (await positionAtRow(inOrder(tickets, rest), ['position'], count)) ?? [through];
     rows.push(
-      ...(await inRange(matching, { ...rest, through: from })
+      ...(await inOrder(matching, { ...rest, through: from })
         .limit(missing)
         .execute()),
     );

@@ -50,12 +50,13 @@ export const selectEvents = (db) =>
       columnOf(db, 'ticket_wordings', 'to', 'ticket_events.id').as('toWording'),
     ]);
 
+/** For repeating a member's own comment, also once the ticket has gone to someone else. */
 export const getEvent = async (db, id) =>
-  toEvent(await selectEvents(db).where('id', '=', id).executeTakeFirstOrThrow());
+  toEvent(await selectEvents(db.unscoped).where('id', '=', id).executeTakeFirstOrThrow());
 
-export async function listEvents(db, ticketId, page, viewer) {
-  const ticket = await getTicketRow(db, ticketId, viewer);
-  const toRecord = may(viewer, 'manageTickets')
+export async function listEvents(db, ticketId, page) {
+  const ticket = await getTicketRow(db, ticketId);
+  const toRecord = may(db.viewer, 'manageTickets')
     ? toEvent
     : (row) => withoutEarlierWording(toEvent(row), ticket);
   return keysetPage(

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { mayChangeTicket, maySeeTicket } from '../../domain/roles.js';
+import { mayChangeTicket } from '../../domain/roles.js';
+import { maySeeTicket } from '../../domain/sight.js';
 import { describeEvent } from '../../domain/ticket-events.js';
 import { listPosition, matchesTicketFilter, STATUSES, statusSteps } from '../../domain/tickets.js';
 

@@ -4,8 +4,9 @@ import { request } from 'node:http';
 import { after, test } from 'node:test';
 import { eventually } from '../support/eventually.js';
 import { expectStatus } from '../support/http.js';
-import { PUBLIC, ROUTES } from '../support/route-catalogue.js';
+import { ROUTES } from '../support/route-catalogue.js';
 import { createWorld, requestFor } from '../support/route-requests.js';
+import { PUBLIC } from '../support/routes/words.js';
 import { startTestServer } from '../support/server.js';
 
 const server = await startTestServer({ after });

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { expectRefusal, expectStatus } from '../support/http.js';
-import { PUBLIC, ROUTES } from '../support/route-catalogue.js';
+import { ROUTES } from '../support/route-catalogue.js';
 import { call, createWorld, nameOf, requestFor } from '../support/route-requests.js';
+import { PUBLIC } from '../support/routes/words.js';
 import { startTestServer } from '../support/server.js';
 
 const server = await startTestServer({ after }, { now: '2026-03-10T12:00:00Z' });

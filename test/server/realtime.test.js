@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { DAY_MS, HOUR_MS } from '../../domain/calendar.js';
-import { changeRole } from '../../server/accounts/members.js';
+import { changeAccess } from '../../server/accounts/members.js';
 import { storeResponses } from '../../server/intake/store.js';
 import {
   addComment,
@@ -177,7 +177,7 @@ test('a demoted manager does not even hear what was committed along with the dem
   const { admin, manager } = await createTeam(server);
   const [{ intakeKey }, socket] = [await addSurvey(admin), await manager.listen()];
   await server.database.write(admin.organisation.id, async (tx) => {
-    await changeRole(tx, manager.userId, 'staff');
+    await changeAccess(tx, manager.userId, { role: 'staff' });
     await storeResponses(tx, [{ intakeKey, score: 9 }]);
   });
   await socket.waitFor('session:changed');

@@ -24,6 +24,7 @@ test('signing up makes the admin of a new, empty organisation', async () => {
     name: 'Ada',
     email: admin.email,
     role: 'admin',
+    scope: null,
     pushEnabled: true,
     joinedAt: now,
   });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import fc from 'fast-check';
-import { maySeeTicket } from '../../domain/roles.js';
+import { maySeeTicket } from '../../domain/sight.js';
 import {
   listPosition,
   matchesTicketFilter,

@@ -2,7 +2,13 @@ import assert from 'node:assert/strict';
 import { eventually } from './eventually.js';
 import { expectStatus } from './http.js';
 
-export const addSite = (admin, name = 'Lobby') => admin.create('/sites', { name });
+export const addRegion = (admin, name = 'North') => admin.create('/regions', { name });
+
+export const addSite = (admin, name = 'Lobby', details = {}) =>
+  admin.create('/sites', { name, ...details });
+
+/** `scope` is null, or has `regionIds`, `siteIds` or both. */
+export const setScope = (admin, { userId }, scope) => admin.change(`/members/${userId}`, { scope });
 
 export const addSurvey = (admin, details) =>
   admin.create('/surveys', { name: 'Guest stay', kind: 'nps', siteIds: [], ...details });

@@ -1,4 +1,5 @@
 import {
+  addRegion,
   addRule,
   addSite,
   addSurvey,
@@ -8,13 +9,15 @@ import {
   erase,
   repeat,
 } from './fixtures.js';
-import { Reference, ROUTES } from './route-catalogue.js';
+import { ROUTES } from './route-catalogue.js';
+import { Reference } from './routes/words.js';
 
 /** An organisation with one of everything, each carrying `mark` in its text. */
 export async function createWorld(server, mark) {
   const team = await createTeam(server, { name: mark, organisationName: mark });
   const { admin, staff } = team;
-  const site = await addSite(admin, mark);
+  const region = await addRegion(admin, mark);
+  const site = await addSite(admin, mark, { regionId: region.id });
   const survey = await addSurvey(admin, { name: mark, siteIds: [site.id] });
   const rule = await addRule(admin);
   const [responseId] = await answerAll(server, survey, [2, ...repeat(9, 4)], {
@@ -29,6 +32,7 @@ export async function createWorld(server, mark) {
   });
   const [alert] = await admin.all('/alerts');
   const ids = {
+    region: region.id,
     site: site.id,
     survey: survey.id,
     rule: rule.id,

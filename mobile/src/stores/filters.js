@@ -10,6 +10,7 @@ const filterStore = (initial) =>
 
 export const NO_FEED_FILTER = {
   survey: null,
+  region: null,
   site: null,
   minScore: null,
   maxScore: null,
@@ -19,9 +20,14 @@ export const NO_FEED_FILTER = {
   q: '',
   inAnswers: null,
 };
-export const NO_TICKET_FILTER = { site: null, priority: null, assignee: null, q: '' };
+export const NO_TICKET_FILTER = { region: null, site: null, priority: null, assignee: null, q: '' };
 
-export const useDashboardFilter = filterStore({ period: DEFAULT_PERIOD, survey: null, site: null });
+export const useDashboardFilter = filterStore({
+  period: DEFAULT_PERIOD,
+  survey: null,
+  region: null,
+  site: null,
+});
 export const useFeedFilter = filterStore(NO_FEED_FILTER);
 export const useTicketFilter = filterStore(NO_TICKET_FILTER);
 
@@ -32,9 +38,10 @@ export function clearFilters() {
 }
 
 /** Filters and forms hold `{ id, name }` so that they can show the name; the server takes ids. */
-export const idsOf = ({ survey, site, assignee, ...rest }) => ({
+export const idsOf = ({ survey, region, site, assignee, ...rest }) => ({
   ...rest,
   ...(survey && { surveyId: survey.id }),
+  ...(region && { regionId: region.id }),
   ...(site && { siteId: site.id }),
   ...(assignee && { assigneeId: assignee.id }),
 });

@@ -7,6 +7,7 @@ import { ROLE_LABELS } from '@domain/roles';
 import { Picker } from '@/components/ui';
 import { useDebounced } from '@/hooks/use-debounced';
 import { useMembers } from '@/hooks/use-members';
+import { useRegions } from '@/hooks/use-regions';
 import { useSites } from '@/hooks/use-sites';
 import { useSurveys } from '@/hooks/use-surveys';
 
@@ -55,6 +56,11 @@ export const SitePicker = recordPicker(useSites, ({ id, name, archived }) => ({
   value: id,
   label: name,
   hint: archived ? 'Archived' : null,
+}));
+
+export const RegionPicker = recordPicker(useRegions, ({ id, name }) => ({
+  value: id,
+  label: name,
 }));
 
 export const SurveyPicker = recordPicker(useSurveys, ({ id, name, kind, archived }) => ({

@@ -1,5 +1,6 @@
 import { LIMITS } from '@domain/limits';
-import { may, maySeeTicket } from '@domain/roles';
+import { may } from '@domain/roles';
+import { maySeeTicket } from '@domain/sight';
 import { matchesTicketFilter } from '@domain/tickets';
 import { ticketsApi } from '@/data/api/tickets';
 import { queryClient } from '@/data/queries/client';

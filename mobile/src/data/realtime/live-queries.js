@@ -1,5 +1,6 @@
 // Turns hints into fresh data. Lists that can be scrolled follow theirs in hooks/use-live-list.js.
-import { may, maySeeTicket } from '@domain/roles';
+import { may } from '@domain/roles';
+import { maySeeTicket } from '@domain/sight';
 import { queryClient, REFETCH_REST_MS, refresh } from '@/data/queries/client';
 import { forgetErased } from '@/data/queries/erasures';
 import { showEvent, showTickets } from '@/data/queries/tickets';

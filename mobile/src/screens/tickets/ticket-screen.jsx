@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { ScrollView, View } from 'react-native';
-import { maySeeTicket } from '@domain/roles';
+import { maySeeTicket } from '@domain/sight';
 import { NewPill } from '@/components/lists/new-pill';
 import { Composer } from '@/components/tickets/composer';
 import { TicketSummary } from '@/components/tickets/ticket-summary';

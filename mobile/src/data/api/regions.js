@@ -1,0 +1,3 @@
+import { collection } from '@/data/api/collection';
+
+export const regionsApi = collection('regions');
