@@ -7,6 +7,7 @@ export const responses = {
     query: {
       ...page,
       surveyId: survey,
+      kind: 'nps',
       siteId: site,
       regionId: region,
       minScore: 0,
