@@ -1,11 +1,17 @@
 import { DEFAULT_PERIOD } from '@domain/calendar';
+import { NOBODY } from '@domain/tickets';
 import { create } from 'zustand';
 
-const filterStore = (initial) =>
-  create((set) => ({
-    filter: initial,
-    change: (changes) => set(({ filter }) => ({ filter: { ...filter, ...changes } })),
-    clear: () => set({ filter: initial }),
+/**
+ * `clear` takes off what narrows a list, and keeps the `view`, such as its segment. `replace` starts
+ * from the defaults of both.
+ */
+const filterStore = (blank, view) =>
+  create((set, get) => ({
+    filter: { ...view, ...blank },
+    change: (changes) => set({ filter: { ...get().filter, ...changes } }),
+    clear: () => get().change(blank),
+    replace: (filter) => set({ filter: { ...view, ...blank, ...filter } }),
   }));
 
 export const NO_FEED_FILTER = {
@@ -20,21 +26,37 @@ export const NO_FEED_FILTER = {
   q: '',
   inAnswers: null,
 };
-export const NO_TICKET_FILTER = { region: null, site: null, priority: null, assignee: null, q: '' };
-
-export const useDashboardFilter = filterStore({
-  period: DEFAULT_PERIOD,
-  survey: null,
+export const NO_TICKET_FILTER = {
   region: null,
   site: null,
-});
+  priority: null,
+  assignee: null,
+  overdue: null,
+  q: '',
+};
+export const NO_ALERT_FILTER = { unread: null, type: null, region: null, site: null };
+
+/** As a ticket filter's `assignee`. */
+export const UNASSIGNED = { id: NOBODY, name: 'Unassigned' };
+
+export const useDashboardFilter = filterStore(
+  { survey: null, region: null, site: null },
+  { period: DEFAULT_PERIOD },
+);
 export const useFeedFilter = filterStore(NO_FEED_FILTER);
-export const useTicketFilter = filterStore(NO_TICKET_FILTER);
+/** With no segment, the member gets the one that they start on. */
+export const useTicketFilter = filterStore(NO_TICKET_FILTER, { segment: null });
+export const useAlertFilter = filterStore(NO_ALERT_FILTER);
+
+export const FILTER_STORES = {
+  dashboard: useDashboardFilter,
+  feed: useFeedFilter,
+  tickets: useTicketFilter,
+  alerts: useAlertFilter,
+};
 
 export function clearFilters() {
-  for (const store of [useDashboardFilter, useFeedFilter, useTicketFilter]) {
-    store.getState().clear();
-  }
+  for (const store of Object.values(FILTER_STORES)) store.getState().replace({});
 }
 
 /** Filters and forms hold `{ id, name }` so that they can show the name; the server takes ids. */

@@ -21,10 +21,15 @@ const keywordWords = ({ q, inAnswers }) =>
 
 const COMMENT_WORDS = { true: 'Has comment', false: 'No comment' };
 
+const placeChips = ({ region, site }) => [
+  chip(region?.name, { region: null }),
+  chip(site?.name, { site: null }),
+];
+
 export const feedChips = (filter) =>
   [
     chip(filter.survey?.name, { survey: null }),
-    chip(filter.site?.name, { site: null }),
+    ...placeChips(filter),
     chip(scoreWords(filter), { minScore: null, maxScore: null }),
     chip(dateWords(filter), { from: null, to: null }),
     chip(COMMENT_WORDS[filter.hasComment], { hasComment: null }),
@@ -35,7 +40,8 @@ export const describeChips = (chips) => chips.map(({ label }) => label).join(' Â
 
 export const ticketChips = (filter) =>
   [
-    chip(filter.site?.name, { site: null }),
+    ...placeChips(filter),
     chip(filter.priority && `${PRIORITY_LABELS[filter.priority]} priority`, { priority: null }),
     chip(filter.assignee?.name, { assignee: null }),
+    chip(filter.overdue && 'Overdue', { overdue: null }),
   ].filter(Boolean);

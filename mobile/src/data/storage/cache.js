@@ -1,13 +1,19 @@
 // What the member can still read with no network. Everything here can be fetched again.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { keysUnder, parseRecord, readUnder, removeKeys } from '@/data/storage/records';
+import {
+  keysUnder,
+  parseRecord,
+  readUnder,
+  removeAllBut,
+  removeKeys,
+} from '@/data/storage/records';
 
 // Android allows about 6 MB in all and 2 MB an entry, and a character takes up to three bytes.
 export const CACHE_LIMITS = { entries: 200, characters: 1_200_000, entryCharacters: 300_000 };
 
 const ROOT = 'cache/';
 /** Raise this when a record's shape changes. Entries in another format are removed unread. */
-const FORMAT = 2;
+const FORMAT = 3;
 const WRITE_DELAY_MS = 500;
 
 let prefix = null;
@@ -57,7 +63,7 @@ export async function openCache(owner) {
   prefix = own;
   entries.clear();
   changedKeys.clear();
-  await removeKeys((await keysUnder(ROOT)).filter((key) => !own || !key.startsWith(own)));
+  await removeAllBut(own, ROOT);
   if (!own) return;
 
   const stored = (await readUnder(own))

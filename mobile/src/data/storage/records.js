@@ -13,6 +13,10 @@ export async function removeKeys(keys) {
   if (keys.length > 0) await AsyncStorage.multiRemove(keys);
 }
 
+/** Removes what is under `root`, except under the prefix `own`, if there is one. */
+export const removeAllBut = async (own, root) =>
+  removeKeys((await keysUnder(root)).filter((key) => !own || !key.startsWith(own)));
+
 /** Null for a missing or damaged record, which must not keep the app from starting. */
 export function parseRecord(text) {
   try {

@@ -1,5 +1,5 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
+import { useCallback, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { FilterButton, FilterChips } from '@/components/lists/filter-controls';
 import { PagedList } from '@/components/lists/paged-list';
@@ -74,16 +74,27 @@ function Tickets({ query, ...props }) {
   );
 }
 
+/** A link to a segment, as in a notification, shows all of it. */
+function useLinkedSegment() {
+  const { segment } = useLocalSearchParams();
+  const navigation = useNavigation();
+  useEffect(() => {
+    if (!segment) return;
+    useTicketFilter.getState().replace({ segment });
+    navigation.setParams({ segment: undefined });
+  }, [segment, navigation]);
+}
+
 export default function TicketsScreen() {
   const manages = useMay('manageTickets');
   const { filter, change, clear } = useTicketFilter();
   const [filtering, setFiltering] = useState(false);
-  const chosen = useLocalSearchParams().segment;
+  useLinkedSegment();
   const q = useDebounced(filter.q.trim());
   const chips = ticketChips(filter);
   // Staff see only their own tickets, so Open would repeat Mine.
   const segments = manages ? SEGMENTS : SEGMENTS.slice(1);
-  const segment = segments.find(({ value }) => value === chosen) ?? segments[0];
+  const segment = segments.find(({ value }) => value === filter.segment) ?? segments[0];
 
   return (
     <Screen
@@ -101,7 +112,7 @@ export default function TicketsScreen() {
           label="Which tickets"
           options={segments}
           value={segment.value}
-          onChange={(value) => router.setParams({ segment: value })}
+          onChange={(value) => change({ segment: value })}
         />
         <SearchField
           label="Search by title or number"
