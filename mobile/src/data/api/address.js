@@ -1,0 +1,3 @@
+import { http } from '@/data/api/http';
+
+export const addressApi = { get: () => http.get('/address') };
