@@ -29,6 +29,7 @@ export function matchesResponseFilter(response, filter, timeZone) {
   const searched = [response.comment, ...(inAnswers ? Object.values(response.answers) : [])];
   return (
     (!surveyId || response.surveyId === surveyId) &&
+    (!filter.kind || response.kind === filter.kind) &&
     (!siteId || response.siteId === siteId) &&
     (!regionId || response.regionId === regionId) &&
     (!isSet(minScore) || response.score >= minScore) &&
