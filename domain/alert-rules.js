@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS } from './calendar.js';
-import { SURVEY_KINDS } from './kpi.js';
+import { formatKpi, SURVEY_KINDS } from './kpi.js';
 import { LIMITS } from './limits.js';
 
 export const ANY = 'any';
@@ -7,15 +7,25 @@ export const RULE_TYPES = ['single_score_below', 'kpi_below', 'unresolved_ticket
 export const RULE_DEFAULTS = {
   surveyId: ANY,
   siteId: ANY,
+  regionId: ANY,
+  perSite: false,
   windowHours: 24,
   autoTicket: false,
+  groupTickets: false,
+  assign: false,
+  priority: 'high',
   enabled: true,
 };
 
-/** Whether a response or ticket is from the rule's survey and site. */
-export const ruleCovers = (rule, { surveyId, siteId }) =>
-  (rule.surveyId === ANY || rule.surveyId === surveyId) &&
-  (rule.siteId === ANY || rule.siteId === siteId);
+export const coversSurvey = (rule, surveyId) => rule.surveyId === ANY || rule.surveyId === surveyId;
+
+export const coversPlace = (rule, { siteId, regionId }) =>
+  (rule.siteId === ANY || rule.siteId === siteId) &&
+  (rule.regionId === ANY || rule.regionId === regionId);
+
+/** Whether a response or ticket is from the rule's survey, and its site or region. */
+export const ruleCovers = (rule, record) =>
+  coversSurvey(rule, record.surveyId) && coversPlace(rule, record);
 
 /** A score rule on any survey leaves out CSAT when every CSAT answer would match it. */
 export const skipsCsat = (rule) =>
@@ -26,6 +36,7 @@ export const skipsCsat = (rule) =>
 export const scoreRuleFires = (rule, response) =>
   response.score < rule.threshold &&
   response.lateByMs <= DAY_MS &&
+  !response.anonymous &&
   ruleCovers(rule, response) &&
   !(response.kind === 'csat' && skipsCsat(rule));
 
@@ -51,4 +62,34 @@ export function thresholdProblem({ type, threshold }) {
     unresolved_ticket_over: [0, LIMITS.ticketAgeHours, 'The hours must be from 0 to 8,760'],
   }[type];
   return threshold < min || threshold > max ? message : null;
+}
+
+/** The lowest and highest that a score or KPI rule can meet. NPS has the widest of any survey. */
+function extentOf({ type, surveyKind }) {
+  const { minScore, maxScore, minValue } = SURVEY_KINDS[surveyKind ?? 'nps'];
+  return { single_score_below: [minScore, maxScore], kpi_below: [minValue, 100] }[type] ?? [];
+}
+
+/** Why nothing can be below the rule's threshold, or null if something can. */
+export function whyNeverFires(rule) {
+  const [lowest = -Infinity] = extentOf(rule);
+  if (rule.threshold > lowest) return null;
+  const label = SURVEY_KINDS[rule.surveyKind]?.label;
+  const measure = rule.type === 'kpi_below' ? (label ?? 'KPI') : `${label ?? ''} score`.trim();
+  return `No ${measure} is below ${formatKpi(lowest)}, so this rule could never fire`;
+}
+
+export const matchesEverything = (rule) => rule.threshold > extentOf(rule)[1];
+
+/** Whether this survey's answers can make the rule fire. */
+export function watchesSurvey(rule, { id, kind, anonymous }) {
+  const hearsIt =
+    rule.type === 'kpi_below' ||
+    (rule.type === 'single_score_below' && !anonymous && !(kind === 'csat' && skipsCsat(rule)));
+  return (
+    rule.enabled &&
+    hearsIt &&
+    coversSurvey(rule, id) &&
+    !whyNeverFires({ ...rule, surveyKind: kind })
+  );
 }

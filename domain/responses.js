@@ -2,7 +2,11 @@ import { addDays, isDay, parseInstant, startOfDay } from './calendar.js';
 import { containsKeywords } from './keywords.js';
 import { SURVEY_KINDS } from './kpi.js';
 import { LIMITS } from './limits.js';
-import { oneLine, shorten } from './text.js';
+import { lengthOf, oneLine, shorten } from './text.js';
+
+const MESSAGE_LENGTH = 220;
+// With the longest comment, this still fits a ticket's description.
+const REASONS_LENGTH = 1500;
 
 const isSet = (value) => value !== undefined && value !== null;
 
@@ -44,21 +48,54 @@ export function matchesResponseFilter(response, filter, timeZone) {
 /** Staff and chat members read alerts and tickets, so an employee's words never go there. */
 export const quotableComment = (response) => (response.kind === 'enps' ? null : response.comment);
 
+/** The choices that a customer ticked on the form. */
+export const quotableReasons = ({ kind, answers }) =>
+  (kind !== 'enps' && shorten(oneLine(answers?.Reasons ?? ''), REASONS_LENGTH)) || null;
+
 export const atSite = (siteName) => (siteName ? ` at ${siteName}` : '');
 
-export function describeScore({ kind, score, siteName }) {
-  const { label, maxScore } = SURVEY_KINDS[kind];
-  return `${label} score ${score}/${maxScore}${atSite(siteName)}`;
+const outOf = ({ kind, score }) => `${score}/${SURVEY_KINDS[kind].maxScore}`;
+
+const briefScore = (response) => `${SURVEY_KINDS[response.kind].label} ${outOf(response)}`;
+
+export const describeScore = (response) =>
+  `${SURVEY_KINDS[response.kind].label} score ${outOf(response)}${atSite(response.siteName)}`;
+
+const problemIn = (response) =>
+  oneLine(quotableComment(response) ?? '') || quotableReasons(response);
+
+/** The problem in the customer's words, or else the survey, cut to leave room for what follows. */
+function headline(response, note, maxLength) {
+  const problem = problemIn(response);
+  const place = response.siteName ? `${problem ? '·' : 'at'} ${response.siteName}` : '';
+  const rest = oneLine(`${place} (${note})`);
+  const lead = shorten(problem ?? oneLine(response.surveyName), maxLength - lengthOf(rest) - 1);
+  return `${lead} ${rest}`;
 }
 
-/** A ticket about this response, as an alert rule opens it and as the form pre-fills it. */
+export function alertMessageFor(response) {
+  const survey = problemIn(response) ? ` on ${response.surveyName}` : '';
+  return headline(response, briefScore(response) + survey, MESSAGE_LENGTH);
+}
+
+/**
+ * A ticket about this response, as an alert rule opens it and as the form pre-fills it. Tickets go
+ * to chat, so an employee's score stays out of one too.
+ */
 export function ticketDraftFor(response) {
-  const comment = quotableComment(response);
-  const headline = describeScore(response);
-  const summary = `${headline} on ${response.surveyName}.`;
+  const [comment, reasons] = [quotableComment(response), quotableReasons(response)];
+  const [note, summary] =
+    response.kind === 'enps'
+      ? ['an employee’s answer', `An employee’s answer${atSite(response.siteName)}`]
+      : [briefScore(response), describeScore(response)];
+  const paragraphs = [
+    comment && `“${comment}”`,
+    reasons && `Reasons: ${reasons}`,
+    `${summary} on ${response.surveyName}.`,
+  ];
   return {
-    title: shorten(oneLine(comment ? `${headline}: ${comment}` : headline), LIMITS.ticketTitle),
-    description: comment ? `${summary}\n\n“${comment}”` : summary,
+    title: headline(response, note, LIMITS.ticketTitle),
+    description: paragraphs.filter(Boolean).join('\n\n'),
     siteId: response.siteId,
     responseId: response.id,
   };

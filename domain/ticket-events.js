@@ -1,6 +1,16 @@
+import { plural } from './text.js';
 import { PRIORITY_LABELS, STATUS_LABELS } from './tickets.js';
 
-export const EVENT_KINDS = ['created', 'comment', 'status', 'priority', 'assign', 'edit', 'erase'];
+export const EVENT_KINDS = [
+  'created',
+  'comment',
+  'status',
+  'priority',
+  'assign',
+  'edit',
+  'erase',
+  'repeat',
+];
 export const PLATFORM_NAMES = { chatA: 'Mattermost', chatB: 'Matrix' };
 export const PLATFORMS = Object.keys(PLATFORM_NAMES);
 
@@ -24,11 +34,17 @@ const ACTIONS = {
   assign: ({ to, toName, fromName }) =>
     to ? `assigned the ticket to ${toName}` : `unassigned ${fromName}`,
   edit: (event) => EDITS[event.text](event),
-  erase: () => 'erased the response',
+  // Where answers had joined the ticket, these are its counts before and after.
+  erase: ({ from, to }) => (from ? `erased ${plural(from - to, 'answer')}` : 'erased the response'),
 };
 
+export const moreAnswers = (count) => plural(count, 'more answer');
+
 /** Who did what, for the timeline and for chat. It holds people's text, so show it as text. */
-export const describeEvent = (event) => `${authorOf(event)} ${ACTIONS[event.kind](event)}`;
+export const describeEvent = (event) =>
+  event.kind === 'repeat'
+    ? `${moreAnswers(Number(event.text))} came in`
+    : `${authorOf(event)} ${ACTIONS[event.kind](event)}`;
 
 /** Whether the event changed a ticket's title or description. */
 export const isRewording = ({ kind, text }) => kind === 'edit' && text !== 'siteId';

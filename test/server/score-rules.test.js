@@ -128,7 +128,7 @@ test('an automatic ticket is high, open and unassigned, links everything and quo
     firedAt: '2026-03-10T12:00:00.000Z',
     read: false,
   });
-  assert.match(alert.message, /\b2\b.*Lobby/);
+  assert.equal(alert.message, 'No soap · Lobby (NPS 2/10 on Guest stay)');
   assert.deepEqual(ticket, {
     ...ticket,
     number: 1,

@@ -1,3 +1,5 @@
+import { watchesSurvey } from '@domain/alert-rules';
+import { LIMITS } from '@domain/limits';
 import { alertRulesApi } from '@/data/api/alert-rules';
 import { useCollection } from '@/hooks/use-paged-list';
 import { useRead, useRecord } from '@/hooks/use-read';
@@ -21,3 +23,11 @@ export const useNeedsFirstRule = () =>
     queryFn: async () => (await alertRulesApi.list({ limit: 1 })).items.length === 0,
     enabled: useMay('administer'),
   }).data === true;
+
+/** True for an admin when no rule can fire on this survey's answers. */
+export const useIsUnwatched = (survey) =>
+  useRead({
+    queryKey: ['rules', 'list', 'all'],
+    queryFn: () => alertRulesApi.list({ limit: LIMITS.page }),
+    enabled: useMay('administer'),
+  }).data?.items.every((rule) => !watchesSurvey(rule, survey)) === true;
