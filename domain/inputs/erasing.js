@@ -1,6 +1,8 @@
 // Erasing cannot be undone, so a misspelt or blank field is refused: ignored, it would erase more.
 import * as z from 'zod';
+import { KINDS } from '../kpi.js';
 import {
+  choice,
   dayOrInstant,
   exactly,
   flag,
@@ -16,6 +18,7 @@ const score = (label) =>
 
 const filter = exactly('filter', {
   surveyId: id('surveyId'),
+  kind: choice('kind', KINDS),
   siteId: id('siteId'),
   regionId: id('regionId'),
   minScore: score('minScore'),

@@ -1,4 +1,5 @@
 import { RULE_TYPES } from '../alert-rules.js';
+import { KINDS } from '../kpi.js';
 import { LIMITS } from '../limits.js';
 import { PRIORITIES, SEGMENTS } from '../tickets.js';
 import {
@@ -38,6 +39,7 @@ export const siteQuery = archivableQuery.extend({ surveyId, regionId });
 
 export const responseQuery = pageQuery.extend({
   surveyId,
+  kind: optional(choice('kind', KINDS)),
   siteId,
   regionId,
   minScore: optional(wholeNumber('Lowest score', 0, 10)),

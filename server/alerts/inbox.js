@@ -1,8 +1,8 @@
 import { LIMITS } from '../../domain/limits.js';
 import { may } from '../../domain/roles.js';
-import { unindexed, withEqual } from '../db/filters.js';
+import { unindexed, unindexedNumber, withEqual } from '../db/filters.js';
 import { NUMBER, readCursor, toPage } from '../db/paging.js';
-import { mergeRows, pathTo, unindexedNumber } from '../db/paths.js';
+import { mergeRows, pathTo } from '../db/paths.js';
 import { columnOf, originOf } from '../db/rows.js';
 import { sitesMatching } from '../sites/scopes.js';
 import { loadReadMarks } from './read-marks.js';

@@ -12,6 +12,9 @@ export const withKeywords = (query, columns, q) =>
 /** A text column in a form for which no index is used. */
 export const unindexed = (column) => sql`${sql.ref(column)} || ''`;
 
+/** The same for a number. */
+export const unindexedNumber = (column) => (eb) => eb(column, '+', eb.lit(0));
+
 /** Narrows by each of `values` that is set. */
 export const withEqual = (query, values, refer = sql.ref) =>
   Object.entries(values).reduce(

@@ -1,13 +1,11 @@
 // Reading rows in order from several sites, which no one index has in order. A few are gathered
 // through the sites' index and sorted. If they are many, a walk down the whole list soon meets enough.
 import { unindexed } from './filters.js';
+import { hasAtMost } from './rows.js';
 
 const FEW = 2500;
 
-async function hasFew(query) {
-  const beyond = query.select((eb) => eb.lit(1).as('one')).offset(FEW);
-  return !(await beyond.limit(1).executeTakeFirst());
-}
+const rowByRow = (column, values) => (values.length > 1 ? unindexed(column) : column);
 
 /**
  * The `query` for one part of a table. `bound` adds the conditions that its indexes cover, and
@@ -16,12 +14,9 @@ async function hasFew(query) {
 export async function pathTo(db, table, part, bound, rest = (query) => query) {
   const lists = Object.values(part).filter(Boolean);
   const isScattered = lists.length > 0 && lists.every((values) => values.length > 1);
-  const isGathered = isScattered && (await hasFew(rest(bound(db.select(table, part)))));
-  return { query: bound(db.select(table, part, isGathered ? undefined : unindexed)), isGathered };
+  const isGathered = isScattered && (await hasAtMost(rest(bound(db.select(table, part))), FEW));
+  return { query: bound(db.select(table, part, isGathered ? undefined : rowByRow)), isGathered };
 }
-
-/** A number column in a form for which no index is used. */
-export const unindexedNumber = (column) => (eb) => eb(column, '+', eb.lit(0));
 
 /** The first `wanted` of the rows that several paths gave, by a unique number column. */
 export function mergeRows(lists, column, direction, wanted) {

@@ -31,6 +31,11 @@ export async function countRows(query) {
   return (await counting.executeTakeFirstOrThrow()).count;
 }
 
+export async function hasAtMost(query, count) {
+  const beyond = query.select((eb) => eb.lit(1).as('one')).offset(count);
+  return !(await beyond.limit(1).executeTakeFirst());
+}
+
 /** Makes `tx.insert` change these columns of rows that exist: many updates in one statement. */
 export const overwriting =
   (columns, key = 'id', ...restOfKey) =>

@@ -36,10 +36,10 @@ export function partsInSight(viewer, table, part) {
 }
 
 function withinPart(query, table, part, refer) {
-  const narrow = (narrowed, [fact, values]) =>
-    values.length === 1
-      ? narrowed.where(columnFor(table, fact), '=', values[0])
-      : narrowed.where(refer(columnFor(table, fact)), 'in', values);
+  function narrow(narrowed, [fact, values]) {
+    const column = refer(columnFor(table, fact), values);
+    return narrowed.where(column, ...(values.length === 1 ? ['=', values[0]] : ['in', values]));
+  }
   return Object.entries(part)
     .filter(([, values]) => values)
     .reduce(narrow, query);
@@ -47,7 +47,7 @@ function withinPart(query, table, part, refer) {
 
 /**
  * Makes a handle's `select` from one that gives all the organisation's rows. With `unindexed` for
- * `refer`, the part's lists are checked row by row.
+ * `refer`, the part is checked row by row.
  */
 export const selectInSight = (selectAny, viewer) =>
   function select(table, part = {}, refer = sql.ref) {

@@ -32,7 +32,10 @@ export function toResponse(row) {
 }
 
 const ticketOf = (db) =>
-  db.select('response_tickets').select('ticketId').whereRef('responseId', '=', 'responses.id');
+  db.unscoped
+    .select('response_tickets')
+    .select('ticketId')
+    .whereRef('responseId', '=', 'responses.id');
 
 const selectResponses = (db, answers = 'answers', responses = db.select('responses')) =>
   responses

@@ -4,53 +4,66 @@ import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import { keywordsOf } from '../../domain/keywords.js';
 import { rowsAt } from '../db/candidates.js';
 import { unindexed, withEqual, withKeywords } from '../db/filters.js';
-import { countRows, rowsWhereIn } from '../db/rows.js';
+import { countRows, hasAtMost, rowsWhereIn } from '../db/rows.js';
+import { inBoth } from '../db/sight.js';
 import {
   compareInFeed,
   feedPosition,
   newestIn,
-  nthNewest,
   oldestIn,
+  sortedIn,
   splitSpan,
   within,
 } from './spans.js';
 import { ALL_SCORES, filterNeeds, timeNeeds, unindexedSeqs } from './terms.js';
 
-// How many responses one query covers: `first` to begin with, and `step` in any later scan. A site
-// with under `fewAtSite` is scanned at once.
-const WITH_TEXT = { first: 1200, step: 10_000, fewAtSite: 2000 };
-const WITHOUT_TEXT = { first: 25_000, step: 50_000, fewAtSite: 20_000 };
+// How many responses one query covers: `first` to begin with, and `step` in any later scan. Sites
+// with under `fewAtSites` are scanned at once.
+const WITH_TEXT = { first: 1200, step: 10_000, fewAtSites: 2000 };
+const WITHOUT_TEXT = { first: 25_000, step: 50_000, fewAtSites: 20_000 };
+const WALKED_PER_ROW = 20;
 const MAX_INDEX_STEP = 1_200_000;
 const MIN_CANDIDATES = 1000;
 const SCANNED_PER_LOOK_UP = 50;
+
+const surveysOf = (db, kind) => db.select('surveys').select('surveys.id').where('kind', '=', kind);
 
 /**
  * The feed's filter, less its times, as a `query` with the columns that `select` adds, and how best
  * to go through it. The filter has `siteIds` in place of its site and region.
  */
 export function describeSearch(db, select, filter) {
-  const { surveyId, siteIds, minScore = 0, maxScore = 10, hasComment, q, inAnswers } = filter;
+  const { surveyId, kind, siteIds, minScore = 0, maxScore = 10, hasComment, q, inAnswers } = filter;
   const hasText = keywordsOf(q).length > 0;
   const allowed = hasComment === undefined ? [0, 1] : [Number(hasComment)];
   const flags = allowed.filter((flag) => flag === 1 || !hasText || inAnswers);
   const onlyFlag = flags.length > 1 ? undefined : allowed.at(-1);
   const scores = ALL_SCORES.filter((score) => score >= minScore && score <= maxScore);
-  const matching = (responses) =>
+
+  const atSites = (refer) => db.select('responses', { siteId: siteIds }, refer);
+  const matching = (responses, referToSurvey) =>
     withKeywords(
-      withEqual(select(responses), { hasComment: onlyFlag })
+      withEqual(withEqual(select(responses), { hasComment: onlyFlag }), { surveyId }, referToSurvey)
         .where('score', '>=', minScore)
-        .where('score', '<=', maxScore),
+        .where('score', '<=', maxScore)
+        .$if(Boolean(kind), (some) => some.where(unindexed('surveyId'), 'in', surveysOf(db, kind))),
       inAnswers ? ['searchText', 'answersText'] : ['searchText'],
       q,
     );
-  const atSites = db.select('responses', { siteId: siteIds });
-  const query = withEqual(matching(atSites), { surveyId });
-  // Given a few seqs, the planner might otherwise walk the whole index of a busy site.
-  const lookUp = withEqual(matching(db.select('responses')), { surveyId }, unindexed).$if(
-    Boolean(siteIds),
-    (responses) => responses.where(unindexed('siteId'), 'in', siteIds),
-  );
-  return { query, lookUp, atSites, scores, flags, ...(hasText ? WITH_TEXT : WITHOUT_TEXT) };
+  // No index has several sites' responses in order, so they are gathered site by site and sorted.
+  const isScattered = siteIds?.length > 1;
+  const query = matching(atSites(), isScattered ? unindexed : undefined);
+  return {
+    query,
+    newest: (span, wanted) =>
+      (isScattered ? sortedIn : newestIn)(query, span).limit(wanted).execute(),
+    walk: isScattered && matching(atSites(unindexed)),
+    // Given a few seqs, the planner might otherwise walk the whole index of a busy site.
+    lookUp: matching(atSites(unindexed), unindexed),
+    scores,
+    flags,
+    ...(hasText ? WITH_TEXT : WITHOUT_TEXT),
+  };
 }
 
 async function* partsOf(db, span, step) {
@@ -66,12 +79,10 @@ export async function countMatches(db, { query, step }, span) {
   return count;
 }
 
-const newest = (query, span, wanted) => newestIn(query, span).limit(wanted).execute();
-
-async function scan(db, { query, step }, span, wanted) {
+async function scan(db, { newest, step }, span, wanted) {
   const rows = [];
   for await (const part of partsOf(db, span, step)) {
-    if (rows.push(...(await newest(query, part, wanted - rows.length))) === wanted) break;
+    if (rows.push(...(await newest(part, wanted - rows.length))) === wanted) break;
   }
   return rows;
 }
@@ -98,18 +109,35 @@ async function likelySeqs(db, organisation, needs, span, size) {
     .map(([, seq]) => seq);
 }
 
+async function surveysMatching(db, { surveyId, kind }) {
+  const ofKind = kind && (await surveysOf(db, kind).execute()).map(({ id }) => id);
+  return inBoth(surveyId && [surveyId], ofKind);
+}
+
 /** The newest `wanted` responses in the span that pass the filter. */
 export async function findResponses(db, organisation, select, filter, span, wanted) {
   const search = describeSearch(db, select, filter);
-  const { query, lookUp, atSites, scores, flags, first, fewAtSite } = search;
-  if ([scores, flags, filter.siteIds].some((values) => values?.length === 0)) return [];
-  let { part, rest } = await splitSpan(db, span, first);
-  const rows = await newest(query, part, wanted);
+  const { newest, walk, lookUp, scores, flags, first, fewAtSites } = search;
+  const { siteIds } = filter;
+  const surveyIds = await surveysMatching(db, filter);
+  if ([scores, flags, siteIds, surveyIds].some((values) => values?.length === 0)) return [];
+  const rows = [];
+  let [part, rest] = [null, span];
   const isFinished = () => !rest || rows.length === wanted;
 
-  if (filter.siteIds?.length === 1 && !isFinished()) {
-    if (!(await nthNewest(atSites, rest, fewAtSite))) {
-      return [...rows, ...(await newest(query, rest, wanted - rows.length))];
+  // If the sites have a fair share of the answers, this fills the page with no sorting.
+  if (walk) {
+    ({ part, rest } = await splitSpan(db, rest, WALKED_PER_ROW * wanted));
+    rows.push(...(await newestIn(walk, part).limit(wanted).execute()));
+  }
+  if (!isFinished()) {
+    ({ part, rest } = await splitSpan(db, rest, first));
+    rows.push(...(await newest(part, wanted - rows.length)));
+  }
+  if (siteIds && !isFinished()) {
+    const atSites = within(db.select('responses', { siteId: siteIds }), rest);
+    if (await hasAtMost(atSites, fewAtSites)) {
+      return [...rows, ...(await newest(rest, wanted - rows.length))];
     }
   }
   for (let covered = first; !isFinished();) {
@@ -122,7 +150,7 @@ export async function findResponses(db, organisation, select, filter, span, want
     );
     covered += size;
     ({ part, rest } = await splitSpan(db, rest, size));
-    const needs = filterNeeds(db.orgId, { ...filter, scores, flags });
+    const needs = filterNeeds(db.orgId, { ...filter, surveyIds, scores, flags });
     const seqs = await likelySeqs(db, organisation, needs, part, size);
     rows.push(
       ...(await (seqs ? rowsAt(lookUp, 'seq', seqs, missing) : scan(db, search, part, missing))),

@@ -1,5 +1,6 @@
 // The feed is ordered by answer time, then arrival. A span, `{ from, before }`, lies between two
 // positions in that order. A query blocks the process on SQLite, so each covers a bounded span.
+import { unindexedNumber } from '../db/filters.js';
 import { inOrderAfter, positionAtRow, positionOf, wherePosition } from '../db/positions.js';
 
 const FEED_ORDER = ['answeredAt', 'seq'];
@@ -25,9 +26,9 @@ export const within = (query, { from, before }) =>
 
 export const newestIn = (query, span) => inOrderAfter(within(query, span), FEED_ORDER, 'desc');
 
-/** The position of the `count`th newest of these responses in the span, if it has so many. */
-export const nthNewest = (query, span, count) =>
-  positionAtRow(newestIn(query, span), FEED_ORDER, count);
+/** The same order, by sorting what another index finds. */
+export const sortedIn = (query, span) =>
+  inOrderAfter(within(query, span), FEED_ORDER.map(unindexedNumber), 'desc');
 
 export const oldestIn = (db, span) =>
   positionAtRow(
@@ -41,7 +42,11 @@ export async function splitSpan(db, span, count) {
   const milestones = db
     .select('responses')
     .where((eb) => eb(eb('seq', '%', eb.lit(MILESTONE_EVERY)), '=', eb.lit(0)));
-  const cut = await nthNewest(milestones, span, Math.ceil(count / MILESTONE_EVERY));
+  const cut = await positionAtRow(
+    newestIn(milestones, span),
+    FEED_ORDER,
+    Math.ceil(count / MILESTONE_EVERY),
+  );
   if (!cut) return { part: span, rest: null };
   return { part: { ...span, from: cut }, rest: { ...span, before: cut } };
 }

@@ -10,8 +10,8 @@ const LONG_ANSWERS = 500;
 // About 5 hours, 37 hours, 12 days and 99 days.
 const BLOCK_SIZES_MS = [2 ** 24, 2 ** 27, 2 ** 30, 2 ** 33];
 const MAX_BLOCKS = 12;
-// More sites than this cost more to ask the index for than they rule out.
-const MAX_SITES = 60;
+// More sites or surveys than this cost more to ask the index for than they rule out.
+const MAX_CHOICES = 60;
 const ANY_SURVEY = '';
 export const ALL_SCORES = scoresOf('nps');
 
@@ -63,17 +63,16 @@ export const unindexedSeqs = ({ lastResponseSeq }) =>
   range(endOfRuns(lastResponseSeq) + 1, lastResponseSeq);
 
 /** What a response must have to pass the filter: a list of needs, each met by any of its terms. */
-export function filterNeeds(
-  orgId,
-  { surveyId = ANY_SURVEY, siteIds, scores, flags, q, inAnswers },
-) {
+export function filterNeeds(orgId, { surveyIds, siteIds, scores, flags, q, inAnswers }) {
   const needs = keywordTerms(orgId, q).map((term) =>
     inAnswers ? [term, inAnswer(term), longAnswersTerm(orgId)] : [term],
   );
-  if (siteIds?.length <= MAX_SITES) needs.push(siteIds.map((siteId) => siteTerm(orgId, siteId)));
-  if (surveyId !== ANY_SURVEY || scores.length < ALL_SCORES.length) {
-    const scoreTerms = (flag) => scores.map((score) => scoreTerm(orgId, surveyId, score, flag));
-    needs.push(flags.flatMap(scoreTerms));
+  if (siteIds?.length <= MAX_CHOICES) needs.push(siteIds.map((siteId) => siteTerm(orgId, siteId)));
+  const surveys = surveyIds?.length <= MAX_CHOICES ? surveyIds : [ANY_SURVEY];
+  if (surveys[0] !== ANY_SURVEY || scores.length < ALL_SCORES.length) {
+    const scoreTerms = (surveyId) =>
+      flags.flatMap((flag) => scores.map((score) => scoreTerm(orgId, surveyId, score, flag)));
+    needs.push(surveys.flatMap(scoreTerms));
   }
   return needs;
 }

@@ -3,8 +3,7 @@
 import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import { keywordsOf } from '../../domain/keywords.js';
 import { rowsAt } from '../db/candidates.js';
-import { withKeywords } from '../db/filters.js';
-import { unindexedNumber } from '../db/paths.js';
+import { unindexedNumber, withKeywords } from '../db/filters.js';
 import { positionAtRow } from '../db/positions.js';
 import { keywordTerms, textTerms } from '../db/terms.js';
 

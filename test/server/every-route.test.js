@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { addSite, setScope } from '../support/fixtures.js';
 import { expectRefusal, expectStatus } from '../support/http.js';
 import { ROUTES } from '../support/route-catalogue.js';
 import { call, createWorld, nameOf, requestFor } from '../support/route-requests.js';
@@ -21,6 +22,16 @@ const served = new Map(server.app.routeTable.map((route) => [nameOf(route), rout
 const unknownIds = Object.fromEntries(
   Object.entries(theirs.ids).map(([kind, id]) => [kind, [...id].reverse().join('')]),
 );
+
+// Everything of ours is at one site, and these two are scoped to another.
+const elsewhere = await addSite(ours.admin, 'Elsewhere');
+const outsiders = {
+  manager: await ours.admin.invite('manager'),
+  staff: await ours.admin.invite('staff'),
+};
+for (const one of Object.values(outsiders))
+  await setScope(ours.admin, one, { siteIds: [elsewhere.id] });
+const SCOPED_KINDS = ['site', 'response', 'ticket', 'alert'];
 
 async function theirRows() {
   const rows = Object.values(await server.storage.dump())
@@ -102,6 +113,31 @@ for (const [name, { roles, status = 200, id, endsSession, refusal = 403 }] of Ob
   });
 
   const request = await requestFor(name, ours);
+
+  for (const role of Object.keys(outsiders).filter((one) => roles.includes(one) && !endsSession)) {
+    test(`${name} treats what is outside a ${role}’s scope like what does not exist`, async () => {
+      const replyWith = (ids) =>
+        call(outsiders[role], {
+          ...request,
+          path: id ? request.pathWith(ids[id]) : request.path,
+          fields: request.fields && Object.assign({}, request.fields, ...request.references(ids)),
+        });
+      const missing = Object.fromEntries(SCOPED_KINDS.map((kind) => [kind, unknownIds[kind]]));
+      const [hidden, unknown] = [
+        await replyWith(ours.ids),
+        await replyWith({ ...ours.ids, ...missing }),
+      ];
+      assert.equal(hidden.status, unknown.status);
+      if (hidden.status !== 201) assert.deepEqual(hidden.body, unknown.body);
+      if (SCOPED_KINDS.includes(id)) expectRefusal(hidden, 404);
+      if (request.method !== 'GET') return;
+      const { body } = await outsiders[role].get(request.path, { kind: request.fields?.kind });
+      for (const kind of SCOPED_KINDS)
+        assert.ok(!JSON.stringify(body).includes(ours.ids[kind]), kind);
+      assert.doesNotMatch(JSON.stringify(body), /"(count|open|opened)":[1-9]/);
+    });
+  }
+
   if (!id && request.references(theirs.ids).length === 0) continue;
 
   test(`${name} treats another organisation’s ids like ids that do not exist`, async () => {
