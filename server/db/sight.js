@@ -10,6 +10,7 @@ const KIND_IN = {
   responses: 'response',
   day_counts: 'response',
   block_counts: 'response',
+  month_counts: 'response',
   hour_counts: 'response',
   tickets: 'ticket',
   alerts: 'ticket',

@@ -14,6 +14,7 @@ export const TABLES = [
   table('requests', ['requestKey']),
   table('day_counts', ['generation', 'period', 'source', 'siteId']),
   table('block_counts', ['generation', 'period', 'source', 'siteId']),
+  table('month_counts', ['generation', 'period', 'source', 'siteId']),
   table('hour_counts', ['generation', 'period', 'siteId', 'source']),
   table('responses', ['seq'], 'response_terms'),
   table('tickets', ['number'], 'ticket_terms'),
