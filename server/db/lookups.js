@@ -15,6 +15,27 @@ export function createLookups(kysely) {
     resetByCodeHash: rowWhere('reset_codes', 'codeHash'),
     surveyByIntakeKey: rowWhere('surveys', 'intakeKey'),
 
+    surveyByFormCode: (formCode) =>
+      kysely
+        .selectFrom('surveys')
+        .innerJoin('organisations', 'organisations.id', 'surveys.orgId')
+        .selectAll('surveys')
+        .select('organisations.name as organisationName')
+        .where('formCode', '=', formCode)
+        .where('deletedAt', 'is', null)
+        .executeTakeFirst(),
+
+    /** The surveys that have been holding at least `count` answers since before `time`. */
+    surveysHolding: (count, time) =>
+      kysely
+        .selectFrom('held_answers')
+        .select(['orgId', 'surveyId'])
+        .where('heldAt', '<', time)
+        .where('orgId', 'in', liveOrganisations)
+        .groupBy(['orgId', 'surveyId'])
+        .having((eb) => eb.fn.countAll(), '>=', count)
+        .execute(),
+
     /** The member's columns, with the session's and what reads need of the organisation. */
     sessionByTokenHash: (tokenHash) =>
       kysely

@@ -8,10 +8,13 @@ const withSortedKeys = (_key, value) =>
     ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)))
     : value;
 
-/** `ownerId` is the survey or member whose ids must not clash. */
+/**
+ * `ownerId` is the survey or member whose ids must not clash. Without `content` nothing is kept of
+ * what was sent, and the id alone makes a repeat.
+ */
 export const describeRequest = (ownerId, requestId, content) => ({
   requestKey: `${ownerId}:${requestId}`,
-  fingerprint: digest(JSON.stringify(content, withSortedKeys)).slice(0, 22),
+  fingerprint: content ? digest(JSON.stringify(content, withSortedKeys)).slice(0, 22) : '',
 });
 
 /** Loads what is known of these requests. Call `save` before the transaction ends. */
@@ -25,7 +28,7 @@ export async function openRequestLog(tx, requests) {
     /** The id of the record that this request wrote before, if it is a repeat. */
     earlierRecordId({ requestKey, fingerprint }) {
       const earlier = known.get(requestKey);
-      if (!earlier || earlier.fingerprint === fingerprint) return earlier?.recordId;
+      if (!earlier || !fingerprint || earlier.fingerprint === fingerprint) return earlier?.recordId;
       throw new Problem('request_reused', 'This requestId was already used with different content');
     },
     remember(request, recordId) {

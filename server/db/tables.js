@@ -10,6 +10,7 @@ export const TABLES = [
   table('regions', ['id']),
   table('sites', ['id']),
   table('surveys', ['id']),
+  table('held_answers', ['id']),
   table('alert_rules', ['id']),
   table('requests', ['requestKey']),
   table('day_counts', ['generation', 'period', 'source', 'siteId']),

@@ -25,6 +25,7 @@ export function toResponse(row) {
     comment: row.comment,
     answers,
     questions: JSON.parse(row.questions) ?? Object.keys(answers),
+    anonymous: row.anonymous === 1,
     ticketId: row.ticketId,
     answeredAt: isoTime(row.answeredAt),
     receivedAt: isoTime(row.answeredAt + row.lateByMs),
@@ -41,7 +42,7 @@ const selectResponses = (db, answers = 'answers', responses = db.select('respons
   responses
     .select(['id', 'orgId', 'seq', 'surveyId', 'siteId', 'score', 'comment'])
     .select(answers)
-    .select(['questions', 'answeredAt', 'lateByMs', ticketOf(db).as('ticketId')])
+    .select(['questions', 'anonymous', 'answeredAt', 'lateByMs', ticketOf(db).as('ticketId')])
     .select([...originOf(db, 'responses'), regionOf(db, 'responses')]);
 
 export const findResponseRow = (db, id) =>

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { count, kind, maybeText, stored, text, time } from '../http/replies.js';
+import { count, flag, kind, maybeText, stored, text, time } from '../http/replies.js';
 
 export const response = stored({
   seq: count.describe('The order of arrival'),
@@ -13,6 +13,7 @@ export const response = stored({
   comment: maybeText,
   answers: z.record(text, text),
   questions: z.array(text),
+  anonymous: flag.describe('Released in a group, and dated at that moment'),
   ticketId: maybeText,
   answeredAt: time,
   receivedAt: time,

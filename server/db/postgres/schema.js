@@ -8,6 +8,7 @@ export const postgresSchema = {
   text: 'text collate "C"', // Byte order, as in SQLite.
   compact: '',
   indexOf: 'strpos',
+  randomCode: 'left(md5(gen_random_uuid()::text), 16)',
   appendOnly: (table) => [
     `create or replace function refuse_change() returns trigger language plpgsql as
       $$ begin raise exception '% is append-only', tg_table_name; end $$`,

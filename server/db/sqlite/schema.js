@@ -21,6 +21,7 @@ export const sqliteSchema = {
   text: 'text',
   compact: 'without rowid',
   indexOf: 'instr',
+  randomCode: 'lower(hex(randomblob(8)))',
   appendOnly: (table) => [refusal(table, 'update'), refusal(table, 'delete')],
   liftAppendOnly: (table) => [`drop trigger ${table}_no_update`, `drop trigger ${table}_no_delete`],
   appendOnlyUnless: (table, mayGo) => [

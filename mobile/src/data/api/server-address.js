@@ -8,15 +8,23 @@ const ADDRESS = /^https?:\/\/(\[[\da-f:]+\]|[^\s/?#:@,]+)(:\d+)?(\/[^\s?#]*)?$/i
 const LOCAL_NAME = /^([\w-]+|.+\.local)$/i;
 const PRIVATE_IP =
   /^((10|127|192\.168|169\.254|172\.(1[6-9]|2\d|3[01]))\.[\d.]+$|\[(::1\]|f[cde]))/i;
+const LOOPBACK = /^((.+\.)?localhost|127\.[\d.]+|0\.0\.0\.0|\[::1?\])$/i;
 const ANY_IP = /^([\d.]+|\[.*\])$/;
 const TLS_PORT = /^[^/]+:\d*443(\/|$)/;
 
 const hostOf = (address) => address.replace(/^\w+:\/\/|(:\d+)?(\/.*)?$/g, '');
 
+/** Who can open an address: the server's own 'device', its 'network' or 'anyone'. */
+export function reachOf(address) {
+  const host = hostOf(address);
+  if (LOOPBACK.test(host)) return 'device';
+  return [LOCAL_NAME, PRIVATE_IP].some((kind) => kind.test(host)) ? 'network' : 'anyone';
+}
+
 /** Only a machine on the local network, which seldom has a certificate, is taken to speak HTTP. */
 function withScheme(typed) {
   if (typed.includes('://')) return typed.replace(/^https?/i, (scheme) => scheme.toLowerCase());
-  const isLocal = [LOCAL_NAME, PRIVATE_IP].some((kind) => kind.test(hostOf(typed)));
+  const isLocal = reachOf(typed) !== 'anyone';
   return `${isLocal && !TLS_PORT.test(typed) ? 'http' : 'https'}://${typed}`;
 }
 
