@@ -58,6 +58,15 @@ export function createLookups(kysely) {
         .where('id', 'not in', running.select('orgId').where('kind', '=', kind))
         .execute(),
 
+    organisationsWithUnreportedAnswers: () =>
+      kysely
+        .selectFrom('tickets')
+        .select('orgId')
+        .distinct()
+        .where('unreportedFrom', 'is not', null)
+        .where('orgId', 'in', liveOrganisations)
+        .execute(),
+
     enabledRulesOfTypes: (types) =>
       kysely
         .selectFrom('alert_rules')
