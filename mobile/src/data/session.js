@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { forgetSeen } from '@/data/push/seen';
 import { queryClient, startQueriesAfresh } from '@/data/queries/client';
 import { isCacheEmpty, openCache, stampCache } from '@/data/storage/cache';
+import { openFilters } from '@/data/storage/filter-storage';
 import { queueStorage } from '@/data/storage/queue-storage';
 import { parseRecord } from '@/data/storage/records';
 import { tokenStorage } from '@/data/storage/token-storage';
@@ -18,6 +19,7 @@ const storeAccount = (account) => AsyncStorage.setItem(ACCOUNT_KEY, JSON.stringi
 async function enter(session) {
   await openCache(ownerOf(session));
   if (isCacheEmpty()) stampCache(erasuresOf(session));
+  await openFilters(ownerOf(session));
   useQueue.setState({ items: await queueStorage.read(ownerOf(session)) });
   queryClient.clear();
   useSession.setState({ ...session, status: 'signedIn', expired: false });
@@ -27,9 +29,8 @@ async function leave({ expired }) {
   useSession.setState({ status: 'signedOut', token: null, expired });
   useQueue.setState({ items: [] });
   useConnection.setState({ online: true, shownAt: null });
-  clearFilters();
   queryClient.clear();
-  await openCache(null);
+  await Promise.all([openCache(null), openFilters(null)]);
 }
 
 async function forgetAccount({ expired }) {
