@@ -11,8 +11,9 @@ import {
   requestId,
   string,
   text,
+  wholeNumber,
 } from './fields.js';
-import { nameQuery } from './queries.js';
+import { nameQuery, withDefault } from './queries.js';
 import { scope } from './sites.js';
 
 const name = named('Name', LIMITS.personName);
@@ -95,7 +96,14 @@ export const organisationChanges = record({
 
 const role = choice('Role', ROLES);
 
-export const roleInput = record({ role });
+export const inviteInput = record({
+  role,
+  scope: scope.optional(),
+  uses: withDefault(wholeNumber('The number of people', 1, LIMITS.inviteUses), 1),
+}).refine(({ role, uses }) => role !== 'admin' || uses === 1, {
+  path: ['uses'],
+  error: 'An admin’s invite is for one person',
+});
 
 export const accessChanges = record({ role, scope })
   .partial()

@@ -4,22 +4,10 @@ import { digest } from '../digest.js';
 import { newCode } from '../ids.js';
 import { forbidden } from '../problems.js';
 import { isoTime } from '../time.js';
+import { withdrawInvitesIssuedBy } from './invites.js';
 import { getMemberRow } from './member-rows.js';
 
-const INVITE_LIFE_MS = 7 * DAY_MS;
 const RESET_LIFE_MS = DAY_MS;
-
-async function issue(tx, table, lifeMs, columns) {
-  const code = newCode();
-  const expiresAt = tx.now + lifeMs;
-  await tx.insert(table, [{ codeHash: digest(code), expiresAt, ...columns }]);
-  return { code, expiresAt: isoTime(expiresAt) };
-}
-
-export async function issueInvite(tx, role, issuedBy) {
-  announceChange(tx, 'invites');
-  return { ...(await issue(tx, 'invites', INVITE_LIFE_MS, { role, issuedBy })), role };
-}
 
 /** `issuedBy` is null for the operator. */
 export async function issueResetCode(tx, memberId, issuedBy) {
@@ -32,7 +20,10 @@ export async function issueResetCode(tx, memberId, issuedBy) {
   await getMemberRow(tx, memberId);
   announceChange(tx, 'members');
   await tx.remove('reset_codes').where('memberId', '=', memberId).execute();
-  return issue(tx, 'reset_codes', RESET_LIFE_MS, { memberId, issuedBy });
+  const code = newCode();
+  const expiresAt = tx.now + RESET_LIFE_MS;
+  await tx.insert('reset_codes', [{ codeHash: digest(code), expiresAt, memberId, issuedBy }]);
+  return { code, expiresAt: isoTime(expiresAt) };
 }
 
 /** When the member's reset code ends, or null if they have none that works. */
@@ -50,7 +41,10 @@ export async function describeResetCode(db, memberId, now) {
 
 /** Otherwise a former admin, or whoever had their phone, could come back with a code they kept. */
 export async function withdrawCodesIssuedBy(tx, userId) {
-  for (const table of ['invites', 'reset_codes']) {
-    await tx.remove(table).where('issuedBy', '=', userId).where('usedBy', 'is', null).execute();
-  }
+  await withdrawInvitesIssuedBy(tx, userId);
+  await tx
+    .remove('reset_codes')
+    .where('issuedBy', '=', userId)
+    .where('usedBy', 'is', null)
+    .execute();
 }

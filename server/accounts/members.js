@@ -1,5 +1,7 @@
 import { announceAccessChange, announceChange } from '../announcements.js';
+import { withEqual } from '../db/filters.js';
 import { pageByName } from '../db/names.js';
+import { inBoth } from '../db/sight.js';
 import { Problem } from '../problems.js';
 import { storedScope } from '../sites/scopes.js';
 import { freeSitesOf } from '../sites/sites.js';
@@ -8,9 +10,19 @@ import { withdrawCodesIssuedBy } from './codes.js';
 import { getMemberRow } from './member-rows.js';
 import { toMember } from './records.js';
 
+/** A colleague's scope names no site that is outside the viewer's own. */
+function toColleague(row, viewer) {
+  const member = toMember(row);
+  if (member.scope) member.scope.siteIds = inBoth(member.scope.siteIds, viewer.siteIds);
+  return member;
+}
+
+export const getMember = async (db, userId) =>
+  toColleague(await getMemberRow(db, userId), db.viewer);
+
 export function listMembers(db, { role, ...page }) {
   const members = db.select('members').selectAll();
-  return pageByName(role ? members.where('role', '=', role) : members, page, toMember);
+  return pageByName(withEqual(members, { role }), page, (row) => toColleague(row, db.viewer));
 }
 
 /** Refuses for the last admin. The organisation's lock settles two who try at once. */

@@ -31,4 +31,12 @@ export const session = z.strictObject({ token: text, member, organisation });
 export const address = z.strictObject({ publicUrl: text.nullable() });
 export const code = z.strictObject({ code: text, expiresAt: time });
 export const codeState = z.strictObject({ expiresAt: time.nullable() });
-export const invite = code.extend({ role });
+export const invite = z.strictObject({
+  id: text,
+  role,
+  scope,
+  usesLeft: count,
+  expiresAt: time,
+  issuedByName: text,
+});
+export const newInvite = invite.extend({ code: text });

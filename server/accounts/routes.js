@@ -1,9 +1,11 @@
 import * as inputs from '../../domain/inputs/accounts.js';
+import { pageQuery } from '../../domain/inputs/queries.js';
 import { nothing, pageOf } from '../http/replies.js';
 import { waitForJob } from '../jobs/jobs.js';
 import { job } from '../jobs/replies.js';
-import { describeResetCode, issueInvite, issueResetCode } from './codes.js';
-import { changeAccess, listMembers, removeMember } from './members.js';
+import { describeResetCode, issueResetCode } from './codes.js';
+import { issueInvite, listInvites, withdrawInvite } from './invites.js';
+import { changeAccess, getMember, listMembers, removeMember } from './members.js';
 import { updateOrganisation } from './organisation.js';
 import { updateProfile } from './profile.js';
 import { toOrganisation } from './records.js';
@@ -104,9 +106,24 @@ export const accountRoutes = (services) => [
     route: 'POST /invites',
     summary: 'Make an invite code',
     access: 'administer',
-    body: inputs.roleInput,
-    reply: { 201: replies.invite },
-    handler: ({ write, member, body }) => write((tx) => issueInvite(tx, body.role, member.userId)),
+    body: inputs.inviteInput,
+    reply: { 201: replies.newInvite },
+    handler: ({ write, member, body }) => write((tx) => issueInvite(tx, body, member)),
+  },
+  {
+    route: 'GET /invites',
+    summary: 'List the invites that still work, newest first, without their codes',
+    access: 'administer',
+    query: pageQuery,
+    reply: { 200: pageOf(replies.invite) },
+    handler: ({ db, query, now }) => listInvites(db, query, now),
+  },
+  {
+    route: 'DELETE /invites/:id',
+    summary: 'Withdraw an invite',
+    access: 'administer',
+    reply: nothing,
+    handler: ({ write, params }) => write((tx) => withdrawInvite(tx, params.id)),
   },
   {
     route: 'GET /members',
@@ -115,6 +132,13 @@ export const accountRoutes = (services) => [
     query: inputs.memberQuery,
     reply: { 200: pageOf(replies.member) },
     handler: ({ db, query }) => listMembers(db, query),
+  },
+  {
+    route: 'GET /members/:userId',
+    summary: 'One member',
+    access: 'monitor',
+    reply: { 200: replies.member },
+    handler: ({ db, params }) => getMember(db, params.userId),
   },
   {
     route: 'PATCH /members/:userId',

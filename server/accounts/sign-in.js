@@ -3,6 +3,7 @@ import { rowById } from '../db/rows.js';
 import { digest } from '../digest.js';
 import { newId } from '../ids.js';
 import { invalid, Problem, wrongCredentials } from '../problems.js';
+import { earlierJoinerId, spendInvite } from './invites.js';
 import { addMember, getMemberRow } from './member-rows.js';
 import { hashPassword, passwordMatches } from './passwords.js';
 import { isRepeat, rememberRequest, requireSameContent } from './repeats.js';
@@ -65,15 +66,18 @@ export function signUp(services, call) {
   return repeatable(services, call, enter, () => database.lookups.memberByEmail(call.body.email));
 }
 
-/** Checks the code before the slow hash, and again under the lock so that it works only once. */
-function redeem(services, call, { table, lookUp, label }, use) {
+/**
+ * Checks the code before the slow hash, and again under the lock so that each use goes to one
+ * person. `findUser` gives the id of the member whom an earlier try of this request may have let in.
+ */
+function redeem(services, call, { table, label, lookUp, isSpent, findUser }, use) {
   const { database } = services;
   const unknown = () => invalid('code', `This ${label} is unknown or has been used`);
   const codeHash = digest(call.body.code);
 
   async function enter() {
     const found = await lookUp(codeHash);
-    if (!found || found.usedBy) throw unknown();
+    if (!found || isSpent(found)) throw unknown();
     const passwordHash = await hashPassword(call.body.password);
     return database.write(found.orgId, async (tx) => {
       const row = await tx
@@ -81,7 +85,7 @@ function redeem(services, call, { table, lookUp, label }, use) {
         .selectAll()
         .where('codeHash', '=', codeHash)
         .executeTakeFirst();
-      if (!row || row.usedBy) throw unknown();
+      if (!row || isSpent(row) || (await findUser(tx, row))) throw unknown();
       if (row.expiresAt <= tx.now) throw invalid('code', `This ${label} has expired`);
       return admitWithNewPassword(tx, await use(tx, row, passwordHash), call.body);
     });
@@ -89,23 +93,37 @@ function redeem(services, call, { table, lookUp, label }, use) {
 
   return repeatable(services, call, enter, async () => {
     const found = await lookUp(codeHash);
-    return found?.usedBy && rowById(database.read(found.orgId), 'members', found.usedBy);
+    if (!found) return undefined;
+    const db = database.read(found.orgId);
+    const userId = await findUser(db, found);
+    return userId && rowById(db, 'members', userId);
   });
 }
 
 export function joinWithInvite(services, call) {
-  const lookUp = services.database.lookups.inviteByCodeHash;
-  const kind = { table: 'invites', lookUp, label: 'invite code' };
-  return redeem(services, call, kind, async (tx, { role, codeHash }, passwordHash) => {
+  const kind = {
+    table: 'invites',
+    label: 'invite code',
+    lookUp: services.database.lookups.inviteByCodeHash,
+    isSpent: (invite) => invite.usesLeft === 0,
+    findUser: (db, invite) => earlierJoinerId(db, invite, call.body),
+  };
+  return redeem(services, call, kind, async (tx, invite, passwordHash) => {
     const id = newId('u');
-    await tx.update('invites').set({ usedBy: id }).where('codeHash', '=', codeHash).execute();
-    return addMember(tx, { ...call.body, id, passwordHash, role });
+    const { role, scope } = invite;
+    await spendInvite(tx, invite, call.body, id);
+    return addMember(tx, { ...call.body, id, passwordHash, role, scope });
   });
 }
 
 export function resetPassword(services, call) {
-  const lookUp = services.database.lookups.resetByCodeHash;
-  const kind = { table: 'reset_codes', lookUp, label: 'reset code' };
+  const kind = {
+    table: 'reset_codes',
+    label: 'reset code',
+    lookUp: services.database.lookups.resetByCodeHash,
+    isSpent: (code) => code.usedBy !== null,
+    findUser: (_db, code) => code.usedBy,
+  };
   return redeem(services, call, kind, async (tx, code, passwordHash) => {
     await replacePassword(tx, code.memberId, passwordHash);
     // That removed the member's codes. This one goes back, as used, for a repeat to find.

@@ -1,36 +1,45 @@
 import { announceChange, announceRegionsChange } from '../announcements.js';
 import { nameColumns, pageByName, requireFreeName } from '../db/names.js';
-import { countRows, rowById } from '../db/rows.js';
+import { countRows } from '../db/rows.js';
 import { newId } from '../ids.js';
 import { notFound, Problem } from '../problems.js';
 import { freeSitesOf } from './sites.js';
 
 // Without its region, each of these would cover the whole organisation.
 const USERS = { alert_rules: 'An alert rule' };
-const WITH_SCOPES = ['members'];
+const WITH_SCOPES = ['members', 'invites'];
 
-const toRegion = ({ id, orgId, name }) => ({ id, orgId, name });
+const toRegion = ({ id, orgId, name, siteCount }) => ({ id, orgId, name, siteCount });
+
+function selectRegions(db) {
+  const sites = db.select('sites').whereRef('sites.regionId', '=', 'regions.id');
+  const siteCount = sites.select((eb) => eb.fn.countAll().as('count')).as('siteCount');
+  return db.select('regions').selectAll().select(siteCount);
+}
 
 export async function getRegion(db, id) {
-  const row = await rowById(db, 'regions', id);
+  const row = await selectRegions(db).where('id', '=', id).executeTakeFirst();
   if (!row) throw notFound('Region');
   return toRegion(row);
 }
 
-export const listRegions = (db, page) =>
-  pageByName(db.select('regions').selectAll(), page, toRegion);
+export function listRegions(db, { ids, ...page }) {
+  const regions = selectRegions(db);
+  return pageByName(ids ? regions.where('id', 'in', ids) : regions, page, toRegion);
+}
 
 export async function createRegion(tx, { name }) {
-  const row = { id: newId('g'), orgId: tx.orgId, ...nameColumns(name) };
+  const row = { id: newId('g'), ...nameColumns(name) };
   await requireFreeName(tx, 'regions', 'region', row);
   await tx.insert('regions', [row]);
   announceChange(tx, 'regions');
-  return toRegion(row);
+  return getRegion(tx, row.id);
 }
 
 export async function renameRegion(tx, id, changes) {
   const before = await getRegion(tx, id);
   const region = { ...before, name: changes.name ?? before.name };
+  if (region.name === before.name) return before;
   await requireFreeName(tx, 'regions', 'region', region);
   await tx.update('regions').set(nameColumns(region.name)).where('id', '=', id).execute();
   announceChange(tx, 'regions');

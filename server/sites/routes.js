@@ -1,8 +1,16 @@
-import { nameQuery, siteQuery } from '../../domain/inputs/queries.js';
-import { regionInput, siteChanges, siteInput } from '../../domain/inputs/sites.js';
+import {
+  regionInput,
+  regionQuery,
+  regionSitesInput,
+  siteChanges,
+  siteInput,
+  siteListInput,
+  siteQuery,
+} from '../../domain/inputs/sites.js';
 import { nothing, pageOf } from '../http/replies.js';
+import { addSites, changeRegionSites } from './many-sites.js';
 import { createRegion, deleteRegion, getRegion, listRegions, renameRegion } from './regions.js';
-import { region, site } from './replies.js';
+import { addedSites, region, site } from './replies.js';
 import { createSite, getSite, listSites, updateSite } from './sites.js';
 
 export const siteRoutes = [
@@ -30,6 +38,14 @@ export const siteRoutes = [
     handler: ({ writeOnce, body }) => writeOnce((tx) => createSite(tx, body), getSite),
   },
   {
+    route: 'POST /sites/bulk',
+    summary: 'Add many sites from a list of names',
+    access: 'administer',
+    body: siteListInput,
+    reply: { 200: addedSites },
+    handler: ({ write, body }) => write((tx) => addSites(tx, body)),
+  },
+  {
     route: 'PATCH /sites/:id',
     summary: "Change a site's name, region or person, or archive or restore it",
     access: 'administer',
@@ -45,7 +61,7 @@ export const regionRoutes = [
     route: 'GET /regions',
     summary: 'List regions by name',
     access: 'work',
-    query: nameQuery,
+    query: regionQuery,
     reply: { 200: pageOf(region) },
     handler: ({ db, query }) => listRegions(db, query),
   },
@@ -72,6 +88,14 @@ export const regionRoutes = [
     reply: { 200: region },
     handler: ({ writeOnce, params, body }) =>
       writeOnce((tx) => renameRegion(tx, params.id, body), getRegion),
+  },
+  {
+    route: 'PATCH /regions/:id/sites',
+    summary: 'Move many sites into or out of a region',
+    access: 'administer',
+    body: regionSitesInput,
+    reply: { 200: region },
+    handler: ({ write, params, body }) => write((tx) => changeRegionSites(tx, params.id, body)),
   },
   {
     route: 'DELETE /regions/:id',

@@ -33,12 +33,21 @@ export async function getSite(db, id) {
 }
 
 /** With a `surveyId`, only the sites that the survey takes answers for. */
-export async function listSites(db, { archived, surveyId, regionId, ...page }) {
-  let query = withEqual(whereArchived(selectSites(db), archived), { regionId });
+export async function listSites(db, { archived, surveyId, regionId, ids, ...page }) {
+  let query = whereArchived(selectSites(db), archived);
+  if (ids) query = query.where('id', 'in', ids);
+  if (regionId === 'none') query = query.where('regionId', 'is', null);
+  else query = withEqual(query, { regionId });
   const survey = surveyId && (await rowById(db, 'surveys', surveyId));
   if (surveyId && survey?.siteIds !== '[]')
     query = query.where('id', 'in', JSON.parse(survey?.siteIds ?? '[]'));
   return pageByName(query, page, toSite);
+}
+
+/** For sites that left or joined these regions, where null stands for no region. */
+export function announceMoves(tx, regionIds) {
+  announceChange(tx, 'regions');
+  announceRegionsChange(tx, [...new Set(regionIds)]);
 }
 
 async function checkedColumns(tx, before, changes) {
@@ -49,7 +58,7 @@ async function checkedColumns(tx, before, changes) {
   await referencedName(tx, 'regionId', regionId);
   await referencedName(tx, 'assigneeId', assigneeId);
   announceChange(tx, 'sites');
-  if (regionId !== before.regionId) announceRegionsChange(tx, [before.regionId, regionId]);
+  if (regionId !== before.regionId) announceMoves(tx, [before.regionId, regionId]);
   return { ...nameColumns(name), archived: Number(archived), regionId, assigneeId };
 }
 

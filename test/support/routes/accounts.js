@@ -51,8 +51,20 @@ export const accounts = {
   },
   // A wrong password shows who gets as far as being told so.
   'DELETE /organisation': { roles: ADMINS, status: 422, body: () => ({ password: 'not it' }) },
-  'POST /invites': { roles: ADMINS, status: 201, body: () => ({ role: 'staff' }) },
+  'POST /invites': {
+    roles: ADMINS,
+    status: 201,
+    body: () => ({ role: 'staff', scope: undefined, uses: 2 }),
+  },
+  'GET /invites': { roles: ADMINS, query: page },
+  'DELETE /invites/:id': {
+    roles: ADMINS,
+    status: 204,
+    id: 'invite',
+    fresh: async ({ admin }) => (await admin.create('/invites', { role: 'staff' })).id,
+  },
   'GET /members': { roles: MANAGERS, query: { ...page, q: undefined, role: undefined } },
+  'GET /members/:id': { roles: MANAGERS, id: 'member' },
   'PATCH /members/:id': {
     roles: ADMINS,
     id: 'member',
