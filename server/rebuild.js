@@ -27,7 +27,7 @@ const refreshing = (table, derive, index, shorten) =>
   };
 
 export const REBUILD_STAGES = [
-  ...['members', 'sites', 'surveys'].map((table) =>
+  ...['members', 'regions', 'sites', 'surveys'].map((table) =>
     refreshing(table, (row) => nameColumns(row.name, row.email)),
   ),
   (tx) => beginRecount(tx, intendedZone(tx.organisation)),

@@ -35,8 +35,6 @@ export const archivableQuery = nameQuery.extend({
   archived: withDefault(choice('archived', ['true', 'false', 'any']), 'false'),
 });
 
-export const siteQuery = archivableQuery.extend({ surveyId, regionId });
-
 export const responseQuery = pageQuery.extend({
   surveyId,
   kind: optional(choice('kind', KINDS)),

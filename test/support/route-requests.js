@@ -40,6 +40,7 @@ export async function createWorld(server, mark) {
     ticket: ticket.id,
     alert: alert.id,
     member: staff.userId,
+    invite: (await admin.create('/invites', { role: 'staff' })).id,
     job: (await erase(admin, { q: 'nowhere' })).id,
   };
   return { ...team, server, ids, intakeKey: survey.intakeKey };
