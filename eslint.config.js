@@ -54,7 +54,10 @@ export default defineConfig([
     languageOptions: { globals: globals.nodeBuiltin },
   },
   // These hold functions that run in the page.
-  { files: ['test/browser/**', 'bench/**'], languageOptions: { globals: globals.browser } },
+  {
+    files: ['test/browser/**', 'bench/**', 'server/form/browser/*'],
+    languageOptions: { globals: globals.browser },
+  },
 
   {
     files: ['domain/**'],

@@ -14,7 +14,6 @@ export { JobProgress } from './job-progress';
 export { ListRow } from './list-row';
 export { Failure, Notice } from './notice';
 export { Picker } from './picker';
-export { QrCode } from './qr-code';
 export { goBack, Screen } from './screen';
 export { SegmentedControl } from './segmented-control';
 export { Sheet } from './sheet';
