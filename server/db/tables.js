@@ -12,6 +12,7 @@ export const TABLES = [
   table('surveys', ['id']),
   table('held_answers', ['id']),
   table('alert_rules', ['id']),
+  table('rule_site_states', ['ruleId', 'siteId']),
   table('requests', ['requestKey']),
   table('day_counts', ['generation', 'period', 'source', 'siteId']),
   table('block_counts', ['generation', 'period', 'source', 'siteId']),
