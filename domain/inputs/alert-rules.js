@@ -1,5 +1,6 @@
 import { RULE_TYPES, thresholdProblem } from '../alert-rules.js';
 import { LIMITS } from '../limits.js';
+import { PRIORITIES } from '../tickets.js';
 import { choice, flag, id, number, record, requestId, wholeNumber } from './fields.js';
 
 const LABELS = { threshold: 'Threshold', windowHours: 'Window' };
@@ -10,8 +11,13 @@ const ruleFields = (labels) =>
     threshold: number(labels.threshold),
     surveyId: id('Survey').optional(),
     siteId: id('Site').optional(),
+    regionId: id('Region').optional(),
+    perSite: flag('perSite').optional(),
     windowHours: wholeNumber(labels.windowHours, 1, LIMITS.windowHours).optional(),
     autoTicket: flag('autoTicket').optional(),
+    groupTickets: flag('groupTickets').optional(),
+    assign: flag('assign').optional(),
+    priority: choice('Priority', PRIORITIES).optional(),
     enabled: flag('enabled').optional(),
     requestId,
   });

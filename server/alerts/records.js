@@ -1,9 +1,13 @@
 import { isoTime } from '../time.js';
 
-const isOverdue = ({ type }) => type === 'unresolved_ticket_over';
+/** Whether it says how many more answers have joined a ticket. */
+export const isRepeat = ({ type, responseId }) => type === 'single_score_below' && !responseId;
+
+const isAboutTicket = (row) => row.type === 'unresolved_ticket_over' || isRepeat(row);
 
 /** A ticket's title is never stored in an alert, so rewording the ticket leaves no copy. */
-const messageOf = (row) => (isOverdue(row) ? `${row.message}: ${row.ticketTitle}` : row.message);
+const messageOf = (row) =>
+  isAboutTicket(row) ? `${row.message}: ${row.ticketTitle}` : row.message;
 
 export const toAlert = (row) => ({
   id: row.id,
@@ -11,6 +15,7 @@ export const toAlert = (row) => ({
   seq: row.seq,
   ruleId: row.ruleId,
   type: row.type,
+  repeat: isRepeat(row),
   message: messageOf(row),
   responseId: row.responseId,
   ticketId: row.ticketId,
@@ -19,10 +24,11 @@ export const toAlert = (row) => ({
   kind: row.kind,
   siteId: row.siteId,
   siteName: row.siteName,
+  regionId: row.regionId,
   firedAt: isoTime(row.firedAt),
   read: Boolean(row.read),
 });
 
 /** Staff read their ticket as it is now, not the words that it began with. */
 export const toStaffAlert = (row) =>
-  toAlert(isOverdue(row) ? row : { ...row, message: row.ticketTitle });
+  toAlert(isAboutTicket(row) ? row : { ...row, message: row.ticketTitle });

@@ -6,6 +6,7 @@ export const alert = stored({
   seq: count,
   ruleId: text,
   type: z.enum(RULE_TYPES),
+  repeat: flag,
   message: text,
   responseId: maybeText,
   ticketId: maybeText,
@@ -14,6 +15,7 @@ export const alert = stored({
   kind: kind.nullable(),
   siteId: maybeText,
   siteName: maybeText,
+  regionId: maybeText,
   firedAt: time,
   read: flag,
 });

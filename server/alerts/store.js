@@ -1,4 +1,5 @@
 // Every write to alerts. An alert carries those facts of its ticket that decide who sees it.
+import { isDeepStrictEqual } from 'node:util';
 import { ticketFacts } from '../../domain/sight.js';
 import { announceChange, ticketAudience } from '../announcements.js';
 import { unindexed } from '../db/filters.js';
@@ -14,8 +15,8 @@ const factsOf = ({ siteId, assigneeId, offeredSiteId }) => ({ siteId, assigneeId
 const handedTo = (tx, assigneeId) => ({ assigneeId, readRound: tx.organisation.lastReadRound });
 
 /**
- * Each has an id and the names of its survey and site. One with a ticket also has that ticket's
- * `ticketTitle`, `assigneeId` and `offeredSiteId`.
+ * Each has an id, the names of its survey and site, and the site's `regionId`. One with a ticket also
+ * has that ticket's `ticketTitle`, `assigneeId` and `offeredSiteId`.
  */
 export async function addAlerts(tx, alerts) {
   const rows = alerts.map((alert) => ({
@@ -49,7 +50,11 @@ async function change(tx, update, tickets) {
 }
 
 /** Brings alerts into step with their tickets, which have been saved. Takes `{ before, row }`s. */
-export async function followTickets(tx, revisions) {
+export async function followTickets(tx, all) {
+  const revisions = all.filter(
+    ({ before, row }) => !isDeepStrictEqual(factsOf(before), factsOf(row)),
+  );
+  if (revisions.length === 0) return;
   const ofTicket = (column) => columnOf(tx, 'tickets', column, 'alerts.ticketId');
   function follow(column, update, changes = { [column]: ofTicket(column) }) {
     const changed = revisions.filter(({ before, row }) => row[column] !== before[column]);
@@ -61,7 +66,10 @@ export async function followTickets(tx, revisions) {
   await follow('assigneeId', alerts, handedTo(tx, ofTicket('assigneeId')));
   await follow('offeredSiteId', alerts);
   // These show the ticket's present title, so they must not stay at a site that it has left.
-  await follow('siteId', alerts.where(unindexed('type'), '=', 'unresolved_ticket_over'));
+  const aboutTicket = alerts
+    .where(unindexed('type'), '!=', 'kpi_below')
+    .where('responseId', 'is', null);
+  await follow('siteId', aboutTicket);
 }
 
 /** A response's alerts lead to its first ticket. */

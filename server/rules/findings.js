@@ -1,57 +1,142 @@
 // From what the rules found to tickets and alerts.
+import { ticketFacts } from '../../domain/sight.js';
+import { moreAnswers } from '../../domain/ticket-events.js';
 import { addAlerts, newAlertId } from '../alerts/store.js';
-import { linkToTickets } from '../responses/record.js';
+import { allFinished } from '../db/all-finished.js';
+import { nameOf } from '../db/rows.js';
+import { groupBy } from '../group-by.js';
+import { applyChanges } from '../tickets/apply.js';
 import { BY_RULE } from '../tickets/events.js';
-import { newTicketId, openTickets } from '../tickets/open.js';
+import { joinTickets, linkAnswers, newestInGroups } from '../tickets/groups.js';
+import { newTicket, newTicketId, storeNewTickets } from '../tickets/open.js';
+import { selectTickets } from '../tickets/queries.js';
+import { chooseTickets, groupOf, isGrouping, raisesAlert, wantsTicket } from './choose.js';
 
 /**
- * @typedef {object} Finding What judging a rule gives. Each becomes one alert.
+ * @typedef {object} Finding What judging a rule gives.
  * @property {object} rule
  * @property {string} message
- * @property {object} about Its survey and site, with their names, and any response or ticket.
+ * @property {object} about Its survey and site, with their names, and any response's or ticket's id.
+ * @property {object} [response] The answer that a score rule found.
  * @property {{ title: string, description: string }} [draft] The ticket that would suit it.
  */
 
-/** Gives each finding its `about.ticketId`, and keeps the `draft` of those that open that ticket. */
-export function chooseTickets(tx, findings) {
-  // A response gets one ticket at most, whatever the rules.
-  const subjectOf = (finding) => finding.about.responseId ?? finding;
-  const tickets = new Map();
-  for (const opener of findings.filter(({ rule, draft }) => rule.autoTicket && draft)) {
-    if (!tickets.has(subjectOf(opener)))
-      tickets.set(subjectOf(opener), { opener, id: newTicketId(tx) });
-  }
-  return findings.map((finding) => {
-    const { opener, id: ticketId = finding.about.ticketId } = tickets.get(subjectOf(finding)) ?? {};
-    const draft = opener === finding ? finding.draft : undefined;
-    const ticket = opener && {
-      ticketTitle: opener.draft.title,
-      offeredSiteId: opener.about.siteId,
+async function peopleOfSites(tx, findings) {
+  const assigning = findings.filter((finding) => wantsTicket(finding) && finding.rule.assign);
+  const siteIds = assigning.map(({ about }) => about.siteId).filter(Boolean);
+  if (siteIds.length === 0) return new Map();
+  const sites = await tx
+    .select('sites')
+    .select(['id', 'assigneeId', nameOf(tx, 'members', 'sites.assigneeId').as('assigneeName')])
+    .where('id', 'in', siteIds)
+    .execute();
+  return new Map(sites.map(({ id, ...person }) => [id, person]));
+}
+
+/** The findings as `chooseTickets` gives them. Nothing is stored yet. */
+export async function withTickets(tx, findings) {
+  const [groups, personAt] = await allFinished([
+    newestInGroups(tx, findings.filter(isGrouping).map(groupOf)),
+    peopleOfSites(tx, findings),
+  ]);
+  function ticketFor({ rule, draft, about }, { priority, assign }) {
+    const { surveyId, siteId, siteName, regionId } = about;
+    const origin = {
+      ruleId: rule.id,
+      alertId: newAlertId(tx),
+      surveyId,
+      siteId,
+      siteName,
+      regionId,
     };
-    return { ...finding, draft, about: { ...finding.about, ...ticket, ticketId } };
+    const person = assign && personAt.get(siteId);
+    return newTicket(
+      tx,
+      { id: newTicketId(tx), priority, ...draft, ...origin, ...person },
+      BY_RULE,
+    );
+  }
+  return chooseTickets(findings, { groups, newTicket: ticketFor });
+}
+
+/** What an alert carries of its ticket: these decide who sees it, and in what words. */
+function ofTicket(ticket) {
+  const { assigneeId, offeredSiteId } = ticketFacts(ticket);
+  return { ticketId: ticket.id, ticketTitle: ticket.title, assigneeId, offeredSiteId };
+}
+
+const alertFor = (tx, { rule, message, about, ticket, opens = false }) => ({
+  id: opens ? ticket.alertId : newAlertId(tx),
+  ruleId: rule.id,
+  type: rule.type,
+  message,
+  openedTicket: Number(opens),
+  ...about,
+  ...(ticket && ofTicket(ticket)),
+});
+
+/**
+ * Takes `{ ticket, answers, survey }`s, where `survey` has a `surveyName` and `kind`. Adds the
+ * answers to their tickets, and gives an alert for each ticket whose `repeat` was due.
+ */
+export async function joinAndReport(tx, joins) {
+  return (await joinTickets(tx, joins)).map(({ ticket, survey, reported }) => {
+    const { surveyId, siteId, siteName, regionId } = ticket;
+    return alertFor(tx, {
+      rule: { id: ticket.ruleId, type: 'single_score_below' },
+      message: `${moreAnswers(reported)} for ticket #${ticket.number}`,
+      about: {
+        surveyId,
+        surveyName: survey.surveyName,
+        kind: survey.kind,
+        siteId,
+        siteName,
+        regionId,
+      },
+      ticket,
+    });
   });
 }
 
-/** Takes what `chooseTickets` gave. */
-export async function fileFindings(tx, findings) {
-  const alerts = findings.map(({ rule, message, about, draft }) => ({
-    ...about,
-    id: newAlertId(tx),
-    ruleId: rule.id,
-    type: rule.type,
-    message,
-    openedTicket: Number(Boolean(draft)),
-  }));
-  const drafts = findings.flatMap(({ draft }, index) => {
-    if (!draft) return [];
-    const { id: alertId, ticketId: id, surveyId, siteId, siteName } = alerts[index];
-    return { ...draft, id, alertId, surveyId, siteId, siteName, priority: 'high' };
-  });
-  await openTickets(tx, drafts, BY_RULE);
-  const links = drafts.map(({ id, responseId }) => ({ responseId, ticketId: id }));
-  await linkToTickets(
-    tx,
-    links.filter(({ responseId }) => responseId),
-  );
-  await addAlerts(tx, alerts);
+/** Maps the id of each ticket that an overdue rule found to the ticket, which is now marked. */
+async function markOverdue(tx, findings) {
+  const ids = findings.map(({ about }) => about.ticketId).filter(Boolean);
+  if (ids.length === 0) return new Map();
+  const tickets = await selectTickets(tx).where('id', 'in', ids).execute();
+  await applyChanges(tx, tickets, { overdue: 1 }, BY_RULE);
+  return new Map(tickets.map((ticket) => [ticket.id, ticket]));
 }
+
+/** Maps each response that has a ticket to one of its findings. */
+export const ticketedAnswers = (findings) =>
+  new Map(
+    findings.filter(({ response, ticket }) => response && ticket).map((one) => [one.response, one]),
+  );
+
+/** Takes what `withTickets` gave. */
+export async function fileFindings(tx, findings) {
+  if (findings.length === 0) return;
+  const opened = findings.filter(({ opens }) => opens).map(({ ticket }) => ticket);
+  await storeNewTickets(tx, opened, BY_RULE);
+
+  const links = [...ticketedAnswers(findings).values()];
+  await linkAnswers(tx, links);
+  const joining = groupBy(
+    links.filter(({ joins }) => joins),
+    ({ ticket }) => ticket,
+  );
+  const joins = [...joining].map(([ticket, own]) => ({
+    ticket,
+    answers: own.map(({ response }) => response),
+    survey: own[0].about,
+  }));
+  const repeats = await joinAndReport(tx, joins);
+
+  const overdue = await markOverdue(tx, findings);
+  const alerts = findings
+    .filter(raisesAlert)
+    .map((finding) => alertFor(tx, { ticket: overdue.get(finding.about.ticketId), ...finding }));
+  await addAlerts(tx, [...alerts, ...repeats]);
+}
+export { same as chooseTickets };
+const same = (_tx, findings) => findings;

@@ -2,66 +2,63 @@ import { ruleCovers } from '../../domain/alert-rules.js';
 import { HOUR_MS } from '../../domain/calendar.js';
 import { atSite } from '../../domain/responses.js';
 import { plural } from '../../domain/text.js';
-import { inOrderAfter } from '../db/positions.js';
-import { originOf } from '../db/rows.js';
+import { unindexed } from '../db/filters.js';
+import { inOrderAfter, positionOf } from '../db/positions.js';
+import { originOf, regionOf } from '../db/rows.js';
+import { saveState } from './states.js';
 
 const TICKETS_PER_STEP = 50;
+const BY_AGE = ['unresolvedSince', 'number'];
 
-function describeOverdue(rule, ticket) {
-  const { id: ticketId, number, title, surveyId, surveyName, kind, siteId, siteName } = ticket;
+/** @returns {Finding} */
+function describeOverdue(rule, { number, unresolvedSince, alerted, ...about }) {
   const age = plural(rule.threshold, 'hour');
   return {
     rule,
-    message: `Ticket #${number}${atSite(siteName)} is unresolved after ${age}`,
-    about: {
-      ticketId,
-      ticketTitle: title,
-      assigneeId: ticket.assigneeId,
-      offeredSiteId: ticket.offeredSiteId,
-      surveyId,
-      surveyName,
-      kind,
-      siteId,
-      siteName,
-    },
+    message: `Ticket #${number}${atSite(about.siteName)} is unresolved after ${age}`,
+    about,
   };
 }
 
-/** Looks at the next overdue tickets after `state.checked`, and sets `state.more` if others wait. */
-export async function judgeOverdueRule(tx, rule, state) {
-  if (tx.now <= state.quietUntil) return [];
-  const dueAfter = (createdAt) => createdAt + rule.threshold * HOUR_MS;
+/** `oldest` are the next unresolved tickets after `checked`. */
+function judgeOverdueRule(rule, oldest, checked, now) {
+  const dueAfter = (since) => since + rule.threshold * HOUR_MS;
+  const due = oldest.filter(({ unresolvedSince }) => now > dueAfter(unresolvedSince));
+  const more = due.length === TICKETS_PER_STEP;
+  const state = {
+    checked: due.length > 0 ? positionOf(due.at(-1), BY_AGE) : checked,
+    quietUntil: more ? undefined : dueAfter(oldest[due.length]?.unresolvedSince ?? now),
+  };
+  const findings = due
+    .filter((ticket) => ticket.alerted === null && ruleCovers(rule, ticket))
+    .map((ticket) => describeOverdue(rule, ticket));
+  return { findings, state, more };
+}
+
+function oldestUnresolved(tx, rule, checked) {
+  // An alert from before the ticket was reopened does not count.
   const alerted = tx
     .select('alerts')
     .select('alerts.seq')
     .whereRef('alerts.ticketId', '=', 'tickets.id')
+    .whereRef('alerts.firedAt', '>', 'tickets.unresolvedSince')
     .where('alerts.ruleId', '=', rule.id)
-    .where('alerts.type', '=', rule.type)
+    .where(unindexed('alerts.type'), '=', rule.type)
     .limit(1);
   const unresolved = tx
     .select('tickets')
-    .select([
-      'id',
-      'number',
-      'title',
-      'assigneeId',
-      'offeredSiteId',
-      'surveyId',
-      'siteId',
-      'createdAt',
-    ])
-    .select([alerted.as('alerted'), ...originOf(tx, 'tickets')])
-    .where('done', '=', 0);
-  const oldest = await inOrderAfter(unresolved, ['createdAt', 'number'], 'asc', state.checked)
-    .limit(TICKETS_PER_STEP)
-    .execute();
+    .select(['id as ticketId', 'surveyId', 'siteId', ...BY_AGE])
+    .select([alerted.as('alerted'), ...originOf(tx, 'tickets'), regionOf(tx, 'tickets')])
+    .where('unresolvedSince', 'is not', null);
+  return inOrderAfter(unresolved, BY_AGE, 'asc', checked).limit(TICKETS_PER_STEP).execute();
+}
 
-  const tickets = oldest.filter(({ createdAt }) => tx.now > dueAfter(createdAt));
-  const last = tickets.at(-1);
-  if (last) state.checked = [last.createdAt, last.number];
-  state.more = tickets.length === TICKETS_PER_STEP;
-  if (!state.more) state.quietUntil = dueAfter(oldest[tickets.length]?.createdAt ?? tx.now);
-  return tickets
-    .filter((ticket) => ticket.alerted === null && ruleCovers(rule, ticket))
-    .map((ticket) => describeOverdue(rule, ticket));
+/** Looks at the next tickets that have come due. Gives the `findings`, and whether `more` wait. */
+export async function runOverdueRule(tx, rule, { fromOldest = false } = {}) {
+  const { checked, quietUntil } = fromOldest ? {} : JSON.parse(rule.state);
+  if (tx.now <= quietUntil) return { findings: [], more: false };
+  const oldest = await oldestUnresolved(tx, rule, checked);
+  const { state, ...outcome } = judgeOverdueRule(rule, oldest, checked, tx.now);
+  await saveState(tx, rule, state);
+  return outcome;
 }

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { RULE_TYPES } from '../../domain/alert-rules.js';
-import { count, flag, kind, maybeText, stored, text } from '../http/replies.js';
+import { PRIORITIES } from '../../domain/tickets.js';
+import { count, flag, kind, maybeText, pageOf, stored, text, time } from '../http/replies.js';
 
 export const rule = stored({
   type: z.enum(RULE_TYPES),
@@ -9,8 +10,24 @@ export const rule = stored({
   surveyKind: kind.nullable(),
   siteId: text,
   siteName: maybeText,
+  regionId: text,
+  regionName: maybeText,
+  perSite: flag,
   threshold: z.number(),
   windowHours: count,
   autoTicket: flag,
+  groupTickets: flag,
+  assign: flag,
+  priority: z.enum(PRIORITIES),
   enabled: flag,
 });
+
+export const ticketAnswers = pageOf(
+  z.strictObject({
+    id: text,
+    score: count,
+    comment: maybeText,
+    reasons: text.optional(),
+    answeredAt: time,
+  }),
+).extend({ kind: kind.nullable() });

@@ -1,17 +1,18 @@
-import { ANY, RULE_DEFAULTS, thresholdProblem } from '../../domain/alert-rules.js';
+import { ANY, RULE_DEFAULTS, thresholdProblem, whyNeverFires } from '../../domain/alert-rules.js';
 import { LIMITS } from '../../domain/limits.js';
 import { announceChange } from '../announcements.js';
 import { keysetPage, NUMBER } from '../db/paging.js';
 import { referencedName } from '../db/references.js';
-import { countRows, originOf } from '../db/rows.js';
+import { countRows, nameOf, originOf } from '../db/rows.js';
 import { newId } from '../ids.js';
 import { fieldProblem, invalid, notFound, Problem } from '../problems.js';
+import { forgetStates } from './states.js';
 
 const OLDEST_FIRST = { keys: { number: NUMBER }, direction: 'asc' };
 // A change to any of these asks a new question, so what the rule remembers no longer applies.
-const QUESTION = ['type', 'surveyId', 'siteId', 'threshold', 'windowHours'];
+const QUESTION = ['type', 'surveyId', 'siteId', 'regionId', 'perSite', 'threshold', 'windowHours'];
 
-export const toRule = (row) => ({
+const toRule = (row) => ({
   id: row.id,
   orgId: row.orgId,
   type: row.type,
@@ -20,14 +21,30 @@ export const toRule = (row) => ({
   surveyKind: row.kind,
   siteId: row.siteId ?? ANY,
   siteName: row.siteName,
+  regionId: row.regionId ?? ANY,
+  regionName: row.regionName,
+  perSite: row.perSite === 1,
   threshold: row.threshold,
   windowHours: row.windowHours,
   autoTicket: row.autoTicket === 1,
+  groupTickets: row.groupTickets === 1,
+  assign: row.assign === 1,
+  priority: row.priority,
   enabled: row.enabled === 1,
 });
 
+/** A rule with the `state` that it remembers, as JSON. */
+export const toRunningRule = (row) => Object.assign(toRule(row), { state: row.state });
+
+export const selectEnabledRules = (tx) =>
+  tx.select('alert_rules').selectAll().where('enabled', '=', 1);
+
 const selectRules = (db) =>
-  db.select('alert_rules').selectAll().select(originOf(db, 'alert_rules'));
+  db
+    .select('alert_rules')
+    .selectAll()
+    .select(originOf(db, 'alert_rules'))
+    .select(nameOf(db, 'regions', 'alert_rules.regionId').as('regionName'));
 
 async function getRuleRow(db, id) {
   const row = await selectRules(db).where('id', '=', id).executeTakeFirst();
@@ -59,18 +76,33 @@ async function checkedColumns(tx, rule) {
   const problem = thresholdProblem(rule);
   if (problem) throw invalid('threshold', problem);
   await requireRoomForWindow(tx, rule);
-  const [surveyId, siteId] = [rule.surveyId, rule.siteId].map((id) => (id === ANY ? null : id));
-  await referencedName(tx, 'surveyId', surveyId);
-  await referencedName(tx, 'siteId', siteId);
+  const covered = {};
+  for (const field of ['surveyId', 'siteId', 'regionId']) {
+    covered[field] = rule[field] === ANY ? null : rule[field];
+    await referencedName(tx, field, covered[field]);
+  }
+  if (covered.siteId && covered.regionId) {
+    throw invalid('regionId', 'A rule covers a site or a region, not both');
+  }
   return {
     type: rule.type,
-    surveyId,
-    siteId,
+    ...covered,
+    perSite: Number(rule.perSite),
     threshold: rule.threshold,
     windowHours: rule.windowHours,
     autoTicket: Number(rule.autoTicket),
+    groupTickets: Number(rule.groupTickets),
+    assign: Number(rule.assign),
+    priority: rule.priority,
     enabled: Number(rule.enabled),
   };
+}
+
+/** Asked of the rule as saved, which has its survey's kind. A refusal undoes the write. */
+function requireAbleToFire(rule) {
+  const problem = whyNeverFires(rule);
+  if (problem) throw invalid('threshold', problem);
+  return rule;
 }
 
 export async function createRule(tx, input) {
@@ -84,21 +116,21 @@ export async function createRule(tx, input) {
     { id, ...columns, number: tx.next('lastRuleNumber'), state: '{}' },
   ]);
   announceChange(tx, 'rules');
-  return getRule(tx, id);
+  return requireAbleToFire(await getRule(tx, id));
 }
 
 export async function updateRule(tx, id, changes) {
   const row = await getRuleRow(tx, id);
   const columns = await checkedColumns(tx, { ...toRule(row), ...changes });
-  const sameQuestion = QUESTION.every((field) => columns[field] === row[field]);
-  const state = sameQuestion ? row.state : '{}';
-  await tx
-    .update('alert_rules')
-    .set({ ...columns, state })
-    .where('id', '=', id)
-    .execute();
+  const isNew = (field) => columns[field] !== row[field];
+  await tx.update('alert_rules').set(columns).where('id', '=', id).execute();
+  if (QUESTION.some(isNew)) await forgetStates(tx, row);
   announceChange(tx, 'rules');
-  return getRule(tx, id);
+  const rule = await getRule(tx, id);
+  // An earlier release stored rules that can never fire. Those stay, and can be switched off.
+  const isMeantToFire =
+    ['type', 'surveyId', 'threshold'].some(isNew) || columns.enabled > row.enabled;
+  return isMeantToFire ? requireAbleToFire(rule) : rule;
 }
 
 export async function deleteRule(tx, id) {

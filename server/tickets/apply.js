@@ -29,18 +29,20 @@ const eventsBetween = (before, after) => [
   ...statusEvents(before.status, after.status),
 ];
 
-function revise(tx, before, changes) {
+// No event of their own tells of these, but they make a new version.
+const MARKS = ['overdue', 'responseCount'];
+
+const isChange = ({ before, ticket, entries }) =>
+  entries.length > 0 || MARKS.some((mark) => before[mark] !== ticket[mark]);
+
+function revise(tx, { ticket: before, changes, events }) {
   const ticket = { ...before, ...changes, version: before.version + 1, updatedAt: tx.now };
   ticket.resolvedAt = isDone(ticket.status) ? (before.resolvedAt ?? tx.now) : null;
+  ticket.unresolvedSince ??= tx.now; // Its age starts again when it is reopened.
   if (isDone(ticket.status)) ticket.overdue = 0;
   // A former member keeps the tickets that they finished, but cannot take one up again.
   else if (ticket.assigneeName === null && 'status' in changes) ticket.assigneeId = null;
-  // An erasure is one event, whose text says whether the wording went with the response.
-  const events =
-    ticket.responseId === before.responseId
-      ? eventsBetween(before, ticket)
-      : [{ kind: 'erase', text: 'title' in changes ? 'wording' : null }];
-  const entries = events.map((event) => ({ ...event, ticket }));
+  const entries = (events ?? eventsBetween(before, ticket)).map((event) => ({ ...event, ticket }));
   return { before, ticket, row: toRow(ticket), entries };
 }
 
@@ -59,10 +61,16 @@ export function announceTicket(tx, ticket, before = ticket) {
  * Makes the same changes to rows of `selectTickets`, and gives those that changed. `changes` carries
  * the name of any site or assignee that it sets.
  */
-export async function applyChanges({ unscoped: tx }, tickets, changes, author) {
-  const revisions = tickets
-    .map((before) => revise(tx, before, changes))
-    .filter(({ entries }) => entries.length > 0);
+export const applyChanges = (tx, tickets, changes, author) =>
+  applyEach(
+    tx,
+    tickets.map((ticket) => ({ ticket, changes })),
+    author,
+  );
+
+/** The same for `{ ticket, changes, events? }`s, where `events` tell of more than a field's change. */
+export async function applyEach({ unscoped: tx }, edits, author) {
+  const revisions = edits.map((edit) => revise(tx, edit)).filter(isChange);
   if (revisions.length === 0) return [];
   const changing = (column) =>
     revisions.filter(({ before, row }) => row[column] !== before[column]);
@@ -80,10 +88,7 @@ export async function applyChanges({ unscoped: tx }, tickets, changes, author) {
   await followTickets(tx, revisions);
 
   for (const { before, ticket } of revisions) announceTicket(tx, ticket, before);
-  await recordEvents(
-    tx,
-    revisions.flatMap(({ entries }) => entries),
-    author,
-  );
+  const entries = revisions.flatMap((revision) => revision.entries);
+  if (entries.length > 0) await recordEvents(tx, entries, author);
   return revisions.map(({ ticket }) => ticket);
 }

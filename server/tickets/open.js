@@ -4,10 +4,10 @@ import { rowById } from '../db/rows.js';
 import { newRisingId } from '../ids.js';
 import { invalid, unknownId } from '../problems.js';
 import { findResponseRow } from '../responses/queries.js';
-import { linkToTickets } from '../responses/record.js';
 import { announceTicket } from './apply.js';
-import { toRow } from './columns.js';
+import { NONE_UNREPORTED, toRow } from './columns.js';
 import { recordEvents } from './events.js';
+import { linkAnswers } from './groups.js';
 import { toTicket } from './queries.js';
 import { indexTickets } from './search.js';
 
@@ -23,23 +23,29 @@ const UNSET = {
   alertId: null,
   resolvedAt: null,
   overdue: 0,
+  ruleId: null,
+  repeatedAt: null,
+  ...NONE_UNREPORTED,
 };
 
 /** Drafts have an id, and carry the names of their site and assignee, and the site's `regionId`. */
-export async function openTickets(tx, drafts, author) {
-  if (drafts.length === 0) return [];
-  const tickets = drafts.map((draft) => ({
-    ...UNSET,
-    responseCount: Number(Boolean(draft.responseId)),
-    ...draft,
-    orgId: tx.orgId,
-    number: tx.next('lastTicketNumber'),
-    status: 'open',
-    version: 1,
-    createdBy: author.userId ?? null,
-    createdAt: tx.now,
-    updatedAt: tx.now,
-  }));
+export const newTicket = (tx, draft, author) => ({
+  ...UNSET,
+  responseCount: Number(Boolean(draft.responseId)),
+  ...draft,
+  orgId: tx.orgId,
+  number: tx.next('lastTicketNumber'),
+  status: 'open',
+  version: 1,
+  createdBy: author.userId ?? null,
+  createdAt: tx.now,
+  updatedAt: tx.now,
+  unresolvedSince: tx.now,
+});
+
+/** Stores what `newTicket` gave in this write. */
+export async function storeNewTickets(tx, tickets, author) {
+  if (tickets.length === 0) return;
   const rows = tickets.map(toRow);
   await tx.insert('tickets', rows);
   await indexTickets(tx, rows);
@@ -49,6 +55,11 @@ export async function openTickets(tx, drafts, author) {
     ...(ticket.assigneeId ? [{ ticket, kind: 'assign', to: ticket.assigneeId }] : []),
   ]);
   await recordEvents(tx, entries, author);
+}
+
+export async function openTickets(tx, drafts, author) {
+  const tickets = drafts.map((draft) => newTicket(tx, draft, author));
+  await storeNewTickets(tx, tickets, author);
   return tickets.map(toTicket);
 }
 
@@ -63,6 +74,9 @@ export async function placeAt(tx, siteId) {
 export async function createTicket(tx, input, author) {
   const response = input.responseId ? await findResponseRow(tx, input.responseId) : null;
   if (response === undefined) throw unknownId('responseId', 'Response');
+  if (response?.anonymous) {
+    throw invalid('responseId', 'A ticket cannot be made from an anonymous answer');
+  }
   const { siteId = response?.siteId ?? null, assigneeId = null, priority = 'medium' } = input;
   const draft = {
     id: newTicketId(tx),
@@ -77,7 +91,7 @@ export async function createTicket(tx, input, author) {
   };
   const [ticket] = await openTickets(tx, [draft], author);
   if (response?.ticketId === null) {
-    await linkToTickets(tx, [{ responseId: response.id, ticketId: ticket.id }]);
+    await linkAnswers(tx, [{ response, ticket }]);
     await linkAlerts(tx, ticket, response);
   }
   return ticket;

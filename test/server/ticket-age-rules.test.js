@@ -55,16 +55,46 @@ test('Endless escalation: 24 hours and a restart give one alert and no new ticke
   assert.deepEqual(idsOf(await admin.all('/tickets')), [ticket.id]);
 });
 
-test('each rule fires once for a ticket, even one that is reopened', async () => {
+test('Reopened late: its age starts again, so the alert comes 4 hours after reopening', async () => {
+  const admin = await server.signUp();
+  await addAgeRule(admin);
+  const { id } = await addTicket(admin);
+  await overdueAfter(admin, HOUR_MS);
+  await admin.change(`/tickets/${id}`, { status: 'resolved' });
+  await overdueAfter(admin, 48 * HOUR_MS);
+  await admin.change(`/tickets/${id}`, { status: 'open' });
+  assert.deepEqual(await overdueAfter(admin, 0), []);
+  assert.deepEqual(await overdueAfter(admin, 4 * HOUR_MS), []);
+  assert.deepEqual(await overdueAfter(admin, 1), [id]);
+});
+
+test('each rule fires once for a ticket, and once more each time that it is reopened', async () => {
   const admin = await server.signUp();
   for (const threshold of [0.5, 8]) await addAgeRule(admin, { threshold });
   const { id } = await addTicket(admin);
   assert.deepEqual(await overdueAfter(admin, HOUR_MS), [id]);
-  await admin.change(`/tickets/${id}`, { status: 'resolved' });
-  assert.deepEqual(await overdueAfter(admin, 10 * HOUR_MS), [id]);
-  await admin.change(`/tickets/${id}`, { status: 'open' });
-  assert.deepEqual(await overdueAfter(admin, 1), [id, id]);
-  assert.deepEqual(await overdueAfter(admin, 10 * HOUR_MS), [id, id]);
+  await admin.change(`/tickets/${id}`, { status: 'in_progress', priority: 'urgent' });
+  assert.deepEqual(await overdueAfter(admin, HOUR_MS), [id]);
+  for (const status of ['resolved', 'open']) await admin.change(`/tickets/${id}`, { status });
+  assert.deepEqual(await overdueAfter(admin, HOUR_MS), [id, id]);
+  assert.deepEqual(await overdueAfter(admin, 10 * HOUR_MS), [id, id, id]);
+  assert.deepEqual(await overdueAfter(admin, 10 * HOUR_MS), [id, id, id]);
+});
+
+test('a ticket is overdue from its alert until it is resolved, and its person hears both', async () => {
+  const admin = await server.signUp();
+  const staff = await admin.invite('staff');
+  await together(2, () => addAgeRule(admin));
+  const { id, version } = await addTicket(admin, { assigneeId: staff.userId });
+  const socket = await staff.listen();
+  await overdueAfter(admin, 5 * HOUR_MS);
+  const marked = await socket.waitFor('ticket:updated');
+  assert.deepEqual([marked.overdue, marked.version], [true, version + 1]);
+  assert.deepEqual(await admin.all('/tickets', { overdue: true }), [marked]);
+  assert.deepEqual(await socket.waitFor('alert:new'), (await staff.all('/alerts')).at(-1));
+  for (const status of ['resolved', 'open']) {
+    assert.equal((await admin.change(`/tickets/${id}`, { status })).overdue, false);
+  }
 });
 
 test('a survey rule covers tickets that came from that survey', async () => {

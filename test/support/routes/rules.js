@@ -6,8 +6,13 @@ const ruleFields = {
   threshold: 5,
   surveyId: survey,
   siteId: site,
+  regionId: undefined,
+  perSite: false,
   windowHours: 4,
   autoTicket: false,
+  groupTickets: false,
+  assign: false,
+  priority: 'high',
   enabled: true,
   requestId,
 };
@@ -23,6 +28,7 @@ export const rules = {
     id: 'rule',
     fresh: async ({ admin }) => (await addRule(admin)).id,
   },
+  'GET /tickets/:id/responses': { roles: EVERYONE, id: 'ticket', query: page },
   'GET /alerts': {
     roles: EVERYONE,
     query: { ...page, unread: undefined, type: undefined, siteId: site, regionId: region },

@@ -1,0 +1,48 @@
+// What follows from answers that have just been recorded.
+import { coversPlace } from '../../domain/alert-rules.js';
+import { responseAudience } from '../announcements.js';
+import { allFinished } from '../db/all-finished.js';
+import { toResponse } from '../responses/queries.js';
+import { fileFindings, ticketedAnswers, withTickets } from './findings.js';
+import { runWatches, watchesTouched } from './kpi-watches.js';
+import { runOverdueRule } from './overdue-rule.js';
+import { selectEnabledRules, toRunningRule } from './rules.js';
+import { judgeScoreRules } from './score-rule.js';
+
+const MAX_ALERTS_PER_WRITE = 320;
+
+const ofType = (rules, type) => rules.filter((rule) => rule.type === type);
+
+export const loadRules = async (tx) =>
+  (await selectEnabledRules(tx).orderBy('number').execute()).map(toRunningRule);
+
+/** Each score rule may raise an alert for each answer, so many rules mean several short writes. */
+export const answersPerWrite = (rules) =>
+  Math.ceil(MAX_ALERTS_PER_WRITE / ofType(rules, 'single_score_below').length);
+
+export async function judge(tx, rules, responses) {
+  const touched = rules.filter((rule) => responses.some((response) => coversPlace(rule, response)));
+  const scoreRules = ofType(touched, 'single_score_below');
+  const watches = ofType(touched, 'kpi_below').flatMap((rule) => watchesTouched(rule, responses));
+  const [falls, ...overdue] = await allFinished([
+    runWatches(tx, watches, responses),
+    ...ofType(touched, 'unresolved_ticket_over').map((rule) => runOverdueRule(tx, rule)),
+  ]);
+  return [
+    ...responses.flatMap((response) => judgeScoreRules(scoreRules, response)),
+    ...falls,
+    ...overdue.flatMap(({ findings }) => findings),
+  ];
+}
+
+/** Tells people of the responses, and runs on them the rules that `loadRules` gave. */
+export async function reactTo(tx, rules, responses) {
+  const findings = await withTickets(tx, await judge(tx, rules, responses));
+  const ticketed = ticketedAnswers(findings);
+  for (const response of responses) {
+    const record = toResponse(response);
+    record.ticketId = ticketed.get(response)?.ticket.id ?? null;
+    tx.announce('response:new', record, responseAudience(response));
+  }
+  await fileFindings(tx, findings);
+}
