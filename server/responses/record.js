@@ -24,6 +24,7 @@ export function newResponse(tx, survey, site, { score, comment, answers, answere
     comment: comment ?? null,
     answers: JSON.stringify(answerTo),
     questions: keepsOrder ? null : JSON.stringify(questions),
+    anonymous: Number(Boolean(survey.anonymous)),
     ticketId: null,
     answeredAt,
     lateByMs: tx.now - answeredAt,
