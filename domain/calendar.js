@@ -2,11 +2,11 @@
 // adding 24 hours to a zoned time is wrong across a clock change.
 import { range } from './range.js';
 
-export const PERIODS = [7, 30, 90];
+export const PERIODS = [7, 30, 90, 365];
 export const DEFAULT_PERIOD = 30;
 export const HOUR_MS = 3_600_000;
 export const DAY_MS = 24 * HOUR_MS;
-const MINUTE_MS = 60_000;
+export const MINUTE_MS = 60_000;
 
 /**
  * Gives a function of a time (epoch milliseconds or ISO 8601) and a zone. The zone is an IANA name
@@ -93,13 +93,18 @@ export function startOfDay(day, timeZone) {
 export const daysEnding = (lastDay, count) =>
   range(1 - count, 0).map((offset) => addDays(lastDay, offset));
 
-const isMonday = (day) => new Date(dayNumber(day) * DAY_MS).getUTCDay() === 1;
+const STARTS_A = {
+  day: () => true,
+  week: (day) => new Date(dayNumber(day) * DAY_MS).getUTCDay() === 1,
+  month: (day) => day.endsWith('-01'),
+};
+export const INTERVALS = Object.keys(STARTS_A);
 
-/** Consecutive days as the points of a chart: one each, or weeks that start on Monday. */
+/** Consecutive days as the points of a chart: one each, weeks that start on Monday, or months. */
 export function groupDays(days, interval) {
   const groups = [];
   for (const day of days) {
-    if (groups.length === 0 || interval === 'day' || isMonday(day)) groups.push([]);
+    if (groups.length === 0 || STARTS_A[interval](day)) groups.push([]);
     groups.at(-1).push(day);
   }
   return groups;

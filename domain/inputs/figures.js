@@ -1,4 +1,4 @@
-import { DEFAULT_PERIOD, PERIODS } from '../calendar.js';
+import { DEFAULT_PERIOD, INTERVALS, PERIODS } from '../calendar.js';
 import { KINDS } from '../kpi.js';
 import { choice, record } from './fields.js';
 import { pageQuery, regionId, siteId, surveyId, withDefault } from './queries.js';
@@ -13,7 +13,11 @@ export const kpiQuery = record({ period, surveyId, siteId, regionId });
 
 export const trendQuery = kpiQuery.extend({
   kind,
-  interval: withDefault(choice('interval', ['day', 'week']), 'day'),
+  interval: withDefault(choice('interval', INTERVALS), 'day'),
 });
 
-export const siteKpiQuery = pageQuery.extend({ kind, period, surveyId, regionId });
+export const rankingQuery = pageQuery.extend({ kind, period, surveyId, regionId });
+
+export const ticketSummaryQuery = record({ period, siteId, regionId });
+
+export const siteSummaryQuery = pageQuery.extend({ period, siteId, regionId });

@@ -1,15 +1,14 @@
 // KPIs and rule windows are read from counts, never from all the responses. A row counts one source
-// (a survey, or a whole kind) at one site or all, over one period: a local day, ten days or an hour.
-import { dayAt, dayNumber, HOUR_MS } from '../../domain/calendar.js';
+// (a survey, or a whole kind) at one site or all, over one period: a local day, a month or an hour.
+import { DAY_MS, dayAt, dayNumber, HOUR_MS } from '../../domain/calendar.js';
 import { pointsFor, scoresOf } from '../../domain/kpi.js';
 import { tableNamed } from '../db/tables.js';
 
 export const ALL_SITES = '';
-/** Counts over this many days keep a site ranking short. */
-export const BLOCK_DAYS = 10;
 
 export const localDay = (time, { timeZone }) => dayNumber(dayAt(time, timeZone));
-export const blockOf = (day) => Math.floor(day / BLOCK_DAYS) * BLOCK_DAYS;
+/** A month goes by the number of its first day. */
+export const monthOf = (day) => day + 1 - new Date(day * DAY_MS).getUTCDate();
 export const hourOf = (time) => Math.floor(time / HOUR_MS);
 export const scoreColumn = (score) => `score${score}`;
 
@@ -27,21 +26,18 @@ export const sumsBy = (counts, ...columns) =>
 
 const NO_SCORES = Object.fromEntries(scoresOf('nps').map((score) => [scoreColumn(score), 0]));
 
-const [SURVEY, SURVEY_AND_KIND] = [['surveyId'], ['surveyId', 'kind']];
-const itsSite = (siteId) => (siteId === null ? [] : [siteId]);
-
+const FOR_FIGURES = {
+  placesOf: (siteId) => (siteId === null ? [ALL_SITES] : [ALL_SITES, siteId]),
+  sources: ['surveyId', 'kind'],
+  scores: NO_SCORES,
+};
 const TALLIES = {
-  day_counts: {
-    periodOf: (day) => day,
-    placesOf: (siteId) => [ALL_SITES, ...itsSite(siteId)],
-    sources: SURVEY_AND_KIND,
-    scores: NO_SCORES,
-  },
-  block_counts: { periodOf: blockOf, placesOf: itsSite, sources: SURVEY_AND_KIND },
+  day_counts: { ...FOR_FIGURES, periodOf: (day) => day },
+  month_counts: { ...FOR_FIGURES, periodOf: monthOf },
   hour_counts: {
     periodOf: (_day, time) => hourOf(time),
     placesOf: () => [ALL_SITES],
-    sources: SURVEY,
+    sources: ['surveyId'],
   },
 };
 export const COUNT_TABLES = Object.keys(TALLIES).map(tableNamed);

@@ -1,69 +1,76 @@
-import { dayAt, dayFromNumber, dayNumber, daysEnding, groupDays } from '../../domain/calendar.js';
-import { KINDS, kpiChange, kpiValue, scoresOf } from '../../domain/kpi.js';
+import { dayFromNumber, dayNumber, groupDays } from '../../domain/calendar.js';
+import { KINDS, kpiChange, kpiValue, scoresOf, scoreTone } from '../../domain/kpi.js';
+import { isClearChange, kpiMargin } from '../../domain/margins.js';
 import { range } from '../../domain/range.js';
-import { rowById } from '../db/rows.js';
-import { sitesInView } from '../sites/scopes.js';
-import { ALL_SITES, countsIn, localDay, scoreColumn, sumsBy } from './counts.js';
+import { keyOf, rowsAtPlace, seriesFor } from './count-rows.js';
+import { scoreColumn } from './counts.js';
+import { rowsAtSites } from './site-sums.js';
+import { spanEnding, termsOf } from './spans.js';
 
-const sum = (rows, column) => rows.reduce((total, row) => total + row[column], 0);
-
-function figureOf(rows) {
-  const count = sum(rows, 'count');
-  return { value: kpiValue({ count, points: sum(rows, 'points') }), count };
+/** For each span, a function that gives a kind's total of one column of the counts. */
+async function totalsOver(series, spans, today) {
+  const termsOfSpans = spans.map((span) => termsOf(span, today));
+  const readRows = series.siteIds?.length > 1 ? rowsAtSites : rowsAtPlace;
+  const rows = await readRows(series, termsOfSpans.flat());
+  const rowAt = new Map(rows.map((row) => [keyOf(row, row.source), row]));
+  return termsOfSpans.map((terms) => (kind, column) => {
+    const valueOf = (term) => rowAt.get(keyOf(term, series.sourceOf[kind]))?.[column] ?? 0;
+    return terms.reduce((total, term) => total + term.sign * valueOf(term), 0);
+  });
 }
 
-/** Maps a kind to the source that it is counted under. A survey has nothing of other kinds. */
-export async function sourcesFor(db, surveyId) {
-  if (!surveyId) return (kind) => kind;
-  const survey = await rowById(db, 'surveys', surveyId);
-  return (kind) => (survey?.kind === kind ? surveyId : 'none');
-}
+const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
-// Days are listed, not given as a range, so that each row is one step in the index.
-const dailyCounts = (db, sources, days, siteIds = [ALL_SITES]) =>
-  countsIn(db, 'day_counts', siteIds).where('source', 'in', sources).where('period', 'in', days);
+const answersOf = (kind, total) => ({ count: total(kind, 'count'), points: total(kind, 'points') });
 
-export async function readKpis(db, organisation, { period, surveyId, ...where }, now) {
-  const siteIds = await sitesInView(db, where);
-  const last = localDay(now, organisation);
-  const first = last - period + 1;
-  const sourceOf = await sourcesFor(db, surveyId);
-  const totalsOver = (days) =>
-    sumsBy(dailyCounts(db, KINDS.map(sourceOf), days, siteIds), 'source');
-  const [current, earlier] = await Promise.all([
-    totalsOver(range(first, last)),
-    totalsOver(range(first - period, first - 1)),
-  ]);
-
-  function cardOf(kind) {
-    const figureIn = (rows) => figureOf(rows.filter((row) => row.source === sourceOf(kind)));
-    const { value, count } = figureIn(current);
-    const previous = figureIn(earlier).value;
-    return [kind, { value, count, previous, change: kpiChange(value, previous) }];
-  }
+function cardOf(kind, totals) {
+  const goodScores = scoresOf(kind).filter((score) => scoreTone(kind, score) === 'good');
+  const [current, earlier] = totals.map((total) => ({
+    ...answersOf(kind, total),
+    good: sum(goodScores.map((score) => total(kind, scoreColumn(score)))),
+  }));
+  const [value, previous] = [kpiValue(current), kpiValue(earlier)];
   return {
-    from: dayFromNumber(first),
-    to: dayFromNumber(last),
-    ...Object.fromEntries(KINDS.map(cardOf)),
+    value,
+    count: current.count,
+    previous,
+    change: kpiChange(value, previous),
+    margin: kpiMargin(kind, current),
+    clearChange: isClearChange(kind, current, earlier),
   };
 }
 
-export async function readTrend(db, organisation, query, now) {
-  const { kind, period, interval, surveyId } = query;
-  const siteIds = await sitesInView(db, query);
-  const days = daysEnding(dayAt(now, organisation.timeZone), period);
-  const source = (await sourcesFor(db, surveyId))(kind);
-  const totals = ['count', 'points', ...scoresOf(kind).map(scoreColumn)];
-  const rows = await dailyCounts(db, [source], days.map(dayNumber), siteIds)
-    .select(({ fn }) => ['period', ...totals.map((total) => fn.sum(total).as(total))])
-    .groupBy('period')
-    .execute();
-  const rowOf = new Map(rows.map((row) => [dayFromNumber(row.period), row]));
+async function kindsSurveyed(db) {
+  const rows = await db.select('surveys').select('kind').distinct().execute();
+  return KINDS.filter((kind) => rows.some((row) => row.kind === kind));
+}
+
+export async function readKpis(db, organisation, { period, ...filter }, now) {
+  const { first, last } = spanEnding(now, organisation, period);
+  const spans = [0, period].map((ago) => ({ first: first - ago, last: last - ago }));
+  const series = await seriesFor(db, KINDS, filter);
+  const [totals, kinds] = await Promise.all([totalsOver(series, spans, last), kindsSurveyed(db)]);
   return {
-    points: groupDays(days, interval).map((group) => ({
-      date: group[0],
-      ...figureOf(group.flatMap((day) => rowOf.get(day) ?? [])),
+    from: dayFromNumber(first),
+    to: dayFromNumber(last),
+    ...Object.fromEntries(KINDS.map((kind) => [kind, cardOf(kind, totals)])),
+    kinds,
+  };
+}
+
+export async function readTrend(db, organisation, { kind, period, interval, ...filter }, now) {
+  const { first, last } = spanEnding(now, organisation, period);
+  const groups = groupDays(range(first, last).map(dayFromNumber), interval);
+  const spans = groups.map((days) => ({ first: dayNumber(days[0]), last: dayNumber(days.at(-1)) }));
+  const totals = await totalsOver(await seriesFor(db, [kind], filter), spans, last);
+  return {
+    points: totals.map((total, at) => {
+      const answers = answersOf(kind, total);
+      return { date: groups[at][0], value: kpiValue(answers), count: answers.count };
+    }),
+    distribution: scoresOf(kind).map((score) => ({
+      score,
+      count: sum(totals.map((total) => total(kind, scoreColumn(score)))),
     })),
-    distribution: scoresOf(kind).map((score) => ({ score, count: sum(rows, scoreColumn(score)) })),
   };
 }

@@ -1,8 +1,8 @@
-import { kpiQuery, siteKpiQuery, trendQuery } from '../../domain/inputs/figures.js';
+import { kpiQuery, rankingQuery, trendQuery } from '../../domain/inputs/figures.js';
 import { pageOf } from '../http/replies.js';
-import { kpis, siteKpi, trend } from './replies.js';
-import { listSiteKpis } from './by-site.js';
+import { kpis, regionKpi, siteKpi, trend } from './replies.js';
 import { readKpis, readTrend } from './figures.js';
+import { rankRegions, rankSites } from './rankings.js';
 
 export const kpiRoutes = [
   {
@@ -15,7 +15,7 @@ export const kpiRoutes = [
   },
   {
     route: 'GET /kpis/trend',
-    summary: 'One KPI by day or week, and its distribution of scores',
+    summary: 'One KPI by day, week or month, and its distribution of scores',
     access: 'monitor',
     query: trendQuery,
     reply: { 200: trend },
@@ -25,8 +25,16 @@ export const kpiRoutes = [
     route: 'GET /kpis/sites',
     summary: 'One KPI by site, lowest first',
     access: 'monitor',
-    query: siteKpiQuery,
+    query: rankingQuery,
     reply: { 200: pageOf(siteKpi) },
-    handler: ({ db, organisation, query, now }) => listSiteKpis(db, organisation, query, now),
+    handler: ({ db, organisation, query, now }) => rankSites(db, organisation, query, now),
+  },
+  {
+    route: 'GET /kpis/regions',
+    summary: 'One KPI by region, lowest first',
+    access: 'monitor',
+    query: rankingQuery,
+    reply: { 200: pageOf(regionKpi) },
+    handler: ({ db, organisation, query, now }) => rankRegions(db, organisation, query, now),
   },
 ];

@@ -108,8 +108,8 @@ test('feed, KPIs, trend, ranking and rule windows equal a recount, and rebuild c
   }
 
   async function counts() {
-    const { day_counts, block_counts, hour_counts, responses } = await server.storage.dump();
-    const rows = [...day_counts, ...block_counts, ...hour_counts].filter(
+    const { day_counts, month_counts, hour_counts, responses } = await server.storage.dump();
+    const rows = [...day_counts, ...month_counts, ...hour_counts].filter(
       ({ count }) => count !== 0,
     );
     return [...rows, ...responses].map(({ generation, ...row }) => JSON.stringify(row)).sort();

@@ -2,12 +2,20 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { addSite, addSurvey, answer, answerAll, idsOf, repeat } from '../support/fixtures.js';
 import { expectRefusal } from '../support/http.js';
+import { plainMargin } from '../support/plain-margins.js';
 import { startTestServer } from '../support/server.js';
 
 // The server's own zone must not matter, so it gets one that no organisation here uses.
 process.env.TZ = 'America/Los_Angeles';
 const server = await startTestServer({ after });
-const NO_FIGURE = { value: null, count: 0, previous: null, change: null };
+const NO_FIGURE = {
+  value: null,
+  count: 0,
+  previous: null,
+  change: null,
+  margin: null,
+  clearChange: null,
+};
 
 async function organisationAt(time, { timeZone = 'UTC', kind = 'nps' } = {}) {
   server.clock.set(time);
@@ -48,7 +56,8 @@ for (const [name, kind, scores, value] of SCORING) {
       nps: NO_FIGURE,
       csat: NO_FIGURE,
       enps: NO_FIGURE,
-      [kind]: { ...NO_FIGURE, value, count },
+      [kind]: { ...NO_FIGURE, value, count, margin: plainMargin(kind, scores) },
+      kinds: [kind],
     });
     assert.deepEqual((await points()).at(-1), ['2026-03-10', value, count]);
     assert.deepEqual(await admin.all('/kpis/sites', { kind }), [
@@ -110,7 +119,14 @@ test('the change compares with the equally long period just before, to the milli
   await answerAt('2026-03-14T23:59:59.999Z', [7, 7]);
   const { from, to, nps } = await admin.read('/kpis', { period: 7 });
   assert.deepEqual([from, to], ['2026-03-08', '2026-03-14']);
-  assert.deepEqual(nps, { value: 20, count: 5, previous: 80, change: -60 });
+  assert.deepEqual(nps, {
+    value: 20,
+    count: 5,
+    previous: 80,
+    change: -60,
+    margin: 38,
+    clearChange: false,
+  });
 
   server.clock.advance(1);
   assert.deepEqual((await admin.read('/kpis', { period: 7 })).nps, {
@@ -118,6 +134,8 @@ test('the change compares with the equally long period just before, to the milli
     count: 2,
     previous: 40,
     change: null,
+    margin: null,
+    clearChange: null,
   });
 });
 
@@ -133,6 +151,30 @@ test('weeks start on Monday, are cut to the period and dated by their first day 
     ['2026-03-09', null, 1],
   ]);
   assert.equal((await points({ period: 90 })).length, 90);
+});
+
+test('12 months are 365 days, whose first and last months are cut to them', async () => {
+  const { admin, answerAt } = await organisationAt('2027-03-01T00:00:00Z');
+  await answerAt('2027-03-11T23:59:59Z', repeat(0, 6));
+  await answerAt('2027-03-12T00:00:00Z', repeat(10, 5));
+  await answerAt('2028-02-29T23:59:59Z', repeat(7, 5));
+  await answerAt('2028-03-01T00:00:00Z', [0]);
+  await answerAt('2028-03-11T00:00:00Z', [0, 0]);
+  server.clock.set('2028-03-10T12:00:00Z');
+  const { read } = await server.signIn(admin);
+
+  const { from, nps } = await read('/kpis', { period: 365 });
+  assert.deepEqual([from, nps.value, nps.count, nps.previous], ['2027-03-12', 36, 11, -100]);
+  const { points } = await read('/kpis/trend', { kind: 'nps', period: 365, interval: 'month' });
+  assert.equal(points.length, 13);
+  assert.deepEqual(
+    points.filter(({ count }) => count !== 0),
+    [
+      { date: '2027-03-12', value: 100, count: 5 },
+      { date: '2028-02-01', value: 0, count: 5 },
+      { date: '2028-03-01', value: null, count: 1 },
+    ],
+  );
 });
 
 test('the distribution lists every score', async () => {
@@ -186,9 +228,5 @@ test('other periods, kinds and intervals are refused by name', async () => {
   const { admin } = await organisationAt('2026-03-10T12:00:00Z');
   expectRefusal(await admin.get('/kpis', { period: 14 }), 422, /period/);
   expectRefusal(await admin.get('/kpis/trend'), 422, /kind/);
-  expectRefusal(
-    await admin.get('/kpis/trend', { kind: 'nps', interval: 'month' }),
-    422,
-    /interval/,
-  );
+  expectRefusal(await admin.get('/kpis/trend', { kind: 'nps', interval: 'year' }), 422, /interval/);
 });

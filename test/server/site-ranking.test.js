@@ -10,7 +10,7 @@ import { startTestServer } from '../support/server.js';
 const SITES = 14;
 const TIME_ZONE = 'America/Los_Angeles';
 
-// Three scores give many ties. The clock stands still, creeps, leaps over blocks and is set back.
+// Three scores give many ties. The clock stands still, creeps, leaps over weeks and is set back.
 const step = fc.record({
   hours: fc.constantFrom(0, 0, 5, 13, 24, 24, 60, 500, -30),
   answers: fc.array(fc.tuple(fc.nat(SITES - 1), fc.constantFrom(0, 7, 10)), {

@@ -1,4 +1,5 @@
 // Counts by calendar month take the place of ten-day blocks, and are added up from the days' counts.
+// Tickets get the indexes that their summary is read from.
 import { orgColumn } from './001-core.js';
 
 const KEY = '"orgId", generation, period, source, "siteId"';
@@ -26,7 +27,17 @@ const months = ({ text, compact }) => [
     from day_counts group by 1, 2, 3, 4, 5 order by 1, 2, 3, 4, 5`,
 ];
 
+// Each ticket is in one of the two, and no list's query can take either for its own.
+const tickets = [
+  `create index tickets_unresolved
+    on tickets ("orgId", "siteId", "resolvedAt", "createdAt", overdue, "assigneeId")
+    where "resolvedAt" is null`,
+  `create index tickets_resolved on tickets ("orgId", "siteId", "resolvedAt", "createdAt")
+    where "resolvedAt" is not null`,
+];
+
 export const figures = (schema) => [
   ...months(schema),
+  ...tickets,
   ...schema.plannerHints({ largeTables: ['month_counts'], responsesPerKey: {} }),
 ];

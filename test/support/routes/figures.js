@@ -1,5 +1,10 @@
 import { MANAGERS, page, region, site, survey } from './words.js';
 
+const ranking = {
+  roles: MANAGERS,
+  query: { ...page, kind: 'nps', period: 7, surveyId: survey, regionId: region },
+};
+
 export const figures = {
   'GET /kpis': {
     roles: MANAGERS,
@@ -16,8 +21,11 @@ export const figures = {
       regionId: region,
     },
   },
-  'GET /kpis/sites': {
+  'GET /kpis/sites': ranking,
+  'GET /kpis/regions': ranking,
+  'GET /tickets/summary': { roles: MANAGERS, query: { period: 7, siteId: site, regionId: region } },
+  'GET /tickets/summary/sites': {
     roles: MANAGERS,
-    query: { ...page, kind: 'nps', period: 7, surveyId: survey, regionId: region },
+    query: { ...page, period: 7, siteId: site, regionId: region },
   },
 };
