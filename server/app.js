@@ -23,6 +23,7 @@ import { ruleRoutes } from './rules/routes.js';
 import { regionRoutes, siteRoutes } from './sites/routes.js';
 import { surveyRoutes } from './surveys/routes.js';
 import { ticketRoutes } from './tickets/routes.js';
+import { ticketSummaryRoutes } from './tickets/summary-routes.js';
 import { version } from './version.js';
 
 const API_DESCRIPTION = {
@@ -77,6 +78,7 @@ export async function buildApp(services, webRoot) {
       ...alertRoutes,
       ...ruleRoutes,
       ...ticketRoutes,
+      ...ticketSummaryRoutes,
       ...jobRoutes,
       ...erasingRoutes(services),
       ...integrationRoutes(services),

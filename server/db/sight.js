@@ -9,7 +9,6 @@ const KIND_IN = {
   sites: 'site',
   responses: 'response',
   day_counts: 'response',
-  block_counts: 'response',
   month_counts: 'response',
   hour_counts: 'response',
   tickets: 'ticket',

@@ -15,7 +15,6 @@ export const TABLES = [
   table('rule_site_states', ['ruleId', 'siteId']),
   table('requests', ['requestKey']),
   table('day_counts', ['generation', 'period', 'source', 'siteId']),
-  table('block_counts', ['generation', 'period', 'source', 'siteId']),
   table('month_counts', ['generation', 'period', 'source', 'siteId']),
   table('hour_counts', ['generation', 'period', 'siteId', 'source']),
   table('responses', ['seq'], 'response_terms'),

@@ -99,6 +99,8 @@ test('a wrong server clock misdates only the answers that arrive while it is wro
     count: 20,
     previous: null,
     change: null,
+    margin: 17,
+    clearChange: null,
   });
 
   await answerAll(server, survey, repeat(0, 21));
