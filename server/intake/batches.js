@@ -1,13 +1,12 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import { Problem } from '../problems.js';
-import { countScoreRules } from '../rules/judge.js';
+import { answersPerWrite, loadRules } from '../rules/react.js';
 import { unknownKey } from './admission.js';
 import { storeResponses } from './store.js';
 
 const MAX_BATCH = 200;
 const BURST = 8;
-const MAX_ALERTS_PER_WRITE = 320;
 
 /** A transaction costs much the same for few records as for many, so in a burst it waits for more. */
 async function whileGrowing(inputs) {
@@ -31,13 +30,13 @@ export function createIntake(database) {
     const close = () => openBatches.get(orgId) === batch && openBatches.delete(orgId);
     openBatches.set(orgId, batch);
 
-    // Each score rule may raise an alert for each record, so many rules mean several short writes.
     async function storeSome(tx) {
-      const room = Math.ceil(MAX_ALERTS_PER_WRITE / (await countScoreRules(tx)));
+      const rules = await loadRules(tx);
+      const room = answersPerWrite(rules);
       close();
       if (inputs.length >= BURST) inBurst.add(orgId);
       else inBurst.delete(orgId);
-      return storeResponses(tx, inputs.slice(outcomes.length, outcomes.length + room));
+      return storeResponses(tx, inputs.slice(outcomes.length, outcomes.length + room), rules);
     }
     async function storeAll() {
       if (inBurst.has(orgId)) await whileGrowing(inputs);

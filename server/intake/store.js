@@ -1,11 +1,8 @@
-import { responseAudience } from '../announcements.js';
 import { allFinished } from '../db/all-finished.js';
 import { describeRequest, openRequestLog } from '../db/requests.js';
 import { Problem } from '../problems.js';
-import { toResponse } from '../responses/queries.js';
 import { newResponse, recordResponses } from '../responses/record.js';
-import { chooseTickets, fileFindings } from '../rules/findings.js';
-import { judgeScores, judgeTimedRules, loadRules } from '../rules/judge.js';
+import { loadRules, reactTo } from '../rules/react.js';
 import { admitTime, loadAdmission, loadSurveys, unknownKey } from './admission.js';
 
 function requestOf(survey, { requestId, score, comment, siteId, answers, answeredAt }) {
@@ -14,33 +11,17 @@ function requestOf(survey, { requestId, score, comment, siteId, answers, answere
   return describeRequest(survey.id, requestId, content.concat(answeredAt ?? []));
 }
 
-function announceAndJudge(tx, rules, responses) {
-  const findings = chooseTickets(tx, judgeScores(rules, responses));
-  const ticketOf = new Map(findings.map(({ about }) => [about.responseId, about.ticketId]));
-  for (const response of responses) {
-    const record = toResponse({ ...response, ticketId: ticketOf.get(response.id) ?? null });
-    tx.announce('response:new', record, responseAudience(response));
-  }
-  return fileFindings(tx, findings);
-}
-
-/** Tells people of responses that have just been recorded, and runs the rules on them. */
-async function reactTo(tx, rules, responses) {
-  await announceAndJudge(tx, rules, responses);
-  await fileFindings(tx, chooseTickets(tx, await judgeTimedRules(tx, rules, responses)));
-}
-
 /**
  * Stores one organisation's intake records with their counts, alerts and tickets. Gives each
  * record's outcome, `{ id, repeated }` or a Problem, so that a bad one fails no other.
  */
-export async function storeResponses(tx, inputs) {
+export async function storeResponses(tx, inputs, loadedRules) {
   const surveyOf = await loadSurveys(tx, inputs);
   const requests = inputs.map((input) => requestOf(surveyOf.get(input.intakeKey), input));
   const [admit, requestLog, rules] = await allFinished([
     loadAdmission(tx, inputs),
     openRequestLog(tx, requests.filter(Boolean)),
-    loadRules(tx, inputs),
+    loadedRules ?? loadRules(tx),
   ]);
   const responses = [];
 
