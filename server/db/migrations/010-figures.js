@@ -9,9 +9,10 @@ const TOTALS = ['count', 'points', ...Array.from({ length: 11 }, (_, score) => `
 // are taken to start in March, which puts the leap day last, and repeat every 146,097 days.
 const DAY_OF_CENTURY = '(4 * (period + 719468) + 3) % 146097 / 4';
 const DAY_OF_YEAR = `(4 * (${DAY_OF_CENTURY}) + 3) % 1461 / 4`;
-export const FIRST_OF_MONTH = `period - (5 * (${DAY_OF_YEAR}) + 2) % 153 / 5`;
+const FIRST_OF_MONTH = `period - (5 * (${DAY_OF_YEAR}) + 2) % 153 / 5`;
 
 const months = ({ text, compact }) => [
+  `drop table block_counts`,
   `create table month_counts (
     ${orgColumn(text)},
     generation integer not null,
