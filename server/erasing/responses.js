@@ -38,6 +38,12 @@ export async function eraseResponse(tx, id, member) {
   announceErasure(tx);
 }
 
+/** Erases those that are left of the responses with these sequence numbers. */
+export async function eraseArrivals(tx, firstSeq, lastSeq, author) {
+  const arrivals = selectForErasing(tx).where('seq', '>=', firstSeq).where('seq', '<=', lastSeq);
+  await erase(tx, await arrivals.execute(), author);
+}
+
 /** Fixes what a filter means now, so that no later answer, zone or move of a site can widen it. */
 export const describeErasure = async (
   db,

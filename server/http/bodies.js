@@ -1,4 +1,4 @@
-import { malformed } from '../problems.js';
+import { malformed, Problem } from '../problems.js';
 import { bodyText, expand } from './body-text.js';
 import { readMultipart, readUrlEncoded } from './forms.js';
 
@@ -32,3 +32,15 @@ export const acceptJsonAndForms = (app) =>
     'application/x-www-form-urlencoded': readUrlEncoded,
     'multipart/form-data': readMultipart,
   });
+
+/** Leaves the body unread. Systems give a CSV file all sorts of types, so its content decides. */
+export function acceptFiles(app) {
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', async () => {});
+  app.addContentTypeParser(['application/json', 'multipart/form-data'], async () => {
+    throw new Problem(
+      'unsupported_type',
+      'Send the file itself as the body, with Content-Type: text/csv',
+    );
+  });
+}

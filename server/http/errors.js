@@ -37,11 +37,11 @@ export const errorHandler =
   ({ database }) =>
   (error, request, reply) => {
     const problem = toProblem(error, database);
-    const { status, code, message, fields, retryAfter } = problem;
+    const { status, code, message, fields, problems, retryAfter } = problem;
     // The route's pattern is logged, not the address, which can hold what someone searched for.
     if (status >= 500 && problem !== error) {
       request.log.error({ err: error, route: request.routeOptions.url }, message);
     }
     if (retryAfter) reply.header('retry-after', retryAfter);
-    return reply.code(status).send({ code, message, fields });
+    return reply.code(status).send({ code, message, fields, problems });
   };

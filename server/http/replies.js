@@ -14,10 +14,12 @@ export const kind = z.enum(KINDS);
 export const stored = (shape) => z.strictObject({ id: text, orgId: text, ...shape });
 
 export const nothing = { 204: z.null().describe('Done') };
+export const lineProblems = z.array(z.strictObject({ line: count, message: text }));
 export const problem = z.strictObject({
   code: z.enum(Object.keys(STATUS_OF)),
   message: text,
   fields: z.record(text, text).optional(),
+  problems: lineProblems.optional(),
 });
 export const health = z.strictObject({ status: z.literal('ok') });
 export const pageOf = (item) => z.strictObject({ items: z.array(item), nextCursor: maybeText });

@@ -10,6 +10,7 @@ const [FEWEST_ROWS, MOST_ROWS] = [100, 4000];
 // Covers an announcement that was lost between processes.
 const LOOK_FOR_JOBS_MS = 5000;
 const RETRY_MS = 1000;
+const WAIT_MS = 250;
 
 /** Gives a function that takes one step of the job, of as many rows as fit in `stepMs`. */
 function stepperFor({ database, jobKinds }, { orgId, id }, stepMs) {
@@ -55,12 +56,14 @@ export async function keepRunningJobs(services, signal) {
       const jobs = await services.database.lookups.runningJobs();
       const stepperOf = (job) => steppers.get(job.id) ?? stepperFor(services, job, stepMs);
       steppers = new Map(jobs.map((job) => [job.id, stepperOf(job)]));
+      let isBusy = false;
       for (const job of jobs) {
         const step = steppers.get(job.id);
-        await step().catch((error) => giveUp(services, job, error));
+        const stepped = await step().catch((error) => giveUp(services, job, error));
+        isBusy ||= !stepped?.isWaiting;
         await pause(REST_MS);
       }
-      if (jobs.length === 0) await pause(LOOK_FOR_JOBS_MS, woken.signal);
+      if (!isBusy) await pause(jobs.length > 0 ? WAIT_MS : LOOK_FOR_JOBS_MS, woken.signal);
     }
   } finally {
     signal.removeEventListener('abort', wake);
