@@ -67,6 +67,10 @@ export const bulkInput = exactly('The body', {
   filter: bulkFilter.optional(),
   change: bulkChange,
   dryRun: flag('dryRun').optional(),
+  throughNumber: z
+    .int({ error: 'throughNumber must be the number that a dry run gave' })
+    .optional()
+    .describe('From a dry run: spares the tickets that have been opened since'),
   requestId,
 }).refine(({ ids, filter }) => !ids !== !filter, {
   path: ['ids'],

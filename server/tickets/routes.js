@@ -5,10 +5,10 @@ import {
   ticketChanges,
   ticketInput,
 } from '../../domain/inputs/tickets.js';
-import { pageOf } from '../http/replies.js';
+import { count, pageOf } from '../http/replies.js';
 import { getJob } from '../jobs/jobs.js';
 import { dryRun, job } from '../jobs/replies.js';
-import { chooseForBulk, startBulkChange } from './bulk.js';
+import { chooseForBulk, describeBulk, startBulkChange } from './bulk.js';
 import { addComment, changeTicket, takeTicket } from './change.js';
 import { listTickets } from './list.js';
 import { createTicket } from './open.js';
@@ -66,12 +66,14 @@ export const ticketRoutes = [
     summary: 'Make one change to many tickets, or count them with dryRun',
     access: 'manageTickets',
     body: bulkInput,
-    reply: { 202: job, 200: dryRun.or(job) },
+    reply: { 202: job, 200: dryRun.extend({ throughNumber: count }).or(job) },
     handler: async ({ db, writeOnce, body, reply }) => {
-      const numbers = await chooseForBulk(db, body);
-      if (!body.dryRun) return writeOnce((tx) => startBulkChange(tx, numbers, body.change), getJob);
+      const chosen = await chooseForBulk(db, body);
+      const start = async (tx) => startBulkChange(tx, await describeBulk(tx, chosen, body));
+      if (!body.dryRun) return writeOnce(start, getJob);
+      const { numbers } = await describeBulk(db, chosen, body);
       reply.code(200);
-      return { total: numbers.length };
+      return { total: numbers.length, throughNumber: numbers.at(-1) ?? 0 };
     },
   },
   {

@@ -62,6 +62,7 @@ export const tickets = {
       filter: undefined,
       change: { priority: 'low' },
       dryRun: false,
+      throughNumber: undefined,
       requestId,
     }),
   },
