@@ -1,4 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { matchesAlertFilter } from '@domain/alert-filter';
 import { alertsApi } from '@/data/api/alerts';
 import {
   alertListQuery,
@@ -6,16 +9,21 @@ import {
   showAllAsRead,
   unreadWithout,
 } from '@/data/queries/alerts';
+import { compact } from '@/data/queries/client';
 import { queueAlertRead } from '@/data/queue/queue';
 import { useLiveList } from '@/hooks/use-live-list';
 import { useQueuedWrite, useUnsentReads } from '@/hooks/use-queue';
 import { useStoredRows } from '@/hooks/use-stored-rows';
 import { useWrite } from '@/hooks/use-write';
 
-const matches = () => true;
-
-export function useAlerts() {
-  const list = useLiveList(alertListQuery(), { event: 'alert:new', matches, onlyGrows: true });
+export function useAlerts(query) {
+  const filter = useShallow(compact)(query);
+  const matches = useCallback((alert) => matchesAlertFilter(alert, filter), [filter]);
+  const list = useLiveList(alertListQuery(filter), {
+    event: 'alert:new',
+    matches,
+    onlyGrows: true,
+  });
   return useStoredRows(list, newestAlertsQuery(), matches);
 }
 

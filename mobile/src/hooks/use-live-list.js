@@ -2,7 +2,7 @@ import { hashKey } from '@tanstack/react-query';
 import { useEffect, useLayoutEffect } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { hasAbove, pillCount } from '@/data/live-list/state';
+import { hasAbove, isDrained, pillCount } from '@/data/live-list/state';
 import { liveListOf, liveQuery } from '@/data/live-list/store';
 import { onHint } from '@/data/realtime/hints';
 import { useIsInFront } from '@/hooks/use-is-in-front';
@@ -10,12 +10,14 @@ import { useRead } from '@/hooks/use-read';
 
 const NO_ROWS = [];
 
+const hasData = (list) => Boolean(list.rows) && !isDrained(list);
+
 const shownOf = (list) => ({
   items: list.rows ?? NO_ROWS,
   error: list.error,
-  isPending: !list.rows && !list.error,
-  hasData: Boolean(list.rows),
-  hasMore: list.hasMore,
+  isPending: !hasData(list) && !list.error,
+  hasData: hasData(list),
+  hasMore: hasData(list) && list.hasMore,
   hasAbove: hasAbove(list),
   isHeld: list.isHeld,
   waiting: pillCount(list),

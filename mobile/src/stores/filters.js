@@ -15,6 +15,7 @@ const filterStore = (blank, view) =>
   }));
 
 export const NO_FEED_FILTER = {
+  kind: null,
   survey: null,
   region: null,
   site: null,

@@ -1,5 +1,8 @@
 // Active filters as chips: what each says, and the change that removes it.
-import { PRIORITY_LABELS } from '@domain/tickets';
+import { SURVEY_KINDS } from '@domain/kpi';
+import { numberSought, PRIORITY_LABELS } from '@domain/tickets';
+import { ALERT_LOOKS } from '@/data/constants/alert-types';
+import { UNASSIGNED } from '@/stores/filters';
 import { formatDay, formatDays } from '@/utils/dates';
 
 const chip = (label, without) => label && { label, without };
@@ -28,6 +31,7 @@ const placeChips = ({ region, site }) => [
 
 export const feedChips = (filter) =>
   [
+    chip(filter.kind && `${SURVEY_KINDS[filter.kind].label} surveys`, { kind: null }),
     chip(filter.survey?.name, { survey: null }),
     ...placeChips(filter),
     chip(scoreWords(filter), { minScore: null, maxScore: null }),
@@ -45,3 +49,31 @@ export const ticketChips = (filter) =>
     chip(filter.assignee?.name, { assignee: null }),
     chip(filter.overdue && 'Overdue', { overdue: null }),
   ].filter(Boolean);
+
+export const TICKET_SHORTCUTS = [
+  {
+    label: UNASSIGNED.name,
+    icon: 'account-question-outline',
+    field: 'assignee',
+    value: UNASSIGNED,
+  },
+  { label: 'Overdue', icon: 'clock-alert-outline', field: 'overdue', value: true },
+];
+
+export const describeTicketView = ({ segment, filter }) =>
+  numberSought(filter.q)
+    ? `Ticket ${filter.q}`
+    : [segment.label, describeChips(ticketChips(filter)), keywordWords(filter)]
+        .filter(Boolean)
+        .join(' · ');
+
+export const alertChips = (filter) =>
+  [
+    chip(filter.unread && 'Unread', { unread: null }),
+    chip(ALERT_LOOKS[filter.type]?.label, { type: null }),
+    ...placeChips(filter),
+  ].filter(Boolean);
+
+export const ALERT_SHORTCUTS = [
+  { label: 'Unread', icon: 'bell-badge-outline', field: 'unread', value: true },
+];

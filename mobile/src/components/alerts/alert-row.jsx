@@ -1,22 +1,21 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { ListRow, Text } from '@/components/ui';
+import { ALERT_LOOKS } from '@/data/constants/alert-types';
 import { useUnsentReads } from '@/hooks/use-queue';
 import { useToday } from '@/stores/today';
 import { formatMoment } from '@/utils/dates';
 import { alertLink } from '@/utils/links';
 
-const TYPES = {
-  single_score_below: { label: 'Low score', icon: 'emoticon-sad-outline', tone: 'bad' },
-  kpi_below: { label: 'KPI fell', icon: 'trending-down', tone: 'bad' },
-  unresolved_ticket_over: { label: 'Overdue ticket', icon: 'clock-alert-outline', tone: 'caution' },
-};
+const REPEAT = { label: 'Same problem again', icon: 'repeat', tone: 'bad' };
 
 export const AlertRow = memo(function AlertRow({ alert, timeZone, onRead }) {
-  const { label, icon, tone } = TYPES[alert.type];
+  const { label, icon, tone } = alert.repeat ? REPEAT : ALERT_LOOKS[alert.type];
   const isRead = useUnsentReads().includes(alert.id) || alert.read;
   useToday();
-  const facts = `${label} · ${formatMoment(alert.firedAt, timeZone)}`;
+  const facts = [alert.siteName, label, formatMoment(alert.firedAt, timeZone)]
+    .filter(Boolean)
+    .join(' · ');
 
   function open() {
     if (!isRead) onRead(alert.id);

@@ -1,17 +1,10 @@
 import { View } from 'react-native';
 import { responseQuery } from '@domain/inputs/queries';
 import { scoresOf } from '@domain/kpi';
-import { FilterSheet } from '@/components/lists/filter-controls';
-import { SIDE_BY_SIDE, SitePicker, SurveyPicker } from '@/components/pickers/record-pickers';
-import {
-  DateField,
-  Field,
-  Picker,
-  SearchField,
-  SegmentedControl,
-  Text,
-  Toggle,
-} from '@/components/ui';
+import { FilterSheet, FilterSwitch } from '@/components/lists/filter-controls';
+import { PlaceFilters } from '@/components/lists/place-filters';
+import { SIDE_BY_SIDE, SurveyPicker } from '@/components/pickers/record-pickers';
+import { DateField, Field, Picker, SearchField, SegmentedControl } from '@/components/ui';
 import { prefetchFeed } from '@/hooks/use-responses';
 import { idsOf, NO_FEED_FILTER, useFeedFilter } from '@/stores/filters';
 
@@ -21,8 +14,7 @@ const COMMENTS = [
   { value: true, label: 'Has comment' },
   { value: false, label: 'No comment' },
 ];
-const IN_ANSWERS = 'Also search the answers';
-const RECORD_PICKER = { withArchived: true, noneLabel: 'Any', className: SIDE_BY_SIDE };
+const RECORD_PICKER = { noneLabel: 'Any', className: SIDE_BY_SIDE };
 
 const isReversed = (low, high) => low !== null && high !== null && low > high;
 const dayProblem = (name, day) =>
@@ -39,7 +31,9 @@ export function FeedFilterSheet({ visible, onClose }) {
 
   function apply(draft) {
     const q = draft.q.trim();
-    const chosen = { ...draft, q, inAnswers: q && draft.inAnswers ? true : null };
+    // A survey has one kind, so a kind beside it would say nothing or match nothing.
+    const kind = draft.survey ? null : draft.kind;
+    const chosen = { ...draft, kind, q, inAnswers: q && draft.inAnswers ? true : null };
     prefetchFeed(idsOf(chosen));
     change(chosen);
   }
@@ -68,18 +62,11 @@ export function FeedFilterSheet({ visible, onClose }) {
                 value={draft.q}
                 onChangeText={(q) => set({ q })}
               />
-              <View className="min-h-11 flex-row items-center gap-3 px-1">
-                <Text className="flex-1">{IN_ANSWERS}</Text>
-                <Toggle
-                  label={IN_ANSWERS}
-                  value={Boolean(draft.inAnswers)}
-                  onChange={(inAnswers) => set({ inAnswers })}
-                />
-              </View>
+              <FilterSwitch label="Also search the answers" {...bind('inAnswers')} />
             </Field>
             <View className="flex-row flex-wrap gap-3">
-              <SurveyPicker label="Survey" {...RECORD_PICKER} {...bind('survey')} />
-              <SitePicker label="Site" {...RECORD_PICKER} {...bind('site')} />
+              <SurveyPicker withArchived label="Survey" {...RECORD_PICKER} {...bind('survey')} />
+              <PlaceFilters draft={draft} onChange={set} {...RECORD_PICKER} />
             </View>
             <View className="flex-row gap-3">
               <Picker

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button, Chip, Sheet } from '@/components/ui';
+import { Button, Chip, Sheet, Text, Toggle } from '@/components/ui';
 
 export function FilterButton({ count, onPress }) {
   return (
@@ -15,22 +15,47 @@ export function FilterButton({ count, onPress }) {
   );
 }
 
-/** `chips` are `{ label, without }`, where `without` is the change that takes that filter off. */
-export function FilterChips({ chips, onChange, onClear }) {
-  if (chips.length === 0) return null;
+const fieldOf = ({ without }) => Object.keys(without)[0];
+
+/**
+ * `chips` are the filters that are on, as `{ label, without }`, where `without` is the change that
+ * takes one off. `shortcuts` put one on in a tap: `{ label, icon, field, value }`. Each gives way to
+ * its field's chip, in the same place.
+ */
+export function FilterChips({ chips, shortcuts = [], onChange, onClear, children }) {
+  const shown = new Map();
+  for (const { label, icon, field, value } of shortcuts) {
+    const onPress = () => onChange({ [field]: value });
+    shown.set(field, { label, icon, 'aria-label': `Add filter: ${label}`, onPress });
+  }
+  for (const chip of chips) {
+    shown.set(fieldOf(chip), {
+      selected: true,
+      label: chip.label,
+      'aria-label': `Remove filter: ${chip.label}`,
+      trailingIcon: 'close',
+      onPress: () => onChange(chip.without),
+    });
+  }
+  if (shown.size === 0) return null;
   return (
     <View className="flex-row flex-wrap items-center gap-x-2 px-4 pb-1">
-      {chips.map(({ label, without }) => (
-        <Chip
-          key={Object.keys(without)[0]}
-          selected
-          label={label}
-          aria-label={`Remove filter: ${label}`}
-          trailingIcon="close"
-          onPress={() => onChange(without)}
-        />
+      {[...shown].map(([field, props]) => (
+        <Chip key={field} {...props} />
       ))}
-      <Button compact variant="plain" label="Clear all" className="-mx-2" onPress={onClear} />
+      {chips.length > 0 && (
+        <Button compact variant="plain" label="Clear all" className="-mx-2" onPress={onClear} />
+      )}
+      {children}
+    </View>
+  );
+}
+
+export function FilterSwitch({ label, value, onChange }) {
+  return (
+    <View className="min-h-11 flex-row items-center gap-3 px-1">
+      <Text className="flex-1">{label}</Text>
+      <Toggle label={label} value={Boolean(value)} onChange={onChange} />
     </View>
   );
 }

@@ -1,17 +1,29 @@
 import { TextInput, View } from 'react-native';
 import { commentInput } from '@domain/inputs/tickets';
+import { mayWorkOn } from '@domain/roles';
 import { isBlank } from '@domain/text';
-import { Field, Form, FormControl, SubmitButton, useSchemaForm } from '@/components/ui';
+import { Field, Form, FormControl, Notice, SubmitButton, useSchemaForm } from '@/components/ui';
 import { useQueueChange } from '@/hooks/use-queue';
+import { useMember } from '@/stores/session';
 import { useColours } from '@/theme';
 
 const CANNOT_SEND = 'This draft can’t be sent without the ticket. You can still copy it.';
+const TAKE_FIRST = 'Take this ticket to comment on it or change its status.';
 
-function CommentBox({ value, onChange, error, canSend }) {
+function CommentBox({ value, onChange, error, canSend, isOffered }) {
   const { quiet } = useColours();
-  if (!canSend && isBlank(value)) return null;
+  if (!canSend && isBlank(value)) {
+    return (
+      isOffered && (
+        <Notice tone="quiet" className="mx-4 my-2">
+          {TAKE_FIRST}
+        </Notice>
+      )
+    );
+  }
+  const hint = !canSend && (isOffered ? TAKE_FIRST : CANNOT_SEND);
   return (
-    <Field error={error} hint={!canSend && CANNOT_SEND} className="border-t border-line px-4 py-2">
+    <Field error={error} hint={hint} className="border-t border-line px-4 py-2">
       <View className="flex-row items-end gap-2">
         <TextInput
           multiline
@@ -32,6 +44,8 @@ function CommentBox({ value, onChange, error, canSend }) {
 export function Composer({ ticket }) {
   const form = useSchemaForm(commentInput, { text: '' });
   const comment = useQueueChange(ticket);
+  const member = useMember();
+  const canSend = Boolean(ticket) && mayWorkOn(member, ticket);
 
   async function send({ text }) {
     await comment.mutateAsync({ text });
@@ -40,7 +54,12 @@ export function Composer({ ticket }) {
 
   return (
     <Form form={form} onSubmit={send}>
-      <FormControl name="text" as={CommentBox} canSend={Boolean(ticket)} />
+      <FormControl
+        name="text"
+        as={CommentBox}
+        canSend={canSend}
+        isOffered={Boolean(ticket) && !canSend}
+      />
     </Form>
   );
 }

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { mayChangeTicket } from '@domain/roles';
-import { nextStatuses } from '@domain/tickets';
-import { Button, Failure, useConfirm } from '@/components/ui';
+import { mayChangeTicket, mayWorkOn } from '@domain/roles';
+import { isDone, nextStatuses } from '@domain/tickets';
+import { Button, Failure, Notice, useConfirm } from '@/components/ui';
 import { useDebounced } from '@/hooks/use-debounced';
 import { useQueueChange } from '@/hooks/use-queue';
 import { useMember } from '@/stores/session';
@@ -21,14 +21,21 @@ const CLOSING = {
 
 const DOUBLE_TAP_MS = 600;
 
-/** The moves that this member may make from `status`, which counts any that are still unsent. */
-export function StatusButtons({ ticket, status }) {
+/**
+ * The moves that this member may make from `status`, which counts any that are still unsent. `take`
+ * is the write of `useTakeTicket`.
+ */
+export function StatusButtons({ ticket, status, take }) {
   const member = useMember();
   const change = useQueueChange(ticket);
   const [confirm, dialog] = useConfirm();
-  const moves = nextStatuses(status).filter((to) => mayChangeTicket(member, 'status', to));
+  const mayMove = (to) => mayWorkOn(member, ticket) && mayChangeTicket(member, 'status', to);
+  const moves = nextStatuses(status).filter(mayMove);
+  const isFree = !ticket.assigneeId && !isDone(status);
+  const wasBeaten = take.error?.code === 'ticket_taken';
   // A move puts other buttons under the finger, where a tap meant for the old ones would land.
-  const isResting = useDebounced(status, DOUBLE_TAP_MS) !== status || change.isPending;
+  const shown = `${status} ${isFree}`;
+  const isResting = useDebounced(shown, DOUBLE_TAP_MS) !== shown || change.isPending;
 
   async function move(to) {
     if (to !== 'closed' || (await confirm(CLOSING))) change.mutate({ status: to });
@@ -36,9 +43,22 @@ export function StatusButtons({ ticket, status }) {
 
   return (
     <>
-      <Failure of={change} />
-      {moves.length > 0 && (
+      <Failure of={wasBeaten ? change : [change, take]} />
+      {wasBeaten && <Notice icon="account-check-outline">A colleague got there first.</Notice>}
+      {(isFree || moves.length > 0) && (
         <View className="flex-row flex-wrap gap-2">
+          {isFree && (
+            <Button
+              compact
+              className="grow"
+              label="Take it"
+              icon="hand-back-right-outline"
+              variant={moves.length > 0 ? 'secondary' : 'primary'}
+              busy={take.isPending}
+              disabled={isResting}
+              onPress={() => take.mutate()}
+            />
+          )}
           {moves.map((to) => (
             <Button
               key={to}

@@ -32,3 +32,7 @@ export function StatusBadge({ status, pending }) {
 export function PriorityBadge({ priority }) {
   return <Badge label={`${PRIORITY_LABELS[priority]} priority`} {...PRIORITY_LOOKS[priority]} />;
 }
+
+export function OverdueBadge() {
+  return <Badge label="Overdue" icon="clock-alert-outline" tone="bad" />;
+}

@@ -1,13 +1,17 @@
-import { FilterSheet } from '@/components/lists/filter-controls';
-import { MemberPicker, SitePicker } from '@/components/pickers/record-pickers';
+import { View } from 'react-native';
+import { FilterSheet, FilterSwitch } from '@/components/lists/filter-controls';
+import { PlaceFilters } from '@/components/lists/place-filters';
+import { MemberPicker } from '@/components/pickers/record-pickers';
 import { PRIORITY_OPTIONS } from '@/components/tickets/ticket-badges';
 import { Picker } from '@/components/ui';
-import { NO_TICKET_FILTER, useTicketFilter } from '@/stores/filters';
+import { NO_TICKET_FILTER, UNASSIGNED, useTicketFilter } from '@/stores/filters';
 import { useMay } from '@/stores/session';
 
-export function TicketFilterSheet({ visible, onClose }) {
+/** Leaves out the filter that the `segment` ignores. */
+export function TicketFilterSheet({ segment, visible, onClose }) {
   const { filter, change } = useTicketFilter();
-  const seesAllTickets = useMay('manageTickets');
+  const listsMembers = useMay('monitor');
+  const hasAssignee = segment.ignores !== 'assignee';
   return (
     <FilterSheet
       visible={visible}
@@ -18,13 +22,7 @@ export function TicketFilterSheet({ visible, onClose }) {
     >
       {(draft, set) => (
         <>
-          <SitePicker
-            withArchived
-            label="Site"
-            noneLabel="Any site"
-            value={draft.site}
-            onChange={(site) => set({ site })}
-          />
+          <PlaceFilters draft={draft} onChange={set} />
           <Picker
             label="Priority"
             noneLabel="Any priority"
@@ -32,7 +30,7 @@ export function TicketFilterSheet({ visible, onClose }) {
             value={draft.priority}
             onChange={(priority) => set({ priority })}
           />
-          {seesAllTickets && (
+          {hasAssignee && listsMembers && (
             <MemberPicker
               label="Assignee"
               noneLabel="Anyone"
@@ -40,6 +38,22 @@ export function TicketFilterSheet({ visible, onClose }) {
               onChange={(assignee) => set({ assignee })}
             />
           )}
+          <View>
+            {hasAssignee && (
+              <FilterSwitch
+                label="Only unassigned"
+                value={draft.assignee?.id === UNASSIGNED.id}
+                onChange={(isOn) => set({ assignee: isOn ? UNASSIGNED : null })}
+              />
+            )}
+            {segment.ignores !== 'overdue' && (
+              <FilterSwitch
+                label="Only overdue"
+                value={draft.overdue}
+                onChange={(isOn) => set({ overdue: isOn || null })}
+              />
+            )}
+          </View>
         </>
       )}
     </FilterSheet>

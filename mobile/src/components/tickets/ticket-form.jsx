@@ -12,6 +12,7 @@ import {
   SubmitButton,
   useSchemaForm,
 } from '@/components/ui';
+import { useMember } from '@/stores/session';
 
 // The pickers hold `{ id, name }`. They keep the server's field names so that its errors find them.
 const chosenId = z
@@ -19,6 +20,9 @@ const chosenId = z
   .nullable()
   .transform((chosen) => chosen?.id ?? null);
 const ticketForm = ticketInput.extend({ siteId: chosenId, assigneeId: chosenId });
+const placedForm = ticketForm.extend({
+  siteId: chosenId.refine(Boolean, 'Choose one of your sites'),
+});
 
 export const chosen = (id, name) => (id ? { id, name } : null);
 
@@ -33,7 +37,9 @@ function TheirWording({ name, wording }) {
  * saved first. `onSubmit` gets every field, those that were changed, and what each was changed from.
  */
 export function TicketForm({ ticket, theirs = {}, action, onSubmit }) {
-  const form = useSchemaForm(ticketForm, {
+  // With a scope, only a ticket that came to the member without a site can stay without one.
+  const needsSite = Boolean(useMember().siteIds && (!ticket.id || ticket.siteId));
+  const form = useSchemaForm(needsSite ? placedForm : ticketForm, {
     title: ticket.title ?? '',
     description: ticket.description ?? '',
     priority: ticket.priority ?? 'medium',
@@ -70,7 +76,7 @@ export function TicketForm({ ticket, theirs = {}, action, onSubmit }) {
         as={SitePicker}
         label="Site"
         icon="map-marker-outline"
-        noneLabel="No site"
+        {...(needsSite ? { placeholder: 'Choose a site' } : { noneLabel: 'No site' })}
       />
       <SubmitButton label={action} />
     </Form>

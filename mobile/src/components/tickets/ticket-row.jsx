@@ -1,44 +1,73 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { View } from 'react-native';
+import { moreAnswers } from '@domain/ticket-events';
 import { PRIORITY_LABELS } from '@domain/tickets';
-import { PRIORITY_LOOKS, StatusBadge, statusWords } from '@/components/tickets/ticket-badges';
+import {
+  OverdueBadge,
+  PRIORITY_LOOKS,
+  StatusBadge,
+  statusWords,
+} from '@/components/tickets/ticket-badges';
 import { Card, IconTile, Text } from '@/components/ui';
 import { usePendingStatus } from '@/hooks/use-queue';
 import { useToday } from '@/stores/today';
 import { formatMoment } from '@/utils/dates';
 import { ticketLink } from '@/utils/links';
 
-export const TicketRow = memo(function TicketRow({ ticket, timeZone }) {
-  const { id, number, title, priority, status, siteName, assigneeName, createdAt } = ticket;
+const TICKS = {
+  true: { icon: 'checkbox-marked', tone: 'accent' },
+  false: { icon: 'checkbox-blank-outline', tone: 'quiet' },
+};
+
+const listed = (parts, separator) => parts.filter(Boolean).join(separator);
+
+/** `isChosen` is undefined unless tickets are being selected, which a long press also begins. */
+export const TicketRow = memo(function TicketRow({ ticket, timeZone, isChosen, onToggle }) {
+  const { id, number, title, priority, status, overdue, responseCount, resolvedAt } = ticket;
   const pending = usePendingStatus(id);
-  const { icon, tone } = PRIORITY_LOOKS[priority];
   useToday();
-  const opened = formatMoment(createdAt, timeZone);
-  const who = [assigneeName ?? 'Unassigned', siteName].filter(Boolean).join(' · ');
+  const moment = formatMoment(resolvedAt ?? ticket.createdAt, timeZone);
+  const when = resolvedAt ? `Resolved ${moment}` : moment;
+  const more = responseCount > 1 && `and ${moreAnswers(responseCount - 1)}`;
+  const where = listed([ticket.siteName, ticket.assigneeName ?? 'Unassigned'], ' · ');
   const rank = `#${number} · ${PRIORITY_LABELS[priority]}`;
+  const state = [overdue && 'Overdue', statusWords(status, pending)];
+  const tile = TICKS[isChosen] ?? PRIORITY_LOOKS[priority];
+  const toggle = onToggle && (() => onToggle(ticket));
   return (
     <Card
       padded={false}
       className="flex-row gap-3 px-3.5 py-3"
-      aria-label={[rank, opened, title, who, statusWords(status, pending)].join(', ')}
+      aria-label={listed([rank, title, more, where, when, ...state], ', ')}
       onPress={() => router.push(ticketLink(id))}
+      onLongPress={toggle}
+      {...(isChosen !== undefined && {
+        role: 'checkbox',
+        'aria-checked': isChosen,
+        onPress: toggle,
+      })}
     >
-      <IconTile name={icon} tone={tone} />
-      <View className="flex-1 gap-1">
-        <View className="flex-row items-center gap-2">
-          <Text variant="label" tone={tone} numberOfLines={1} className="flex-1">
+      {isChosen && <View className="absolute bottom-0 left-0 top-0 w-1 bg-accent" />}
+      <IconTile name={tile.icon} tone={tile.tone} />
+      <View className="flex-1 gap-0.5">
+        <Text variant="strong">{title}</Text>
+        {more && (
+          <Text variant="label" tone="accent">
+            {more}
+          </Text>
+        )}
+        <Text variant="detail" tone="quiet">
+          {where}
+        </Text>
+        <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-1 pt-0.5">
+          <Text variant="label" tone={PRIORITY_LOOKS[priority].tone}>
             {rank}
           </Text>
-          <Text variant="detail" tone="quiet">
-            {opened}
+          <Text variant="detail" tone="quiet" className="mr-auto">
+            {when}
           </Text>
-        </View>
-        <Text variant="strong">{title}</Text>
-        <View className="flex-row items-center gap-2">
-          <Text variant="detail" tone="quiet" className="flex-1">
-            {who}
-          </Text>
+          {overdue && <OverdueBadge />}
           <StatusBadge status={status} pending={pending} />
         </View>
       </View>

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { MemberPicker } from '@/components/pickers/record-pickers';
 import { StatusButtons } from '@/components/tickets/status-buttons';
 import {
+  OverdueBadge,
   PRIORITY_LOOKS,
   PRIORITY_OPTIONS,
   PriorityBadge,
@@ -41,13 +42,14 @@ function ManagerControls({ ticket: { id, priority, assigneeId, assigneeName } })
   );
 }
 
-export function TicketSummary({ ticket }) {
+export function TicketSummary({ ticket, take }) {
   const manages = useMay('manageTickets');
   const pending = usePendingStatus(ticket.id);
   return (
     <Card className="gap-3">
       <View className="flex-row flex-wrap gap-2">
         <StatusBadge status={ticket.status} pending={pending} />
+        {ticket.overdue && <OverdueBadge />}
         {!manages && <PriorityBadge priority={ticket.priority} />}
         {Boolean(ticket.siteName) && <Badge icon="map-marker-outline" label={ticket.siteName} />}
       </View>
@@ -55,7 +57,7 @@ export function TicketSummary({ ticket }) {
         {ticket.title}
       </Text>
       {manages && <ManagerControls ticket={ticket} />}
-      <StatusButtons ticket={ticket} status={pending ?? ticket.status} />
+      <StatusButtons ticket={ticket} status={pending ?? ticket.status} take={take} />
       {Boolean(ticket.description) && (
         <View className="border-t border-line pt-3">
           <Text selectable>{ticket.description}</Text>

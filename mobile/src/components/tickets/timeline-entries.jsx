@@ -25,6 +25,7 @@ const ACTION_ICONS = {
   assign: 'account-arrow-right-outline',
   edit: 'pencil-outline',
   erase: 'eraser',
+  repeat: 'repeat',
 };
 
 function Bubble({ look, author, text, icon, note, children }) {

@@ -46,7 +46,11 @@ export const startList = ({ rankOf, onlyGrows, limits = LIST_LIMITS }, page) => 
 
 export const hasAbove = (list) => list.from !== TOP;
 
-export const isBehind = (list) => !list.isHeld && list.waiting.size + list.uncounted > 0;
+/** Every loaded row has left, as after a change to many, and the rest have yet to be read. */
+export const isDrained = (list) => list.rows?.length === 0 && list.hasMore;
+
+export const isBehind = (list) =>
+  !list.isHeld && (isDrained(list) || list.waiting.size + list.uncounted > 0);
 
 /** At its top a list is about to show what waits, unless it can't be read. */
 export function pillCount({ isHeld, error, waiting, uncounted, limits }) {

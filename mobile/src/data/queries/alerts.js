@@ -7,7 +7,11 @@ import { asPages, editRows, pagedQuery } from '@/data/queries/pages';
 const ALERTS = ['alerts'];
 const UNREAD = ['unread'];
 
-export const alertListQuery = () => pagedQuery({ queryKey: ALERTS, fetchPage: alertsApi.list });
+export const alertListQuery = (filter) =>
+  pagedQuery({
+    queryKey: [...ALERTS, filter],
+    fetchPage: (page) => alertsApi.list({ ...filter, ...page }),
+  });
 
 /** The tab bar always follows this page for its `unreadCount`, so it is also the copy for offline. */
 export const newestAlertsQuery = () => ({
@@ -31,7 +35,10 @@ export async function showAsRead(id) {
     return page && asPages({ ...page, unreadCount: id ? unreadWithout(page, [id]) : 0 });
   });
   const mark = (row) => (!id || row.id === id ? { ...row, read: true } : row);
-  for (const queryKey of [ALERTS, UNREAD]) editRows(queryKey, (rows) => rows.map(mark));
+  editRows(UNREAD, (rows) => rows.map(mark));
+  editRows(ALERTS, (rows, { filter }) =>
+    rows.map(mark).filter((row) => !(filter.unread && row.read)),
+  );
 }
 
 export const showAllAsRead = () => showAsRead(null);

@@ -27,6 +27,12 @@ function save({ queryHash, meta, state }) {
   if (page) saveCached(queryHash, withinEntryLimit(page), options);
 }
 
+/** Takes a query's data out of memory and off the device. */
+export function forgetQuery(queryKey) {
+  queryClient.removeQueries({ queryKey });
+  forgetCached(hashKey(queryKey));
+}
+
 const withheld = new WeakSet();
 
 /** Keeps the query's data off the device, however it is edited, until it has been read afresh. */

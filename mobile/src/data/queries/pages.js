@@ -48,7 +48,7 @@ export function rewind(queryKey) {
   query.setState(page ? { data: asPages(page) } : { data: undefined, status: 'pending' });
 }
 
-export const keyOfRow = (row) => row.id ?? row.userId ?? row.siteId ?? 'none';
+export const keyOfRow = (row) => row.id ?? row.userId ?? row.siteId ?? row.regionId ?? 'none';
 
 /** A row whose sort key changed between two fetches can be on two pages; the first counts. */
 export function rowsOf(data) {

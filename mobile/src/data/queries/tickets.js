@@ -1,18 +1,23 @@
 import { LIMITS } from '@domain/limits';
 import { may } from '@domain/roles';
 import { maySeeTicket } from '@domain/sight';
-import { matchesTicketFilter } from '@domain/tickets';
+import { matchesTicketFilter, numberSought, SEGMENTS } from '@domain/tickets';
 import { ticketsApi } from '@/data/api/tickets';
 import { queryClient } from '@/data/queries/client';
-import { keptOffline } from '@/data/queries/offline';
+import { forgetQuery, keptOffline } from '@/data/queries/offline';
 import { editRows, pagedQuery, rowsOf } from '@/data/queries/pages';
 import { useSession } from '@/stores/session';
 
 /** Replies and socket events can cross, so the higher version wins. */
 const newer = (known, arrived) => (known && known.version > arrived.version ? known : arrived);
 
+/** All that is kept of a ticket that has left the member's sight. Its version stops older events. */
+export const goneTicket = ({ id, version }) => ({ id, version, isGone: true });
+
+export const isInSight = (ticket, member) => !ticket.isGone && maySeeTicket(member, ticket);
+
 export const ticketBelongsIn = (filter, ticket, member) =>
-  maySeeTicket(member, ticket) && matchesTicketFilter(ticket, filter, member);
+  isInSight(ticket, member) && matchesTicketFilter(ticket, filter, member);
 
 /** A list's rows after some tickets, given by id, have changed. */
 const withChanges = (rows, changed, filter) =>
@@ -35,14 +40,21 @@ async function withOvertakers(read) {
   return [await read().finally(() => readsUnderWay.delete(changed)), changed];
 }
 
-/** Whether the segment lists only the member's own tickets, which are all kept on the device. */
-export const isOwnSegment = (segment) =>
-  segment === 'mine' ||
-  (segment === 'resolved' && !may(useSession.getState().member, 'manageTickets'));
+/** Staff with no scope see only their own tickets, so for them Open would repeat Mine. */
+export const segmentsOf = (member) =>
+  SEGMENTS.filter(
+    (segment) => segment !== 'open' || may(member, 'manageTickets') || member.siteIds,
+  );
+
+/** Whether all of the segment is kept on the device: one's own tickets, and all that staff see. */
+export function isStoredSegment(segment) {
+  const { member } = useSession.getState();
+  return may(member, 'manageTickets') ? segment === 'mine' : segmentsOf(member).includes(segment);
+}
 
 export function ticketListQuery(filter) {
   const queryKey = ['tickets', filter];
-  const isStored = isOwnSegment(filter.segment);
+  const isStored = isStoredSegment(filter.segment);
   // As long as the stored page, so that one can take the other's place under the reader.
   const limit = isStored ? LIMITS.page : undefined;
   const fetchPage = (position) => ticketsApi.list({ ...filter, limit, ...position });
@@ -52,7 +64,7 @@ export function ticketListQuery(filter) {
   };
 }
 
-/** The page of an own segment that stands in offline for its list, under any search or filter. */
+/** The page of a stored segment that stands in offline for its list, under any search or filter. */
 export function storedTicketsQuery(segment) {
   const filter = { segment };
   const queryKey = ['tickets', 'stored', filter];
@@ -62,6 +74,15 @@ export function storedTicketsQuery(segment) {
     return { ...page, items: withChanges(page.items, changed, filter) };
   }
   return { ...pagedQuery({ queryKey, fetchPage }), ...keptOffline(queryKey, { pinned: true }) };
+}
+
+/** The stored page for a filter. A ticket that is sought by its number may be in any of them. */
+export function storedTicketsFor({ segment, q }) {
+  const sought = numberSought(q);
+  const hasSought = ({ queryKey }) =>
+    rowsOf(queryClient.getQueryData(queryKey)).some(({ number }) => number === sought);
+  const holder = sought && SEGMENTS.map(storedTicketsQuery).find(hasSought);
+  return holder || storedTicketsQuery(segment);
 }
 
 export function ticketQuery(id) {
@@ -97,6 +118,25 @@ export function timelineQuery(id) {
   };
 }
 
+export function answersQuery(id) {
+  const queryKey = ['ticket-answers', id];
+  return {
+    ...pagedQuery({ queryKey, fetchPage: (page) => ticketsApi.answers({ id, ...page }) }),
+    ...keptOffline(queryKey),
+  };
+}
+
+function showOnItsScreen(arrived) {
+  const queryKey = ['ticket', arrived.id];
+  const loaded = queryClient.getQueryState(queryKey);
+  const ticket = newer(loaded?.data, arrived);
+  const isSeen = isInSight(ticket, useSession.getState().member);
+  if (loaded) queryClient.setQueryData(queryKey, isSeen ? ticket : goneTicket(ticket));
+  if (isSeen) return;
+  if (!loaded) forgetQuery(queryKey);
+  for (const query of [timelineQuery, answersQuery]) forgetQuery(query(ticket.id).queryKey);
+}
+
 /** Shows changed tickets wherever they are already loaded. Their order waits for a refetch. */
 export function showTickets(tickets) {
   const latest = new Map();
@@ -104,9 +144,7 @@ export function showTickets(tickets) {
     for (const changed of [latest, ...readsUnderWay]) {
       changed.set(ticket.id, newer(changed.get(ticket.id), ticket));
     }
-    if (queryClient.getQueryState(['ticket', ticket.id])) {
-      queryClient.setQueryData(['ticket', ticket.id], (known) => newer(known, ticket));
-    }
+    showOnItsScreen(ticket);
   }
   editRows(['tickets'], (rows, { filter }) => withChanges(rows, latest, filter));
 }

@@ -1,10 +1,10 @@
 // Turns hints into fresh data. Lists that can be scrolled follow theirs in hooks/use-live-list.js.
 import { may } from '@domain/roles';
-import { maySeeTicket } from '@domain/sight';
 import { queryClient, REFETCH_REST_MS, refresh } from '@/data/queries/client';
 import { forgetErased } from '@/data/queries/erasures';
 import { showEvent, showTickets } from '@/data/queries/tickets';
 import { followChangedRecords } from '@/data/realtime/changed-records';
+import { followChosenRecords } from '@/data/realtime/chosen-records';
 import { retryFailedReads } from '@/data/realtime/failed-reads';
 import { onHint } from '@/data/realtime/hints';
 import { useSession } from '@/stores/session';
@@ -21,15 +21,14 @@ export function keepQueriesLive() {
   }
 
   function onTickets(tickets) {
-    const { member } = useSession.getState();
     showTickets(tickets);
-    // Staff gain and lose a ticket's alerts with the ticket.
-    if (!may(member, 'manageTickets')) {
+    refreshSoon('ticket-summary');
+    // To staff an alert reads as its ticket does now.
+    if (!may(useSession.getState().member, 'manageTickets')) {
       refreshSoon('alerts');
       refreshSoon('unread');
     }
     for (const ticket of tickets) {
-      if (!maySeeTicket(member, ticket)) refresh(['ticket', ticket.id]);
       if (queryClient.getQueryState(['response', ticket.responseId])) {
         refresh(['response', ticket.responseId]);
       }
@@ -51,6 +50,7 @@ export function keepQueriesLive() {
     onHint('event:new', onEvents),
     onHint('resync', refresher([])),
     followChangedRecords(refreshSoon),
+    followChosenRecords(),
     retryFailedReads(),
     forgetErased(),
   ];

@@ -4,7 +4,7 @@ import { SEGMENTS } from '@domain/tickets';
 import { queryClient, REFETCH_REST_MS, refresh } from '@/data/queries/client';
 import { rowsOf } from '@/data/queries/pages';
 import {
-  isOwnSegment,
+  isStoredSegment,
   storedTicketsQuery,
   ticketBelongsIn,
   timelineQuery,
@@ -28,16 +28,16 @@ function updateClosedScreens({ data, dataUpdatedAt }) {
 
 function keepSegment(segment, onChange) {
   const query = storedTicketsQuery(segment);
-  const isOwn = () => isOwnSegment(segment);
+  const isKept = () => isStoredSegment(segment);
   const belongs = (ticket) => ticketBelongsIn({ segment }, ticket, useSession.getState().member);
   const refreshSoon = throttle(() => refresh(query.queryKey), REFETCH_REST_MS);
   return [
     // Being observed, it is refetched along with what is on screen.
-    new InfiniteQueryObserver(queryClient, { ...query, enabled: isOwn }).subscribe((result) => {
+    new InfiniteQueryObserver(queryClient, { ...query, enabled: isKept }).subscribe((result) => {
       updateClosedScreens(result);
       if (result.isSuccess && !result.isFetching) onChange();
     }),
-    onHint('ticket:updated', (tickets) => isOwn() && tickets.some(belongs) && refreshSoon()),
+    onHint('ticket:updated', (tickets) => isKept() && tickets.some(belongs) && refreshSoon()),
   ];
 }
 

@@ -1,5 +1,6 @@
 import mitt from 'mitt';
 import { io } from 'socket.io-client';
+import { goneTicket } from '@/data/queries/tickets';
 import { dropHints, hint } from '@/data/realtime/hints';
 
 const RECORD_EVENTS = [
@@ -36,6 +37,8 @@ export function openSocket({ serverUrl, token }, { onDrop }) {
       hint(name, record);
     });
   }
+  // As one more change of the ticket, so that it keeps its place among the others.
+  socket.on('ticket:gone', (ticket) => hint('ticket:updated', goneTicket(ticket)));
   socket.on('session:changed', () => hint('resync'));
   socket.on('connect', () => hint('resync'));
   socket.on('disconnect', onDrop);

@@ -1,45 +1,17 @@
-import { router } from 'expo-router';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { LIMITS } from '@domain/limits';
 import { cappedCount } from '@domain/text';
+import { AlertFilterSheet } from '@/components/alerts/alert-filter-sheet';
 import { AlertRow } from '@/components/alerts/alert-row';
+import { NoAlerts, NoMatchingAlerts } from '@/components/alerts/no-alerts';
+import { FilterButton, FilterChips } from '@/components/lists/filter-controls';
 import { PagedList } from '@/components/lists/paged-list';
-import { Button, EmptyState, Failure, Notice, Screen } from '@/components/ui';
-import { useNeedsFirstRule } from '@/hooks/use-alert-rules';
+import { Button, Failure, Notice, Screen, useConfirm } from '@/components/ui';
 import { useAlerts, useMarkAllRead, useMarkRead, useUnreadCount } from '@/hooks/use-alerts';
 import { useNotificationPermission } from '@/hooks/use-notification-permission';
-import { useMay, useMember, useTimeZone } from '@/stores/session';
-
-function NoAlerts() {
-  const seesAllAlerts = useMay('manageTickets');
-  if (useNeedsFirstRule()) {
-    return (
-      <EmptyState
-        icon="bell-plus-outline"
-        title="No alert rules yet"
-        message="Add a rule to be told about a low score, a falling KPI or an overdue ticket."
-        action={
-          <Button
-            icon="plus"
-            label="Add an alert rule"
-            onPress={() => router.push('/settings/rules/new')}
-          />
-        }
-      />
-    );
-  }
-  return (
-    <EmptyState
-      icon="bell-check-outline"
-      title="No alerts"
-      message={
-        seesAllAlerts
-          ? 'When an answer or a ticket sets off an alert rule, it appears here.'
-          : 'Alerts about the tickets assigned to you appear here.'
-      }
-    />
-  );
-}
+import { idsOf, useAlertFilter } from '@/stores/filters';
+import { useMember, useTimeZone } from '@/stores/session';
+import { ALERT_SHORTCUTS, alertChips } from '@/utils/filter-words';
 
 /** Some browsers ask for permission only in answer to a tap. */
 function PermissionOffer() {
@@ -56,50 +28,81 @@ function PermissionOffer() {
   );
 }
 
-function Alerts({ markRead }) {
+function Alerts({ filter, empty, markRead }) {
   const timeZone = useTimeZone();
+  const list = useAlerts(idsOf(filter));
   const renderRow = useCallback(
     (alert) => <AlertRow alert={alert} timeZone={timeZone} onRead={markRead} />,
     [timeZone, markRead],
   );
   return (
     <PagedList
-      list={useAlerts()}
+      key={list.id}
+      list={list}
       label="Alerts"
       header={<PermissionOffer />}
       renderRow={renderRow}
-      empty={<NoAlerts />}
+      empty={empty}
     />
   );
 }
 
+const BEYOND_FILTER = {
+  title: 'Mark every alert read?',
+  message: 'This includes those that your filters are hiding.',
+  action: 'Mark every alert read',
+};
+
+function MarkAllRead({ filter: { type, region, site }, write }) {
+  const [confirm, dialog] = useConfirm();
+
+  async function mark() {
+    if (!(type || region || site) || (await confirm(BEYOND_FILTER))) write.mutate();
+  }
+
+  return (
+    <>
+      <Button
+        compact
+        variant="plain"
+        icon="check-all"
+        label="Mark all read"
+        className="-mr-3 ml-auto"
+        busy={write.isPending}
+        onPress={mark}
+      />
+      {dialog}
+    </>
+  );
+}
+
 export default function AlertsScreen() {
+  const { filter, change, clear } = useAlertFilter();
+  const [filtering, setFiltering] = useState(false);
+  const chips = alertChips(filter);
   const unread = useUnreadCount();
   const markRead = useMarkRead();
   const markAllRead = useMarkAllRead();
-  const count = cappedCount(unread, LIMITS.unreadCount);
   return (
     <Screen
       tab
       title="Alerts"
-      subtitle={unread > 0 && `${count} unread`}
+      subtitle={unread > 0 && `${cappedCount(unread, LIMITS.unreadCount)} unread`}
       scroll={false}
-      actions={
-        unread > 0 && (
-          <Button
-            compact
-            className="mr-2"
-            variant="secondary"
-            icon="check-all"
-            label="Mark all read"
-            busy={markAllRead.isPending}
-            onPress={() => markAllRead.mutate()}
-          />
-        )
-      }
+      actions={<FilterButton count={chips.length} onPress={() => setFiltering(true)} />}
     >
+      <FilterChips chips={chips} shortcuts={ALERT_SHORTCUTS} onChange={change} onClear={clear}>
+        {unread > 0 && <MarkAllRead filter={filter} write={markAllRead} />}
+      </FilterChips>
       <Failure of={[markRead, markAllRead]} className="mx-4 mb-2" />
-      <Alerts markRead={markRead.mutate} />
+      <Alerts
+        filter={filter}
+        markRead={markRead.mutate}
+        empty={
+          chips.length > 0 ? <NoMatchingAlerts filter={filter} onClear={clear} /> : <NoAlerts />
+        }
+      />
+      <AlertFilterSheet visible={filtering} onClose={() => setFiltering(false)} />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { TicketForm } from '@/components/tickets/ticket-form';
-import { goBack, Loaded, Screen } from '@/components/ui';
+import { goBack, Loaded, Notice, Screen } from '@/components/ui';
 import { useSaveTicket, useTicket } from '@/hooks/use-tickets';
 
 const WORDINGS = ['title', 'description'];
@@ -35,13 +35,16 @@ function EditTicket({ ticket, refetch }) {
   return <TicketForm ticket={ticket} theirs={theirs} action="Save" onSubmit={submit} />;
 }
 
+const LOST =
+  'You can no longer see this ticket, so it can’t be saved. You can still copy what you typed.';
+
 export default function EditTicketScreen() {
   const query = useTicket(useLocalSearchParams().id);
+  const { lastSeen: ticket } = query;
   return (
-    <Screen title={query.data ? `Edit ticket #${query.data.number}` : 'Edit ticket'}>
-      <Loaded query={query}>
-        {(ticket) => <EditTicket ticket={ticket} refetch={query.refetch} />}
-      </Loaded>
+    <Screen title={ticket ? `Edit ticket #${ticket.number}` : 'Edit ticket'}>
+      {ticket && query.isLost && <Notice tone="caution">{LOST}</Notice>}
+      {ticket ? <EditTicket ticket={ticket} refetch={query.refetch} /> : <Loaded query={query} />}
     </Screen>
   );
 }

@@ -1,14 +1,15 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { ScrollView, View } from 'react-native';
-import { maySeeTicket } from '@domain/sight';
 import { NewPill } from '@/components/lists/new-pill';
 import { Composer } from '@/components/tickets/composer';
+import { LostTicket } from '@/components/tickets/lost-ticket';
+import { TicketAnswers } from '@/components/tickets/ticket-answers';
 import { TicketSummary } from '@/components/tickets/ticket-summary';
 import { Timeline } from '@/components/tickets/timeline';
 import { UnsentEntry } from '@/components/tickets/timeline-entries';
-import { EmptyState, IconButton, Loaded, Screen } from '@/components/ui';
+import { IconButton, Loaded, Screen } from '@/components/ui';
 import { useUnsentFor } from '@/hooks/use-queue';
-import { useTicket, useTimeline } from '@/hooks/use-tickets';
+import { useTakeTicket, useTicket, useTimeline } from '@/hooks/use-tickets';
 import { useTimelineScroll } from '@/hooks/use-timeline-scroll';
 import { useMay, useMember } from '@/stores/session';
 import { responseLink } from '@/utils/links';
@@ -34,7 +35,7 @@ function ManagerActions({ ticket: { id, responseId } }) {
   );
 }
 
-function TicketAndTimeline({ ticket, unsent }) {
+function TicketAndTimeline({ ticket, take, unsent }) {
   const { userId } = useMember();
   const timeline = useTimeline(ticket.id);
   const { unseen, showEnd, scrollProps } = useTimelineScroll(timeline.items, unsent, userId);
@@ -42,7 +43,8 @@ function TicketAndTimeline({ ticket, unsent }) {
     <>
       <ScrollView keyboardShouldPersistTaps="handled" {...scrollProps}>
         <View className={BODY}>
-          <TicketSummary ticket={ticket} />
+          <TicketSummary ticket={ticket} take={take} />
+          {ticket.responseCount > 1 && <TicketAnswers ticket={ticket} />}
           <Timeline ticket={ticket} list={timeline} unsent={unsent} />
         </View>
       </ScrollView>
@@ -52,16 +54,12 @@ function TicketAndTimeline({ ticket, unsent }) {
 }
 
 /** What was written for the ticket stays readable, though the ticket is out of reach. */
-function WithoutTicket({ query, isLost, unsent }) {
+function WithoutTicket({ query, take, unsent }) {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
       <View className={BODY}>
-        {isLost ? (
-          <EmptyState
-            icon="clipboard-off-outline"
-            title="This ticket isn’t available"
-            message="It may have been given to someone else. Ask a manager if you still need it."
-          />
+        {query.isLost ? (
+          <LostTicket lastSeen={query.lastSeen} wasBeaten={take.error?.code === 'ticket_taken'} />
         ) : (
           <Loaded query={query}>{() => null}</Loaded>
         )}
@@ -73,29 +71,31 @@ function WithoutTicket({ query, isLost, unsent }) {
   );
 }
 
-export default function TicketScreen() {
-  const { id } = useLocalSearchParams();
-  const member = useMember();
+function Ticket({ id }) {
   const manages = useMay('manageTickets');
   const unsent = useUnsentFor(id);
   const query = useTicket(id);
-  const isLost = query.error?.isRefusal || (query.data && !maySeeTicket(member, query.data));
-  const ticket = isLost ? undefined : query.data;
+  const take = useTakeTicket(id);
+  const ticket = query.data;
 
   // One frame for every state, so that a draft outlasts the ticket being taken away.
   return (
     <Screen
-      key={id}
       title={ticket ? `Ticket #${ticket.number}` : 'Ticket'}
       scroll={false}
       actions={ticket && manages && <ManagerActions ticket={ticket} />}
       footer={<Composer ticket={ticket} />}
     >
       {ticket ? (
-        <TicketAndTimeline ticket={ticket} unsent={unsent} />
+        <TicketAndTimeline ticket={ticket} take={take} unsent={unsent} />
       ) : (
-        <WithoutTicket query={query} isLost={isLost} unsent={unsent} />
+        <WithoutTicket query={query} take={take} unsent={unsent} />
       )}
     </Screen>
   );
+}
+
+export default function TicketScreen() {
+  const { id } = useLocalSearchParams();
+  return <Ticket key={id} id={id} />;
 }

@@ -1,134 +1,121 @@
-import { router, useLocalSearchParams, useNavigation } from 'expo-router';
-import { useCallback, useEffect, useState } from 'react';
+import { router } from 'expo-router';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { numberSought } from '@domain/tickets';
 import { FilterButton, FilterChips } from '@/components/lists/filter-controls';
 import { PagedList } from '@/components/lists/paged-list';
+import { BulkBar } from '@/components/tickets/bulk-bar';
+import { BulkProgress } from '@/components/tickets/bulk-progress';
+import { ListActions } from '@/components/tickets/list-actions';
+import { NoTickets } from '@/components/tickets/no-tickets';
 import { RefusedNotice } from '@/components/tickets/refused-notice';
 import { TicketFilterSheet } from '@/components/tickets/ticket-filter-sheet';
 import { TicketRow } from '@/components/tickets/ticket-row';
-import {
-  Button,
-  EmptyState,
-  FloatingButton,
-  Screen,
-  SearchField,
-  SegmentedControl,
-} from '@/components/ui';
-import { useDebounced } from '@/hooks/use-debounced';
+import { Button, FloatingButton, Screen, SearchField, SegmentedControl } from '@/components/ui';
+import { useBackButton } from '@/hooks/use-back-button';
+import { useBulkChange } from '@/hooks/use-bulk-change';
+import { useSelection } from '@/hooks/use-selection';
+import { useTicketView } from '@/hooks/use-ticket-view';
 import { useTickets } from '@/hooks/use-tickets';
-import { idsOf, useTicketFilter } from '@/stores/filters';
+import { useTicketFilter } from '@/stores/filters';
 import { useMay, useTimeZone } from '@/stores/session';
-import { ticketChips } from '@/utils/filter-words';
+import { TICKET_SHORTCUTS, ticketChips } from '@/utils/filter-words';
 
-const SEGMENTS = [
-  {
-    value: 'open',
-    label: 'Open',
-    title: 'No open tickets',
-    message: 'Alert rules open tickets for you, or add one with the + button.',
-  },
-  {
-    value: 'mine',
-    label: 'Mine',
-    title: 'Nothing is assigned to you',
-    message: 'A ticket appears here as soon as someone gives it to you.',
-  },
-  {
-    value: 'resolved',
-    label: 'Resolved',
-    title: 'No resolved tickets',
-    message: 'Resolved and closed tickets are kept here.',
-  },
-];
-
-function NoTickets({ segment, isFiltered, onClear }) {
-  if (!isFiltered) {
-    return (
-      <EmptyState icon="clipboard-check-outline" title={segment.title} message={segment.message} />
-    );
-  }
-  return (
-    <EmptyState
-      icon="filter-remove-outline"
-      title="No tickets match"
-      message={`Nothing under ${segment.label} fits your search and filters.`}
-      action={<Button variant="secondary" label="Show all tickets" onPress={onClear} />}
-    />
-  );
-}
-
-function Tickets({ query, ...props }) {
+function useRenderRow(selection, maySelect) {
   const timeZone = useTimeZone();
-  const renderRow = useCallback(
-    (ticket) => <TicketRow ticket={ticket} timeZone={timeZone} />,
-    [timeZone],
-  );
-  return (
-    <PagedList
-      list={useTickets(query)}
-      label="Tickets"
-      renderRow={renderRow}
-      describeWaiting={(count) => `${count} new or changed`}
-      {...props}
-    />
+  const chosenIds = useShallow(({ isOn, ids }) => (isOn ? ids : undefined))(selection);
+  const onToggle = maySelect ? selection.toggle : undefined;
+  return useCallback(
+    (ticket) => (
+      <TicketRow
+        ticket={ticket}
+        timeZone={timeZone}
+        isChosen={chosenIds?.includes(ticket.id)}
+        onToggle={onToggle}
+      />
+    ),
+    [timeZone, chosenIds, onToggle],
   );
 }
 
-/** A link to a segment, as in a notification, shows all of it. */
-function useLinkedSegment() {
-  const { segment } = useLocalSearchParams();
-  const navigation = useNavigation();
-  useEffect(() => {
-    if (!segment) return;
-    useTicketFilter.getState().replace({ segment });
-    navigation.setParams({ segment: undefined });
-  }, [segment, navigation]);
-}
+const shortcutsOf = ({ segment, filter }) =>
+  numberSought(filter.q) ? [] : TICKET_SHORTCUTS.filter(({ field }) => field !== segment.ignores);
 
 export default function TicketsScreen() {
   const manages = useMay('manageTickets');
   const { filter, change, clear } = useTicketFilter();
   const [filtering, setFiltering] = useState(false);
-  useLinkedSegment();
-  const q = useDebounced(filter.q.trim());
-  const chips = ticketChips(filter);
-  // Staff see only their own tickets, so Open would repeat Mine.
-  const segments = manages ? SEGMENTS : SEGMENTS.slice(1);
-  const segment = segments.find(({ value }) => value === filter.segment) ?? segments[0];
+  const view = useTicketView();
+  const list = useTickets(view.query);
+  const selection = useSelection(list);
+  const bulk = useBulkChange();
+  const isChanging = bulk.job?.state === 'running';
+  const isSelecting = selection.isOn;
+  const renderRow = useRenderRow(selection, manages && !isChanging);
+  const chips = ticketChips(view.filter);
+  useBackButton(isSelecting && selection.stop);
+  if (isSelecting && !manages) selection.stop();
+
+  function startChange(counted) {
+    selection.stop();
+    bulk.start(counted);
+  }
+
+  const listAction = isSelecting ? (
+    <Button compact variant="plain" label="Done" className="-mx-2" onPress={selection.stop} />
+  ) : (
+    <ListActions view={view} isChanging={isChanging} onSelect={selection.chooseNone} />
+  );
 
   return (
     <Screen
       tab
       title="Tickets"
       scroll={false}
-      actions={<FilterButton count={chips.length} onPress={() => setFiltering(true)} />}
-      floating={
-        manages && <FloatingButton label="New ticket" onPress={() => router.push('/ticket/new')} />
+      actions={
+        <>
+          {manages && listAction}
+          <FilterButton count={chips.length} onPress={() => setFiltering(true)} />
+        </>
       }
+      floating={
+        manages &&
+        !isSelecting && (
+          <FloatingButton label="New ticket" onPress={() => router.push('/ticket/new')} />
+        )
+      }
+      footer={isSelecting && <BulkBar selection={selection} view={view} onAgreed={startChange} />}
     >
-      <View className="gap-2 px-4 pb-2">
+      <View className="gap-2 px-4 pb-1">
         <RefusedNotice />
+        <BulkProgress bulk={bulk} />
         <SegmentedControl
           label="Which tickets"
-          options={segments}
-          value={segment.value}
-          onChange={(value) => change({ segment: value })}
+          options={view.segments}
+          value={view.segment.value}
+          onChange={(segment) => change({ segment })}
         />
         <SearchField
           label="Search by title or number"
           value={filter.q}
-          onChangeText={(text) => change({ q: text })}
+          onChangeText={(q) => change({ q })}
         />
       </View>
-      <FilterChips chips={chips} onChange={change} onClear={clear} />
-      <Tickets
-        query={{ ...idsOf(filter), q, segment: segment.value }}
+      <FilterChips chips={chips} shortcuts={shortcutsOf(view)} onChange={change} onClear={clear} />
+      <PagedList
+        list={list}
+        label="Tickets"
+        renderRow={renderRow}
+        describeWaiting={(count) => `${count} new or changed`}
         endRoom={manages}
-        empty={
-          <NoTickets segment={segment} isFiltered={chips.length > 0 || q !== ''} onClear={clear} />
-        }
+        empty={<NoTickets view={view} onClear={clear} />}
       />
-      <TicketFilterSheet visible={filtering} onClose={() => setFiltering(false)} />
+      <TicketFilterSheet
+        segment={view.segment}
+        visible={filtering}
+        onClose={() => setFiltering(false)}
+      />
     </Screen>
   );
 }

@@ -1,0 +1,1 @@
+export { default } from '@/screens/tickets/ticket-answers-screen';
