@@ -2,6 +2,7 @@ import { DELETE_STAGES } from './erasing/organisation.js';
 import { announceErasure, ERASE_STAGES } from './erasing/responses.js';
 import { abandonRecount, RECOUNT_STAGES } from './kpis/recount.js';
 import { REBUILD_STAGES } from './rebuild.js';
+import { announceBulkEnd } from './tickets/bulk-news.js';
 import { BULK_STAGES } from './tickets/bulk.js';
 import { UNASSIGN_STAGES } from './tickets/unassign.js';
 
@@ -13,7 +14,7 @@ export const JOB_KINDS = {
   erase: { stages: ERASE_STAGES, onFailure: announceErasure },
   delete_organisation: { stages: DELETE_STAGES },
   unassign: { stages: UNASSIGN_STAGES },
-  bulk: { stages: BULK_STAGES },
+  bulk: { stages: BULK_STAGES, onFailure: announceBulkEnd },
   time_zone: { stages: RECOUNT_STAGES, onFailure: abandonRecount },
   rebuild: { stages: REBUILD_STAGES },
   upgrade: { stages: REBUILD_STAGES },

@@ -24,6 +24,7 @@ const ROUTES_NEEDING = {
   work: [
     '(tabs)',
     'ticket/[id]',
+    'ticket/answers',
     'settings/profile',
     'settings/email',
     'settings/password',

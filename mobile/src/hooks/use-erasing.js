@@ -1,8 +1,7 @@
-import { newRequestId } from '@/data/api/request-id';
 import { responsesApi } from '@/data/api/responses';
 import { compact } from '@/data/queries/client';
 import { hint } from '@/data/realtime/hints';
-import { useJob } from '@/hooks/use-job';
+import { useAgreedJob } from '@/hooks/use-agreed-job';
 import { useWrite } from '@/hooks/use-write';
 
 // What the server tells every device, in case this one's socket is down.
@@ -23,21 +22,6 @@ export const useCountMatching = () =>
     return { filter, ...(await responsesApi.eraseMatching({ filter, dryRun: true })) };
   });
 
-/** Erases what `useCountMatching` counted, and follows the job. `error` is a failure to start. */
-export function useErasure() {
-  const { job, follow, dismiss } = useJob('erase', { onEnd: showErased });
-  const { mutate, reset, variables, isPending, error } = useWrite(
-    ({ total, ...body }) => responsesApi.eraseMatching(body),
-    { onSuccess: follow },
-  );
-  return {
-    job: isPending ? { state: 'running', done: 0, total: variables.total } : job,
-    error,
-    start: (counted) => mutate({ ...counted, requestId: newRequestId() }),
-    retry: () => mutate(variables),
-    dismiss() {
-      reset();
-      dismiss();
-    },
-  };
-}
+/** Erases what `useCountMatching` counted. */
+export const useErasure = () =>
+  useAgreedJob('erase', responsesApi.eraseMatching, { onEnd: showErased });

@@ -36,7 +36,7 @@ const CODES = [
   [403, 'forbidden', 'signup_closed'],
   [404, 'not_found'],
   [409, 'last_admin', 'email_taken', 'name_taken', 'request_reused', 'record_removed'],
-  [409, 'status_move', 'ticket_reopened', 'wording_changed', 'too_many_rules'],
+  [409, 'status_move', 'ticket_reopened', 'wording_changed', 'too_many_rules', 'ticket_taken'],
   [422, 'invalid'],
   [429, 'too_many_requests'],
   [500, 'server_fault'],
