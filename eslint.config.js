@@ -39,7 +39,7 @@ const UNSCOPED_QUERIES = [
 }));
 
 export default defineConfig([
-  globalIgnores(['mobile/{dist,.expo,android,ios}/']),
+  globalIgnores(['mobile/{dist,generated,.expo,android,ios}/']),
   js.configs.recommended,
   {
     rules: {

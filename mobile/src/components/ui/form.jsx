@@ -3,6 +3,7 @@ import { createContext, useContext, useEffect, useState } from 'react';
 import { FormProvider, useController, useFormContext, useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 import { editedOf } from '@/hooks/use-schema-form';
+import { holdDraft } from '@/stores/drafts';
 import { Button } from './button';
 import { useConfirm } from './confirm';
 import { ErrorNotice } from './notice';
@@ -41,7 +42,8 @@ function DiscardGuard() {
  * colleague's change to another field standing. If it throws, the form says why and keeps its text.
  */
 export function Form({ form, onSubmit, guard = true, children }) {
-  const { isSubmitting } = useFormState({ control: form.control });
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  useEffect(() => (isDirty ? holdDraft() : undefined), [isDirty]);
   const [failure, setFailure] = useState(null);
   // A save with no answer may have been made, so putting one of its fields back is a change too.
   const [inDoubt, setInDoubt] = useState([]);
