@@ -67,3 +67,8 @@ export const intakeInput = record({
   answeredAt: atMostOne('answeredAt', instant('answeredAt')),
   requestId: atMostOne('requestId', requestId),
 });
+
+/** What our own form posts. One ticked reason arrives alone, and several as a list. */
+export const formAnswer = intakeInput.omit({ intakeKey: true, answers: true }).extend({
+  reasons: nullable(z.preprocess((value) => [value].flat(), z.array(z.string()))),
+});

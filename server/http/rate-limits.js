@@ -57,6 +57,14 @@ function limitOutcomes(what, counts, { points, duration }) {
   };
 }
 
+function limitPosts(points) {
+  const posts = new RateLimiterMemory({ points, duration: MINUTE });
+  return (ip, key) =>
+    posts.consume(`${ip} ${key}`).catch((count) => {
+      throw tooMany('responses', count);
+    });
+}
+
 const succeeded = ({ status }) => status === 'fulfilled';
 const wasRefused = ({ reason }) =>
   reason instanceof Problem && reason.status < 500 && reason.code !== 'too_many_requests';
@@ -67,15 +75,11 @@ export function createRateLimits(enabled) {
   const failures = limit('failed attempts', wasRefused, { points: 300, duration: 10 * MINUTE });
   const guesses = limit('failed attempts', wasRefused, { points: 20, duration: 10 * MINUTE });
   const signUps = limit('new organisations', succeeded, { points: 100, duration: 60 * MINUTE });
-  const posts = new RateLimiterMemory({ points: 6000, duration: MINUTE });
+  const postsPerMinute = (points) => (enabled ? limitPosts(points) : () => {});
 
   return {
-    async intakePost(ip, intakeKey) {
-      if (!enabled) return;
-      await posts.consume(`${ip} ${intakeKey}`).catch((count) => {
-        throw tooMany('responses', count);
-      });
-    },
+    intakePost: postsPerMinute(6000),
+    formPost: postsPerMinute(300),
     authAttempt: failures,
     signUp: signUps,
     /** Guesses count against one stored password, so a new one lifts the lock in every process. */

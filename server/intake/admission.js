@@ -1,24 +1,42 @@
 import { DAY_MS } from '../../domain/calendar.js';
 import { SURVEY_KINDS } from '../../domain/kpi.js';
 import { LIMITS } from '../../domain/limits.js';
+import { isBlank } from '../../domain/text.js';
 import { rowsWhereIn } from '../db/rows.js';
 import { invalid } from '../problems.js';
+import { formOf } from '../surveys/form-settings.js';
 import { isoTime } from '../time.js';
 
 export const unknownKey = () => invalid('intakeKey', 'intakeKey is not the key of any survey');
 
 const distinct = (values) => [...new Set(values.filter(Boolean))];
 
-/** Maps each intake key in a batch of records to its survey. */
+const SURVEY_COLUMNS = ['id', 'name', 'kind', 'archived', 'anonymous', 'siteIds', 'form'];
+
+/** Gives a function that finds a record's survey: by its `intakeKey`, or its open form's code. */
 export async function loadSurveys(tx, inputs) {
-  const keys = distinct(inputs.map((input) => input.intakeKey));
-  const columns = ['id', 'name', 'kind', 'intakeKey', 'archived', 'siteIds'];
-  const surveys = await rowsWhereIn(tx.select('surveys').select(columns), 'intakeKey', keys);
-  return new Map(surveys.map((survey) => [survey.intakeKey, survey]));
+  async function surveysBy(key) {
+    const values = distinct(inputs.map((input) => input[key]));
+    const surveys = tx.select('surveys').select([...SURVEY_COLUMNS, key]);
+    const rows = await rowsWhereIn(surveys, key, values);
+    return new Map(rows.map((row) => [row[key], { ...row, form: formOf(row) }]));
+  }
+  const [byKey, byCode] = [await surveysBy('intakeKey'), await surveysBy('formCode')];
+  return ({ intakeKey, formCode }) =>
+    byCode.get(formCode)?.form.enabled ? byCode.get(formCode) : byKey.get(intakeKey);
 }
 
 // The list can hold thousands of ids, so it is searched as text.
-const takesSite = ({ siteIds }, { id }) => siteIds === '[]' || siteIds.includes(`"${id}"`);
+export const takesSite = ({ siteIds }, { id }) => siteIds === '[]' || siteIds.includes(`"${id}"`);
+
+function admitAnswers({ anonymous, form }, { answers, reasons }) {
+  if (anonymous && answers?.some(([, answer]) => !isBlank(answer))) {
+    throw invalid('answers', 'An anonymous survey takes only a score and a comment, not answers');
+  }
+  if (reasons?.some((reason) => !form.reasons.includes(reason))) {
+    throw invalid('reasons', 'reasons must be among those that the form offers');
+  }
+}
 
 /** Loads, once for a whole batch, the sites that its records are checked against. */
 export async function loadAdmission(tx, inputs) {
@@ -31,12 +49,14 @@ export async function loadAdmission(tx, inputs) {
   const siteOf = new Map(sites.map((site) => [site.id, site]));
 
   /** The record's site, or null for none. Throws if the survey does not take the record. */
-  return function admit(survey, { score, siteId }) {
+  return function admit(survey, input) {
+    const { score, siteId } = input;
     if (survey.archived) throw invalid('intakeKey', 'The survey of this intakeKey is archived');
     const { label, minScore, maxScore } = SURVEY_KINDS[survey.kind];
     if (score < minScore || score > maxScore) {
       throw invalid('score', `score must be from ${minScore} to ${maxScore} for ${label}`);
     }
+    admitAnswers(survey, input);
     if (!siteId) return null;
     const site = siteOf.get(siteId);
     if (!site || !takesSite(survey, site)) {

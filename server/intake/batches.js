@@ -13,16 +13,24 @@ async function whileGrowing(inputs) {
   for (let seen = -1; inputs.length > seen; await nextTurn()) seen = inputs.length;
 }
 
+/** A key or code never moves between organisations. Whether it still works is checked when storing. */
+function organisationFinder(findSurvey) {
+  const known = new LRUCache({
+    max: 10_000,
+    fetchMethod: async (key) => (await findSurvey(key))?.orgId,
+    ignoreFetchAbort: true,
+  });
+  return async (key) => {
+    const orgId = await known.fetch(key);
+    if (!orgId) throw unknownKey();
+    return orgId;
+  };
+}
+
 /** Records that arrive while their organisation is being written to share its next transaction. */
 export function createIntake(database) {
   const openBatches = new Map();
   const inBurst = new Set();
-  // A key never moves between organisations. Whether it still works is checked when storing.
-  const organisationOfKey = new LRUCache({
-    max: 10_000,
-    fetchMethod: async (key) => (await database.lookups.surveyByIntakeKey(key))?.orgId,
-    ignoreFetchAbort: true,
-  });
 
   function openBatch(orgId) {
     const batch = { inputs: [], outcomes: [] };
@@ -61,11 +69,8 @@ export function createIntake(database) {
   }
 
   return {
-    async organisationOf(intakeKey) {
-      const orgId = await organisationOfKey.fetch(intakeKey);
-      if (!orgId) throw unknownKey();
-      return orgId;
-    },
+    organisationOfKey: organisationFinder(database.lookups.surveyByIntakeKey),
+    organisationOfForm: organisationFinder(database.lookups.surveyByFormCode),
 
     /** Resolves to `{ id, repeated }` once the response, its alerts and tickets are on disk. */
     async submit(orgId, input) {

@@ -12,7 +12,7 @@ export function intakeRoutes({ database, limits }) {
       body: intakeInput,
       reply: { 201: receipt, 200: receipt },
       handler: async ({ body, ip, reply }) => {
-        const orgId = await intake.organisationOf(body.intakeKey);
+        const orgId = await intake.organisationOfKey(body.intakeKey);
         await limits.intakePost(ip, body.intakeKey);
         const { id, repeated } = await intake.submit(orgId, body);
         if (repeated) reply.code(200);

@@ -3,11 +3,14 @@ import { announceChange } from '../announcements.js';
 import { nameColumns, pageByName, whereArchived } from '../db/names.js';
 import { rowById } from '../db/rows.js';
 import { inBoth } from '../db/sight.js';
+import { digest } from '../digest.js';
 import { newId } from '../ids.js';
-import { invalid, notFound, unknownId } from '../problems.js';
+import { fieldProblem, invalid, notFound, unknownId } from '../problems.js';
 import { isoTime } from '../time.js';
+import { formOf, mergeForm } from './form-settings.js';
 
 const newIntakeKey = () => newId('k', 24);
+const newFormCode = () => newId('f', 14);
 
 const toSurvey = (row, viewer) => ({
   id: row.id,
@@ -15,7 +18,9 @@ const toSurvey = (row, viewer) => ({
   name: row.name,
   kind: row.kind,
   siteIds: inBoth(JSON.parse(row.siteIds), viewer.siteIds),
-  ...(may(viewer, 'administer') && { intakeKey: row.intakeKey }),
+  anonymous: row.anonymous === 1,
+  form: formOf(row),
+  ...(may(viewer, 'administer') && { intakeKey: row.intakeKey, formCode: row.formCode }),
   archived: row.archived === 1,
   createdAt: isoTime(row.createdAt),
 });
@@ -48,13 +53,20 @@ async function siteList(tx, givenIds) {
   return JSON.stringify(siteIds);
 }
 
-export async function createSurvey(tx, { name, kind, siteIds = [] }, viewer) {
+export async function createSurvey(
+  tx,
+  { name, kind, siteIds = [], anonymous = false, form },
+  viewer,
+) {
   const row = {
     id: newId('v'),
     ...nameColumns(name),
     kind,
     intakeKey: newIntakeKey(),
     siteIds: await siteList(tx, siteIds),
+    anonymous: Number(anonymous),
+    form: mergeForm({ kind, anonymous, form: '{}' }, form),
+    formCode: newFormCode(),
     archived: 0,
     createdAt: tx.now,
   };
@@ -63,18 +75,38 @@ export async function createSurvey(tx, { name, kind, siteIds = [] }, viewer) {
   return getSurvey(tx, row.id, viewer);
 }
 
-export async function updateSurvey(tx, id, { name, kind, siteIds, archived }, viewer) {
-  const row = await getSurveyRow(tx, id);
-  if (kind && kind !== row.kind) throw invalid('kind', "A survey's kind cannot be changed");
-  const columns = { ...nameColumns(name), archived: Number(archived ?? row.archived) };
-  if (siteIds) columns.siteIds = await siteList(tx, siteIds);
+async function setColumns(tx, id, columns, viewer) {
   await tx.update('surveys').set(columns).where('id', '=', id).execute();
   announceChange(tx, 'surveys');
   return getSurvey(tx, id, viewer);
 }
 
-export async function rotateIntakeKey(tx, id, viewer) {
-  await tx.update('surveys').set({ intakeKey: newIntakeKey() }).where('id', '=', id).execute();
-  announceChange(tx, 'surveys');
-  return getSurvey(tx, id, viewer);
+export async function updateSurvey(tx, id, changes, viewer) {
+  const row = await getSurveyRow(tx, id);
+  const { name, kind, siteIds, archived = row.archived, anonymous = row.anonymous } = changes;
+  if (kind && kind !== row.kind) throw invalid('kind', "A survey's kind cannot be changed");
+  if (row.anonymous && !anonymous) {
+    const message = 'An anonymous survey stays anonymous, as its respondents were promised';
+    throw fieldProblem('stays_anonymous', 'anonymous', message);
+  }
+  const columns = {
+    ...nameColumns(name),
+    archived: Number(archived),
+    anonymous: Number(anonymous),
+    form: mergeForm({ ...row, anonymous }, changes.form),
+  };
+  if (siteIds) columns.siteIds = await siteList(tx, siteIds);
+  return setColumns(tx, id, columns, viewer);
 }
+
+export const rotateIntakeKey = (tx, id, viewer) =>
+  setColumns(tx, id, { intakeKey: newIntakeKey() }, viewer);
+
+export const rotateFormCode = (tx, id, viewer) =>
+  setColumns(tx, id, { formCode: newFormCode() }, viewer);
+
+/** Opens the posters of every site, whose names the form's link alone must not give away. */
+export const posterKeyOf = ({ id, intakeKey, formCode }) =>
+  digest(`${id} ${intakeKey} ${formCode}`).slice(0, 22);
+
+export const getPosterKey = async (db, id) => ({ key: posterKeyOf(await getSurveyRow(db, id)) });

@@ -1,9 +1,10 @@
 // The collection form, and anonymous surveys with the answers that they hold back.
 import { belongsTo, orgColumn } from './001-core.js';
 
-export const forms = ({ text }) => [
+export const forms = ({ text, randomCode }) => [
   `alter table surveys add column form ${text} not null default '{}'`,
   `alter table surveys add column "formCode" ${text}`,
+  `update surveys set "formCode" = ${randomCode}`,
   `create unique index surveys_by_form_code on surveys ("formCode")`,
   `alter table surveys add column anonymous smallint not null default 0`,
   `alter table responses add column anonymous smallint not null default 0`,
