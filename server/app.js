@@ -6,6 +6,7 @@ import { accountRoutes } from './accounts/routes.js';
 import { alertRoutes } from './alerts/routes.js';
 import { integrationRoutes } from './chat/routes.js';
 import { erasingRoutes } from './erasing/routes.js';
+import { formPages } from './form/routes.js';
 import { acceptJson, acceptJsonAndForms } from './http/bodies.js';
 import { BODY_LIMIT } from './http/body-text.js';
 import { errorHandler, validateWith } from './http/errors.js';
@@ -14,6 +15,7 @@ import { addRoutes } from './http/routing.js';
 import { SECURITY_HEADERS } from './http/security-headers.js';
 import { limitUnsentReplies } from './http/unsent-replies.js';
 import { serveWebApp } from './http/web-app.js';
+import { releaseAcrossSites } from './intake/held.js';
 import { intakeRoutes } from './intake/routes.js';
 import { jobRoutes } from './jobs/routes.js';
 import { kpiRoutes } from './kpis/routes.js';
@@ -72,7 +74,7 @@ export async function buildApp(services, webRoot) {
       ...accountRoutes(services),
       ...regionRoutes,
       ...siteRoutes,
-      ...surveyRoutes,
+      ...surveyRoutes({ onArchive: releaseAcrossSites }),
       ...responseRoutes,
       ...kpiRoutes,
       ...alertRoutes,
@@ -90,5 +92,6 @@ export async function buildApp(services, webRoot) {
     acceptJsonAndForms(forms);
     addRoutes(forms, services, intakeRoutes(services));
   });
+  await app.register(formPages(services), { prefix: '/f' });
   return app;
 }

@@ -5,6 +5,8 @@ import { buildApp } from './app.js';
 import { startChatSync } from './chat/sync.js';
 import { openDatabase } from './db/database.js';
 import { createRateLimits } from './http/rate-limits.js';
+import { createIntake } from './intake/batches.js';
+import { keepReleasing, releaseLongHeld } from './intake/held.js';
 import { JOB_KINDS } from './job-kinds.js';
 import { finishJobs, keepRunningJobs } from './jobs/runner.js';
 import { createLog } from './log.js';
@@ -51,7 +53,17 @@ export async function startServer(settings, options = {}) {
   });
   const limits = createRateLimits(settings.rateLimits);
   const sessions = { identify, confirmMember };
-  const services = { settings, clock, log, bus, database, limits, sessions, jobKinds: JOB_KINDS };
+  const services = {
+    settings,
+    clock,
+    log,
+    bus,
+    database,
+    limits,
+    sessions,
+    intake: createIntake(database),
+    jobKinds: JOB_KINDS,
+  };
   await finishJobs(services, 'upgrade', (...far) => progress('Counting and indexing', ...far));
   const app = await buildApp(services, webRoot);
   const sockets = await startSockets(app.server, services);
@@ -71,6 +83,7 @@ export async function startServer(settings, options = {}) {
     throw error;
   });
   database.lead('rule sweep', (signal) => keepSweeping(services, signal));
+  database.lead('held answers', (signal) => keepReleasing(services, signal));
   database.lead('jobs', (signal) => keepRunningJobs(services, signal));
   startChatSync(services);
 
@@ -78,7 +91,7 @@ export async function startServer(settings, options = {}) {
     url,
     app,
     database,
-    sweepRules: () => sweepRules(services),
+    sweepRules: () => releaseLongHeld(services).then(() => sweepRules(services)),
     stop: () => (stopped ??= stop()),
   };
 }

@@ -1,9 +1,7 @@
 import { intakeInput } from '../../domain/inputs/intake.js';
-import { createIntake } from './batches.js';
 import { receipt } from './replies.js';
 
-export function intakeRoutes({ database, limits }) {
-  const intake = createIntake(database);
+export function intakeRoutes({ intake, limits }) {
   return [
     {
       route: 'POST /intake',

@@ -1,10 +1,19 @@
 import { archivableQuery } from '../../domain/inputs/queries.js';
 import { surveyChanges, surveyInput } from '../../domain/inputs/surveys.js';
 import { pageOf } from '../http/replies.js';
-import { survey, surveyWithSites } from './replies.js';
-import { createSurvey, getSurvey, listSurveys, rotateIntakeKey, updateSurvey } from './surveys.js';
+import { posterKey, survey, surveyWithSites } from './replies.js';
+import {
+  createSurvey,
+  getPosterKey,
+  getSurvey,
+  listSurveys,
+  rotateFormCode,
+  rotateIntakeKey,
+  updateSurvey,
+} from './surveys.js';
 
-export const surveyRoutes = [
+/** `onArchive(tx, surveyId)` runs in the write that archives a survey. */
+export const surveyRoutes = ({ onArchive }) => [
   {
     route: 'GET /surveys',
     summary: 'List surveys by name',
@@ -22,7 +31,7 @@ export const surveyRoutes = [
   },
   {
     route: 'POST /surveys',
-    summary: 'Create a survey and its intake key',
+    summary: 'Create a survey, its form and its intake key',
     access: 'administer',
     body: surveyInput,
     reply: { 201: surveyWithSites, 200: surveyWithSites },
@@ -36,7 +45,11 @@ export const surveyRoutes = [
     body: surveyChanges,
     reply: { 200: surveyWithSites },
     handler: ({ writeOnce, params, body, member }) =>
-      writeOnce((tx) => updateSurvey(tx, params.id, body, member), getSurvey),
+      writeOnce(async (tx) => {
+        const changed = await updateSurvey(tx, params.id, body, member);
+        if (body.archived) await onArchive(tx, params.id);
+        return changed;
+      }, getSurvey),
   },
   {
     route: 'POST /surveys/:id/rotate-key',
@@ -44,5 +57,19 @@ export const surveyRoutes = [
     access: 'administer',
     reply: { 200: surveyWithSites },
     handler: ({ write, params, member }) => write((tx) => rotateIntakeKey(tx, params.id, member)),
+  },
+  {
+    route: 'POST /surveys/:id/rotate-form',
+    summary: 'Replace the form’s code; its old links and printed QR codes stop working',
+    access: 'administer',
+    reply: { 200: surveyWithSites },
+    handler: ({ write, params, member }) => write((tx) => rotateFormCode(tx, params.id, member)),
+  },
+  {
+    route: 'GET /surveys/:id/poster-key',
+    summary: 'The key with which /f/{formCode}/poster?all={key} gives a poster for every site',
+    access: 'administer',
+    reply: { 200: posterKey },
+    handler: ({ db, params }) => getPosterKey(db, params.id),
   },
 ];
