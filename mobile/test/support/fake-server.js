@@ -99,8 +99,15 @@ export async function signInAs(role, details, organisation = anOrganisation()) {
   return account.member;
 }
 
+const NO_SURVEYS = { from: '2025-05-03', to: '2025-06-01', kinds: [] };
+
 beforeEach(() => {
-  Object.assign(server, { routes: {}, requests: [], reachable: true, now: AT });
+  Object.assign(server, {
+    routes: { 'GET /kpis': NO_SURVEYS },
+    requests: [],
+    reachable: true,
+    now: AT,
+  });
   global.fetch = answerRequest;
   // Timers that collect unused queries would keep Jest from exiting.
   const defaults = queryClient.getDefaultOptions();

@@ -11,11 +11,13 @@ const LOOKS = {
 /** One of a few choices. `options` are `{ value, label }`. */
 export function SegmentedControl({ label, options, value, onChange, on = 'page' }) {
   const look = LOOKS[on];
+  // Four labels fit a small phone only if each is as wide as its words need.
+  const isTight = options.length > 3;
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      className={classes('flex-row rounded-full', look.track)}
+      className={classes('flex-row rounded-full', isTight && 'px-1', look.track)}
     >
       {options.map((option) => {
         const chosen = option.value === value;
@@ -25,7 +27,7 @@ export function SegmentedControl({ label, options, value, onChange, on = 'page' 
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            className="min-h-11 flex-1 p-1"
+            className={classes('min-h-11 p-1', isTight ? '-mx-1 flex-auto' : 'flex-1')}
           >
             <View
               // Android flattens a view with no colour, and forgets its radius when it gains one.
