@@ -6,7 +6,7 @@ import { plural } from '../../domain/text.js';
 import { announceChange } from '../announcements.js';
 import { rowById, rowsWhereIn } from '../db/rows.js';
 import { invalid } from '../problems.js';
-import { addNamedSites, removeUnusedSites } from '../sites/in-bulk.js';
+import { addNamedSites, removeUnusedSites } from './site-rows.js';
 
 const NAMES_AT_ONCE = 200;
 

@@ -5,7 +5,7 @@ import { json } from 'node:stream/consumers';
 import { after, test } from 'node:test';
 import { MAX_FILE_BYTES } from '../../domain/inputs/files.js';
 import { TABLES } from '../../server/db/tables.js';
-import { TABLES_AT_SITES } from '../../server/sites/in-bulk.js';
+import { TABLES_AT_SITES } from '../../server/files/site-rows.js';
 import { times } from '../support/bulk.js';
 import { eventually } from '../support/eventually.js';
 import {
