@@ -25,6 +25,7 @@ export async function previewImport({ db, organisation, query, now }, survey, up
     newSites: await unknownSites(db, siteNames),
     problems: problems.map(toProblem),
     ...findings,
+    isUnicode: !plan.encoding.example,
     needsEncoding: Boolean(plan.encoding.isDoubtful),
     alreadyImported: await isImported(db, { surveyId: survey.id, fileHash: upload.hash }),
   };

@@ -45,6 +45,7 @@ export const preview = z.strictObject({
   problems: lineProblems,
   notes: z.array(text).describe('Readings for a person to check. They do not stop an import'),
   needsDateOrder: flag,
+  isUnicode: flag,
   needsEncoding: flag,
   alreadyImported: flag,
 });

@@ -19,6 +19,13 @@ import { networkOf, SLOW_MS } from './support/network.js';
 const expectScores = (page, scores) =>
   expectRows(listOn(page, 'Responses'), /^Score (\d+)/, scores.map(String));
 
+async function expectNoErasing(page) {
+  await tap(page, 'More actions');
+  await button(page, 'Export as CSV').waitFor();
+  assert.equal(await button(page, 'Erase matching responses').count(), 0);
+  await tap(page, 'Close');
+}
+
 async function openResponse(page, comment) {
   await openTab(page, 'Feed');
   await tap(page, new RegExp(`${comment}$`));
@@ -69,7 +76,7 @@ test('a test answer is erased despite a lost reply, and every device reads 20 fr
   await openTab(other, 'Feed');
   await applyFilters(other, () => fill(other, { Keyword: 'testing' }));
   await see(other, 'No responses match');
-  assert.equal(await button(other, 'More actions').count(), 0);
+  await expectNoErasing(other);
 });
 
 async function openStuckKiosk(t) {
@@ -84,7 +91,7 @@ async function openStuckKiosk(t) {
   const network = await networkOf(page);
   await openTab(page, 'Feed');
   await button(page, 'Filters').waitFor();
-  assert.equal(await button(page, 'More actions').count(), 0);
+  await expectNoErasing(page);
   await applyFilters(page, () => pick(page, 'Site', 'Kiosk'));
   await tap(page, 'More actions');
   return { server, admin, page, network, atKiosk, elsewhere };

@@ -11,9 +11,18 @@ const OTHER_FORMATS = {
   '1f8b': 'This file is compressed. Unpack it, and import the CSV file inside',
 };
 const SAMPLE_BYTES = 4096;
+const LONG_SAMPLE_BYTES = 300;
 const SURE_CONFIDENCE = 30;
-// Accented letters and punctuation, one or two at a time, as Western languages have them.
-const WESTERN = /^(?:[\t-~]+(?![\t-~])|[À-ÖØ-Üß-öø-üœŒ€£°ªº¡¿«»‘’“”„–—…•\xa0]{1,3}(?![^\t-~]))*$/;
+const WESTERN = 'windows-1252';
+// Detection cannot always tell these pairs apart, and spreadsheets write the second.
+const AS_SAVED = {
+  'ISO-8859-1': WESTERN,
+  'ISO-8859-2': 'windows-1250',
+  'ISO-8859-7': 'windows-1253',
+};
+// Signs that no Western language has, a capital inside a word, or a word of accented letters alone.
+const NOT_WESTERN =
+  /[^\t-~À-ÖØ-Üß-öø-üœŒ€£°ªº¡¿«»´‘’“”„–—…•\xa0]|[a-z][À-Ü]|(?<![A-Za-zÀ-ü])[À-ü]{2,}(?![A-Za-zÀ-ü])/;
 
 async function isUtf8(chunks) {
   const decoder = new TextDecoder('utf-8', { fatal: true });
@@ -38,6 +47,17 @@ async function tellingCells(chunks) {
   return Buffer.from(sample.slice(0, SAMPLE_BYTES), 'latin1');
 }
 
+function guessFrom(sample) {
+  const [best = { name: WESTERN }] = chardet
+    .analyse(sample)
+    .filter(({ name, confidence }) => confidence > 0 && iconv.encodingExists(name));
+  const name = AS_SAVED[best.name] ?? best.name;
+  const western = iconv.decode(sample, WESTERN);
+  const isOther = best.confidence >= SURE_CONFIDENCE && iconv.decode(sample, name) !== western;
+  if (NOT_WESTERN.test(western)) return { name, isDoubtful: !isOther };
+  return isOther ? { name, isDoubtful: sample.length < LONG_SAMPLE_BYTES } : { name: WESTERN };
+}
+
 /**
  * Gives `{ name }` for a file in Unicode. No other encoding can be told for certain, so those come
  * with an `example` for a person to check, and with `isDoubtful` if they must.
@@ -56,11 +76,6 @@ export async function findEncoding({ chunks }, given) {
   if (await isUtf8(chunks())) return { name: given ?? 'UTF-8' };
 
   const sample = await tellingCells(chunks());
-  const as = (name, isDoubtful) => ({ name, example: iconv.decode(sample, name), isDoubtful });
-  if (given) return as(given);
-  const [best] = chardet.analyse(sample).filter(({ name }) => iconv.encodingExists(name));
-  const looksWestern = WESTERN.test(iconv.decode(sample, 'windows-1252'));
-  const isOther = best && !['ISO-8859-1', 'windows-1252'].includes(best.name);
-  if (isOther && best.confidence >= SURE_CONFIDENCE) return as(best.name);
-  return looksWestern || !isOther ? as('windows-1252', !looksWestern) : as(best.name, true);
+  const found = given ? { name: given } : guessFrom(sample);
+  return { ...found, example: iconv.decode(sample, found.name) };
 }

@@ -73,6 +73,7 @@ function nameColumns(header, below = ['']) {
 
 function describeTable(upload, { dialect, rows, header }) {
   const firstRows = rows.filter(({ line }) => line > header.line);
+  if (firstRows.length === 0) throw invalid('file', 'The file has no rows under its header');
   return {
     header,
     columns: nameColumns(header.cells, firstRows[0]?.cells),

@@ -1,23 +1,14 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import { plural } from '@domain/text';
-import {
-  Button,
-  Failure,
-  IconButton,
-  JobProgress,
-  Notice,
-  Sheet,
-  Text,
-  useConfirm,
-} from '@/components/ui';
+import { JobNotStarted } from '@/components/lists/job-not-started';
+import { Button, Failure, JobProgress, Notice, useConfirm } from '@/components/ui';
 import { useCountMatching } from '@/hooks/use-erasing';
 import { idsOf } from '@/stores/filters';
 import { eraseQuestion } from '@/utils/erase-words';
 import { describeChips, feedChips } from '@/utils/filter-words';
 
 /** Inside the sheet, so that closing it drops a count that is still on its way. */
-function EraseChoice({ filter, isErasing, onAgreed }) {
+export function EraseChoice({ filter, isErasing, onAgreed }) {
   const count = useCountMatching();
   const [confirm, dialog] = useConfirm();
   const matching = describeChips(feedChips(filter));
@@ -30,9 +21,6 @@ function EraseChoice({ filter, isErasing, onAgreed }) {
 
   return (
     <>
-      <Text tone="quiet" className="px-1">
-        {matching}
-      </Text>
       <Failure of={count} />
       {count.data?.total === 0 && (
         <Notice tone="good">No responses match, so there is nothing to erase.</Notice>
@@ -51,61 +39,17 @@ function EraseChoice({ filter, isErasing, onAgreed }) {
   );
 }
 
-/** Behind a menu, since a bin beside Filters would look like a way to clear them. */
-export function EraseMatchingButton({ filter, erasure }) {
-  const [isOpen, setOpen] = useState(false);
-
-  function start(counted) {
-    setOpen(false);
-    erasure.start(counted);
-  }
-
-  return (
-    <>
-      <IconButton
-        icon="dots-horizontal"
-        label="More actions"
-        tone="quiet"
-        onPress={() => setOpen(true)}
-      />
-      <Sheet title="Matching responses" visible={isOpen} onClose={() => setOpen(false)}>
-        <EraseChoice
-          filter={filter}
-          isErasing={erasure.job?.state === 'running'}
-          onAgreed={start}
-        />
-      </Sheet>
-    </>
-  );
-}
-
-function NotStarted({ error, retry, dismiss }) {
-  return (
-    <Notice
-      tone="bad"
-      action={
-        <View className="flex-row flex-wrap gap-2">
-          {!error.isRefusal && (
-            <Button compact variant="secondary" label="Ask again" onPress={retry} />
-          )}
-          <Button compact variant="secondary" label="Dismiss" onPress={dismiss} />
-        </View>
-      }
-    >
-      {error.isRefusal
-        ? `Nothing was erased. ${error.message}`
-        : 'The server didn’t say whether erasing has begun. Asking again erases no more than you agreed to.'}
-    </Notice>
-  );
-}
-
 export function ErasureProgress({ erasure }) {
   const { job, error, dismiss } = erasure;
   if (!job && !error) return null;
   return (
     <View className="px-4 pb-2">
       {error ? (
-        <NotStarted {...erasure} />
+        <JobNotStarted
+          {...erasure}
+          refused="Nothing was erased."
+          unsure="The server didn’t say whether erasing has begun. Asking again erases no more than you agreed to."
+        />
       ) : (
         <JobProgress
           job={job}

@@ -8,19 +8,24 @@ const READ_TIMEOUT_MS = 8_000;
 // Some writes wait for a chat platform.
 const WRITE_TIMEOUT_MS = 30_000;
 
+const FILE_TIMEOUT_MS = 7_200_000;
+
 const NO_ANSWER = { status: 0, body: { code: 'no_answer', message: "Can't connect, try again" } };
 
+/** A list is sent as the same name with each of its values, blank ones too. */
 function queryString(query) {
-  const pairs = Object.entries(compact(query)).map(([name, value]) => [name, String(value)]);
+  const pairs = Object.entries(compact(query)).flatMap(([name, values]) =>
+    [values].flat().map((value) => [name, String(value)]),
+  );
   return pairs.length > 0 ? `?${new URLSearchParams(pairs)}` : '';
 }
 
 /** Anything but our own JSON, such as a proxy's error page or a Wi-Fi sign-in, is no answer. */
-async function exchange(url, options, timeoutMs) {
+async function exchange(url, options, timeoutMs, send = fetch) {
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), timeoutMs);
   try {
-    const reply = await fetch(url, { ...options, signal: controller.signal });
+    const reply = await send(url, { ...options, signal: controller.signal });
     const body = reply.status === 204 ? null : await reply.json();
     if (!reply.ok && !body.message) return NO_ANSWER;
     return { status: reply.status, headers: reply.headers, body };
@@ -31,7 +36,7 @@ async function exchange(url, options, timeoutMs) {
   }
 }
 
-async function answerTo(method, path, { query, body, serverUrl }) {
+async function answerTo(method, path, { query, body, serverUrl, transfer }) {
   const session = useSession.getState();
   const headers = {
     ...(session.token && { authorization: `Bearer ${session.token}` }),
@@ -39,9 +44,9 @@ async function answerTo(method, path, { query, body, serverUrl }) {
   };
   const url = `${serverUrl ?? session.serverUrl}${path}${queryString(query)}`;
   const options = { method, headers, body: body && JSON.stringify(body) };
-  const answer = await (method === 'GET'
+  const answer = await (method === 'GET' && !transfer
     ? trackRequest(exchange(url, options, READ_TIMEOUT_MS))
-    : exchange(url, options, WRITE_TIMEOUT_MS));
+    : exchange(url, options, transfer ? FILE_TIMEOUT_MS : WRITE_TIMEOUT_MS, transfer));
 
   // What was asked for one member must never land in the next member's cache.
   if (answer.body && session.token !== useSession.getState().token) {
@@ -71,4 +76,6 @@ export const http = {
   put: (route, body) => request('PUT', route, { body }),
   patch: (route, body) => request('PATCH', route, { body }),
   delete: (route, body) => request('DELETE', route, { body }),
+  /** Sends or receives a file through `transfer`, which stands in for `fetch`. */
+  file: (method, route, query, transfer) => request(method, route, { query, transfer }),
 };

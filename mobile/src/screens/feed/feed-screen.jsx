@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useCallback, useState } from 'react';
-import { EraseMatchingButton, ErasureProgress } from '@/components/feed/erase-matching';
+import { ErasureProgress } from '@/components/feed/erase-matching';
+import { FeedActions } from '@/components/feed/feed-actions';
 import { FeedFilterSheet } from '@/components/feed/feed-filter-sheet';
 import { ResponseRow } from '@/components/feed/response-row';
 import { FilterButton, FilterChips } from '@/components/lists/filter-controls';
@@ -60,7 +61,6 @@ export default function FeedScreen() {
   const { filter, change, clear } = useFeedFilter();
   const [filtering, setFiltering] = useState(false);
   const chips = feedChips(filter);
-  const mayErase = useMay('administer') && chips.length > 0;
   const erasure = useErasure();
   return (
     <Screen
@@ -69,7 +69,7 @@ export default function FeedScreen() {
       scroll={false}
       actions={
         <>
-          {mayErase && <EraseMatchingButton filter={filter} erasure={erasure} />}
+          <FeedActions filter={filter} erasure={erasure} />
           <FilterButton count={chips.length} onPress={() => setFiltering(true)} />
         </>
       }

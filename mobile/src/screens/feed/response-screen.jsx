@@ -85,6 +85,12 @@ function Details({ response, tickets }) {
           {comment ?? 'No comment was left.'}
         </Text>
       </Card>
+      {response.anonymous && (
+        <Notice tone="quiet" icon="incognito">
+          Anonymous. It was released in a group of five or more, and its time is the group’s. No
+          ticket can be made from it.
+        </Notice>
+      )}
       {comment !== quotableComment(response) && (
         <Notice tone="quiet" icon="lock-outline">
           Only admins and managers can read an employee’s words. They are never copied into a
@@ -152,7 +158,7 @@ export default function ResponseScreen() {
         query.data && (
           <View className="gap-3 px-4 py-3">
             <Failure of={erase} />
-            <Actions response={query.data} tickets={tickets} />
+            {!query.data.anonymous && <Actions response={query.data} tickets={tickets} />}
           </View>
         )
       }
