@@ -6,9 +6,11 @@ import { accountRoutes } from './accounts/routes.js';
 import { alertRoutes } from './alerts/routes.js';
 import { integrationRoutes } from './chat/routes.js';
 import { erasingRoutes } from './erasing/routes.js';
+import { fileRoutes, uploadRoutes } from './files/routes.js';
 import { formPages } from './form/routes.js';
-import { acceptJson, acceptJsonAndForms } from './http/bodies.js';
+import { acceptFiles, acceptJson, acceptJsonAndForms } from './http/bodies.js';
 import { BODY_LIMIT } from './http/body-text.js';
+import { limitBodyTimes, UPLOAD_LIMIT_MS } from './http/deadlines.js';
 import { errorHandler, validateWith } from './http/errors.js';
 import { healthRoutes } from './http/health.js';
 import { addRoutes } from './http/routing.js';
@@ -45,7 +47,7 @@ export async function buildApp(services, webRoot) {
     loggerInstance: services.log,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: BODY_LIMIT,
-    requestTimeout: 60_000,
+    requestTimeout: UPLOAD_LIMIT_MS,
     trustProxy: services.settings.trustProxy,
     frameworkErrors: handleError,
     routerOptions: { maxParamLength: 20_000 },
@@ -61,6 +63,7 @@ export async function buildApp(services, webRoot) {
   acceptJson(app);
 
   app.addHook('onRequest', withHeaders(SECURITY_HEADERS));
+  limitBodyTimes(app);
   limitUnsentReplies(app);
   await app.register(swagger, { openapi: API_DESCRIPTION, transform: jsonSchemaTransform });
   app.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger());
@@ -83,8 +86,13 @@ export async function buildApp(services, webRoot) {
       ...ticketSummaryRoutes,
       ...jobRoutes,
       ...erasingRoutes(services),
+      ...fileRoutes(services),
       ...integrationRoutes(services),
     ]);
+    await api.register(async (uploads) => {
+      acceptFiles(uploads);
+      addRoutes(uploads, services, uploadRoutes());
+    });
   });
 
   await app.register(async (forms) => {

@@ -36,9 +36,9 @@ export const STATUS_OF = {
 
 /** A refusal that the caller can act on. Its message is shown to people as it is. */
 export class Problem extends Error {
-  constructor(code, message, { fields, retryAfter } = {}) {
+  constructor(code, message, { fields, problems, retryAfter } = {}) {
     super(message);
-    Object.assign(this, { code, status: STATUS_OF[code], fields, retryAfter });
+    Object.assign(this, { code, status: STATUS_OF[code], fields, problems, retryAfter });
   }
 }
 

@@ -36,6 +36,7 @@ const ROUTES_NEEDING = {
     'settings/organisation',
     'settings/delete-organisation',
     'settings/integrations',
+    'settings/import',
     'settings/sites/index',
     'settings/sites/new',
     'settings/sites/[id]',

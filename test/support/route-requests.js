@@ -1,3 +1,4 @@
+import { importFile, sendFile } from './files.js';
 import {
   addRegion,
   addRule,
@@ -10,6 +11,7 @@ import {
   repeat,
 } from './fixtures.js';
 import { ROUTES } from './route-catalogue.js';
+import { newFile } from './routes/responses.js';
 import { Reference } from './routes/words.js';
 
 /** An organisation with one of everything, each carrying `mark` in its text. */
@@ -41,6 +43,7 @@ export async function createWorld(server, mark) {
     alert: alert.id,
     member: staff.userId,
     invite: (await admin.create('/invites', { role: 'staff' })).id,
+    import: (await importFile(admin, survey, newFile())).importId,
     job: (await erase(admin, { q: 'nowhere' })).id,
   };
   return { ...team, server, ids, intakeKey: survey.intakeKey };
@@ -63,13 +66,14 @@ function resolve(value, ids) {
 export async function requestFor(name, world) {
   const route = ROUTES[name];
   const [method, pattern] = name.split(' ');
-  const given = Object.entries(route.query ?? (await route.body?.(world)) ?? {});
+  const given = Object.entries(route.query ?? route.upload ?? (await route.body?.(world)) ?? {});
   const fields = Object.fromEntries(
     given.map(([field, value]) => [field, resolve(value, world.ids)]),
   );
   const pathWith = (id) => pattern.replace(/:platform|:id/, () => id);
   return {
     method,
+    isUpload: Boolean(route.upload),
     pathWith,
     path: pathWith(route.id ? ((await route.fresh?.(world)) ?? world.ids[route.id]) : 'chatA'),
     fields: given.length > 0 ? fields : undefined,
@@ -80,6 +84,10 @@ export async function requestFor(name, world) {
   };
 }
 
-/** Sends the fields as the query of a GET, and as the body of anything else. */
-export const call = (client, { method, path, fields }) =>
-  method === 'GET' ? client.get(path, fields) : client.request(method, path, { body: fields });
+/** Sends the fields as the query of a GET or an upload, and as the body of anything else. */
+export function call(client, { method, path, fields, isUpload }) {
+  if (isUpload) return sendFile(client, newFile(), fields);
+  return method === 'GET'
+    ? client.get(path, fields)
+    : client.request(method, path, { body: fields });
+}
