@@ -11,6 +11,7 @@ import { dryRun, job } from '../jobs/replies.js';
 import { chooseForBulk, describeBulk, startBulkChange } from './bulk.js';
 import { addComment, changeTicket, takeTicket } from './change.js';
 import { listTickets } from './list.js';
+import { listNews, newsQuery, newsReply } from './news.js';
 import { createTicket } from './open.js';
 import { getTicket } from './queries.js';
 import { event, ticket } from './replies.js';
@@ -36,6 +37,14 @@ export const ticketRoutes = [
     reply: { 201: ticket, 200: ticket },
     handler: ({ writeOnce, body, member }) =>
       writeOnce((tx) => createTicket(tx, body, authorOf(member, body)), getTicket),
+  },
+  {
+    route: 'GET /tickets/news',
+    summary: "Assignments, comments and reopenings by others on the caller's tickets, newest first",
+    access: 'work',
+    query: newsQuery,
+    reply: { 200: newsReply },
+    handler: ({ db, now, query }) => listNews(db, now, query.since),
   },
   {
     route: 'GET /tickets/:id',

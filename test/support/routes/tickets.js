@@ -40,6 +40,7 @@ export const tickets = {
     status: 201,
     body: () => ({ ...ticketFields, responseId: response }),
   },
+  'GET /tickets/news': { roles: EVERYONE, query: { since: '2026-01-01T00:00:00Z' } },
   'GET /tickets/:id': { roles: EVERYONE, id: 'ticket' },
   // Staff may send a status alone, which the tickets' own tests cover.
   'PATCH /tickets/:id': {

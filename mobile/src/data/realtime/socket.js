@@ -8,6 +8,7 @@ const RECORD_EVENTS = [
   'ticket:updated',
   'event:new',
   'alert:new',
+  'ticket:news',
   'records:changed',
 ];
 
