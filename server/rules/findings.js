@@ -138,5 +138,3 @@ export async function fileFindings(tx, findings) {
     .map((finding) => alertFor(tx, { ticket: overdue.get(finding.about.ticketId), ...finding }));
   await addAlerts(tx, [...alerts, ...repeats]);
 }
-export { same as chooseTickets };
-const same = (_tx, findings) => findings;

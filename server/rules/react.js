@@ -20,7 +20,7 @@ export const loadRules = async (tx) =>
 export const answersPerWrite = (rules) =>
   Math.ceil(MAX_ALERTS_PER_WRITE / ofType(rules, 'single_score_below').length);
 
-export async function judge(tx, rules, responses) {
+async function judge(tx, rules, responses) {
   const touched = rules.filter((rule) => responses.some((response) => coversPlace(rule, response)));
   const scoreRules = ofType(touched, 'single_score_below');
   const watches = ofType(touched, 'kpi_below').flatMap((rule) => watchesTouched(rule, responses));
