@@ -1,8 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { RULE_DEFAULTS, scoreRuleFires, stepKpiRule } from '../../domain/alert-rules.js';
+import {
+  RULE_DEFAULTS,
+  scoreRuleFires,
+  stepKpiRule,
+  watchesSurvey,
+} from '../../domain/alert-rules.js';
 import { HOUR_MS } from '../../domain/calendar.js';
+import { KINDS } from '../../domain/kpi.js';
+import { LIMITS } from '../../domain/limits.js';
+import { READY_RULES, ruleForSurvey } from '../../domain/ready-rules.js';
 import { ticketDraftFor } from '../../domain/responses.js';
 import { seeded } from '../support/seeded.js';
 
@@ -87,4 +95,48 @@ test('a ticket draft quotes a customer within the limits, and never an employee'
     JSON.stringify(ticketDraftFor({ ...response, kind: 'enps', comment })),
     /😀/u,
   );
+});
+
+test('wording leads with the problem and the place, and a long comment leaves room for both', () => {
+  const at = { ...response, siteName: 'Lobby', comment: null };
+  const reasons = { ...at, answers: { Reasons: 'Dirty, No soap' } };
+  const both = { ...reasons, comment: 'It\nsmells' };
+  assert.deepEqual(
+    [at, reasons, both].map((one) => ticketDraftFor(one).title),
+    [
+      'Stay at Lobby (NPS 3/10)',
+      'Dirty, No soap · Lobby (NPS 3/10)',
+      'It smells · Lobby (NPS 3/10)',
+    ],
+  );
+  assert.equal(
+    ticketDraftFor(both).description,
+    '“It\nsmells”\n\nReasons: Dirty, No soap\n\nNPS score 3/10 at Lobby on Stay.',
+  );
+  const longest = ticketDraftFor({
+    ...at,
+    comment: 'x'.repeat(2000),
+    answers: { Reasons: 'y'.repeat(15_000) },
+  });
+  assert.match(longest.title, /^x+… · Lobby \(NPS 3\/10\)$/);
+  assert.ok(longest.description.length <= LIMITS.ticketDescription);
+  const { title, description } = ticketDraftFor({ ...both, kind: 'enps' });
+  assert.doesNotMatch(title + description, /\d|smells|soap/);
+});
+
+test('the rule made for a survey watches it, as one that is off, elsewhere or deaf to it does not', () => {
+  for (const survey of KINDS.flatMap((kind) =>
+    [false, true].map((anonymous) => ({ id: 'stay', kind, anonymous })),
+  )) {
+    const rule = { ...RULE_DEFAULTS, ...ruleForSurvey(survey) };
+    assert.ok(watchesSurvey(rule, survey));
+    for (const change of [{ enabled: false }, { surveyId: 'spa' }, READY_RULES.complaint]) {
+      assert.equal(watchesSurvey({ ...rule, ...change }, survey), false);
+    }
+    assert.equal(
+      watchesSurvey(scoreRule({ threshold: 7 }), survey),
+      survey.kind !== 'csat' && !survey.anonymous,
+    );
+    assert.equal(watchesSurvey(scoreRule(READY_RULES.morale), survey), survey.kind !== 'csat');
+  }
 });
