@@ -2,25 +2,20 @@ import * as z from 'zod';
 import { KINDS } from '../kpi.js';
 import { languageFor, LANGUAGES } from '../languages.js';
 import { LIMITS } from '../limits.js';
-import { oneLine, plural } from '../text.js';
-import {
-  choice,
-  flag,
-  id,
-  name,
-  nullable,
-  optionalText,
-  record,
-  requestId,
-  string,
-} from './fields.js';
+import { lengthOf, oneLine, plural, storable } from '../text.js';
+import { choice, flag, id, name, nullable, record, requestId, string } from './fields.js';
 
 /** Blank or null stands for the standard wording. */
 const wording = (label) => nullable(name(label, LIMITS.formText));
 
+// The app has one field for them all, so each fault is the whole list's.
 const reasons = z
-  .array(optionalText('A reason', LIMITS.reason), { error: 'reasons must be a list of texts' })
+  .array(string('A reason').overwrite(storable), { error: 'reasons must be a list of texts' })
   .overwrite((given) => [...new Set(given.map(oneLine).filter(Boolean))])
+  .refine(
+    (all) => all.every((one) => lengthOf(one) <= LIMITS.reason),
+    `A reason can have at most ${plural(LIMITS.reason, 'character')}`,
+  )
   .refine(
     (distinct) => distinct.length <= LIMITS.reasons,
     `A form can offer at most ${plural(LIMITS.reasons, 'reason')}`,

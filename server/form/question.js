@@ -19,7 +19,9 @@ export function questionPage(reply, visit, { sites, more }, { given = {}, mistak
     ...visit,
     site: visit.site ?? (sites.length === 1 && !more ? sites[0] : undefined),
     choices: sites.length > 1 && !more ? sites : [],
-    action: `../${pathTo(address)}`,
+    again: `../${pathTo(address)}`,
+    // A post to the page's own address would drop the copy that Back shows.
+    action: `../${pathTo({ ...address, sent: 1 })}`,
     requestId: newId('q', 20),
     scores: scoresOf(survey.kind),
     // The same after the form's code is replaced, so that a kiosk still sends what it has kept.

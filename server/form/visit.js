@@ -28,8 +28,8 @@ export function queryString(values) {
 }
 
 /** A path below the server's root. Pages link to it relatively, as a proxy may add a prefix. */
-export const pathTo = ({ formCode, site, kiosk }, page = '') =>
-  `f/${formCode}${page}${queryString({ site, kiosk: Number(kiosk) })}`;
+export const pathTo = ({ formCode, site, kiosk, sent }, page = '') =>
+  `f/${formCode}${page}${queryString({ site, kiosk: Number(kiosk), sent })}`;
 
 export async function findSurvey(database, formCode) {
   const row = await database.lookups.surveyByFormCode(formCode);

@@ -5,7 +5,8 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { onCleanup } from '../support/cleanup.js';
-import { addRule, addSurvey, answer } from '../support/fixtures.js';
+import { addRule } from '../support/fixtures.js';
+import { addForm, answerForm, pathOf } from '../support/form.js';
 import { startServerProcess } from '../support/process.js';
 import { assertServesWebApp } from '../operations/support/web-app.js';
 
@@ -30,7 +31,11 @@ export async function assertWorks(t, folder, command) {
   await assertServesWebApp(server);
   const admin = await server.signUp();
   await addRule(admin, { autoTicket: true });
-  const responseId = await answer(server, await addSurvey(admin), 2);
+  const survey = await addForm(admin, { form: { language: 'de' } });
+  assert.match(await server.read(pathOf(survey)), /Senden/);
+  assert.match(await server.read(pathOf(survey, '/poster')), /<svg/);
+  await answerForm(server, survey, { score: 2 });
+  const [{ id: responseId }] = await admin.all('/responses');
   const tickets = await admin.all('/tickets');
   assert.deepEqual(
     tickets.map((ticket) => ticket.responseId),

@@ -86,6 +86,9 @@ input + span {
   color: var(--quiet);
   font-size: 0.85rem;
 }
+#ends span + span {
+  text-align: end;
+}
 .notice {
   padding: 12px;
   border-radius: 14px;

@@ -1,7 +1,14 @@
 import { addSurvey } from '../fixtures.js';
 import { ADMINS, MANAGERS, page, PUBLIC, requestId, site } from './words.js';
 
-const surveyFields = { name: 'Stay', kind: 'nps', siteIds: [site], requestId };
+const surveyFields = {
+  name: 'Stay',
+  kind: 'nps',
+  siteIds: [site],
+  anonymous: undefined,
+  form: { enabled: true, reasons: ['Noise'] },
+  requestId,
+};
 
 export const surveys = {
   'POST /intake': {
@@ -25,6 +32,8 @@ export const surveys = {
     id: 'survey',
     body: () => ({ ...surveyFields, archived: undefined }),
   },
+  'GET /surveys/:id/poster-key': { roles: ADMINS, id: 'survey' },
+  'POST /surveys/:id/rotate-form': { roles: ADMINS, id: 'survey' },
   'POST /surveys/:id/rotate-key': {
     roles: ADMINS,
     id: 'survey',
