@@ -10,10 +10,20 @@ export const useSurvey = (id) => useRecord('surveys', surveysApi, id);
 
 export const useSaveSurvey = () => useSaveRecord('surveys', surveysApi);
 
-export const useRotateKey = () =>
-  useWrite(surveysApi.rotateKey, {
+const useRotation = (rotate) =>
+  useWrite(rotate, {
     refreshes: ['surveys'],
     onSuccess: (survey) => showRecord('surveys', survey),
+  });
+
+export const useRotateKey = () => useRotation(surveysApi.rotateKey);
+
+export const useRotateForm = () => useRotation(surveysApi.rotateForm);
+
+export const usePosterKey = ({ id, intakeKey, formCode }) =>
+  useRead({
+    queryKey: ['surveys', 'poster key', intakeKey, formCode],
+    queryFn: () => surveysApi.posterKey(id),
   });
 
 const hasAny = async (query) => (await surveysApi.list({ ...query, limit: 1 })).items.length > 0;

@@ -68,7 +68,7 @@ export function SurveyWiring({ survey }) {
     <>
       <SectionTitle>Intake key</SectionTitle>
       <IntakeKey survey={survey} />
-      <SectionTitle>Connect your form</SectionTitle>
+      <SectionTitle>Connect your own form</SectionTitle>
       <ExampleRequest key={survey.siteIds.join()} survey={survey} />
     </>
   );

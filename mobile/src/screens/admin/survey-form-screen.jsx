@@ -1,9 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import { useWatch } from 'react-hook-form';
 import { preprocess } from 'zod';
 import { surveyInput } from '@domain/inputs/surveys';
 import { KINDS, SURVEY_KINDS } from '@domain/kpi';
 import { SiteSetField } from '@/components/admin/site-set-field';
 import {
+  Card,
   ChoiceList,
   Field,
   Form,
@@ -13,11 +15,12 @@ import {
   Loaded,
   Screen,
   SubmitButton,
+  SwitchRow,
   useSchemaForm,
 } from '@/components/ui';
 import { KIND_LOOKS } from '@/data/constants/kinds';
 import { useSaveSurvey, useSurvey } from '@/hooks/use-surveys';
-import { describeScale } from '@/utils/survey-words';
+import { ANONYMITY, describeScale } from '@/utils/survey-words';
 
 const KIND_OPTIONS = KINDS.map((kind) => ({
   value: kind,
@@ -26,19 +29,43 @@ const KIND_OPTIONS = KINDS.map((kind) => ({
   icon: KIND_LOOKS[kind].icon,
 }));
 
+/** Until the switch is touched it is null, and follows the kind. */
+const isAnonymous = ({ anonymous, kind }) => anonymous ?? kind === 'enps';
+
+function AnonymousSwitch({ value, onChange }) {
+  const kind = useWatch({ name: 'kind' });
+  return (
+    <Card padded={false}>
+      <SwitchRow
+        icon="incognito"
+        label="Anonymous"
+        hint={`${ANONYMITY} It can’t be turned off later.`}
+        value={isAnonymous({ anonymous: value, kind })}
+        onChange={onChange}
+      />
+    </Card>
+  );
+}
+
 // The field holds `{ id, name }` under the server's name for it, by which its errors find it.
 const schema = preprocess(
-  (values) => ({ ...values, siteIds: values.siteIds.map(({ id }) => id) }),
+  (values) => ({
+    ...values,
+    anonymous: isAnonymous(values),
+    siteIds: values.siteIds.map(({ id }) => id),
+  }),
   surveyInput,
 );
 
-function SurveyForm({ survey = { name: '', kind: KINDS[0], sites: [] } }) {
+function SurveyForm({ survey }) {
   const { id, name, kind, sites } = survey;
-  const form = useSchemaForm(schema, { name, kind, siteIds: sites });
+  const form = useSchemaForm(schema, { name, kind, anonymous: null, siteIds: sites });
   const save = useSaveSurvey();
 
   async function submit(values, changes) {
-    const saved = await save.mutateAsync(id ? { id, ...changes } : values);
+    const saved = await save.mutateAsync(
+      id ? { id, ...changes } : { ...values, form: { enabled: true } },
+    );
     if (id) goBack();
     else router.replace(`/settings/surveys/${saved.id}`);
   }
@@ -56,6 +83,7 @@ function SurveyForm({ survey = { name: '', kind: KINDS[0], sites: [] } }) {
           <FormControl name="kind" as={ChoiceList} label="Kind" options={KIND_OPTIONS} />
         </Field>
       )}
+      {!id && <FormControl name="anonymous" as={AnonymousSwitch} />}
       <FormControl name="siteIds" as={SiteSetField} />
       <SubmitButton label="Save survey" />
     </Form>
@@ -63,14 +91,16 @@ function SurveyForm({ survey = { name: '', kind: KINDS[0], sites: [] } }) {
 }
 
 export default function SurveyFormScreen() {
-  const { id } = useLocalSearchParams();
+  const { id, kind } = useLocalSearchParams();
   const query = useSurvey(id);
   return (
     <Screen title={id ? 'Edit survey' : 'Create survey'}>
       {id ? (
         <Loaded query={query}>{(survey) => <SurveyForm survey={survey} />}</Loaded>
       ) : (
-        <SurveyForm />
+        <SurveyForm
+          survey={{ name: '', kind: KINDS.includes(kind) ? kind : KINDS[0], sites: [] }}
+        />
       )}
     </Screen>
   );

@@ -1,10 +1,32 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { ArchiveButton } from '@/components/admin/archive-button';
+import { SurveyAnonymity } from '@/components/admin/survey-anonymity';
+import { FormControls, FormIsOff } from '@/components/admin/survey-form-controls';
+import { SurveyRuleOffer } from '@/components/admin/survey-rule-offer';
+import { SurveySharing } from '@/components/admin/survey-sharing';
 import { SurveyWiring } from '@/components/admin/survey-wiring';
 import { Button, ListRow, Loaded, Notice, Screen } from '@/components/ui';
 import { KIND_LOOKS } from '@/data/constants/kinds';
 import { useSaveSurvey, useSurvey } from '@/hooks/use-surveys';
 import { describeSurvey } from '@/utils/survey-words';
+
+function Collecting({ survey }) {
+  const { enabled } = survey.form;
+  return (
+    <>
+      {enabled ? <SurveySharing survey={survey} /> : <FormIsOff survey={survey} />}
+      <SurveyRuleOffer key={survey.anonymous} survey={survey} />
+      <SurveyAnonymity survey={survey} />
+      {enabled && <FormControls survey={survey} />}
+      <SurveyWiring survey={survey} />
+    </>
+  );
+}
+
+function describeArchiving({ anonymous }) {
+  const held = anonymous ? ' Answers still held back show now, if there are five or more.' : '';
+  return `Its form and key will refuse answers from now on.${held} Its responses stay in the feed and the scores, and you can restore it.`;
+}
 
 export default function SurveyScreen() {
   const { id } = useLocalSearchParams();
@@ -26,12 +48,12 @@ export default function SurveyScreen() {
                 Archived. New answers are refused; earlier ones stay in the feed and the scores.
               </Notice>
             ) : (
-              <SurveyWiring survey={survey} />
+              <Collecting survey={survey} />
             )}
             <ArchiveButton
               record={survey}
               noun="survey"
-              consequence="Its key will be refused from now on. Its responses stay in the feed and the scores, and you can restore it."
+              consequence={describeArchiving(survey)}
               save={archiving}
             />
           </>

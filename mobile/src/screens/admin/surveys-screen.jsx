@@ -14,7 +14,7 @@ export default function SurveysScreen() {
       invitation={{
         icon: 'clipboard-text-outline',
         title: 'No surveys yet',
-        message: 'Each survey has a key that your form sends with every answer.',
+        message: 'Each survey comes with a form to share as a link, a QR poster or a kiosk.',
       }}
     />
   );
