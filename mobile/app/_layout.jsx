@@ -43,6 +43,7 @@ const ROUTES_NEEDING = {
     'settings/surveys/index',
     'settings/surveys/new',
     'settings/surveys/edit',
+    'settings/surveys/form',
     'settings/surveys/[id]',
     'settings/rules/index',
     'settings/rules/new',
