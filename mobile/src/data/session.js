@@ -11,6 +11,7 @@ import { useConnection } from '@/stores/connection';
 import { clearFilters } from '@/stores/filters';
 import { useQueue } from '@/stores/queue';
 import { currentOwner, erasuresOf, ownerOf, useSession } from '@/stores/session';
+import { oneAtATime } from '@/utils/one-at-a-time';
 
 const ACCOUNT_KEY = 'account';
 
@@ -41,8 +42,7 @@ async function forgetAccount({ expired }) {
   await storeAccount({ serverUrl });
 }
 
-/** Takes up whatever session is stored: at launch, and when another tab signs in or out. */
-export async function restoreSession() {
+async function takeUpStoredSession() {
   // A keychain that cannot be read, as after restoring a backup to a new phone, holds no session.
   const token = await tokenStorage.read().catch(() => null);
   const account = parseRecord(await AsyncStorage.getItem(ACCOUNT_KEY));
@@ -56,6 +56,9 @@ export async function restoreSession() {
       serverUrl: account?.serverUrl ?? current.serverUrl,
     });
 }
+
+/** At launch, for a background check, which can be the same moment, and after another tab's change. */
+export const restoreSession = oneAtATime(takeUpStoredSession);
 
 export async function beginSession({ serverUrl, token, member, organisation }) {
   // iOS keeps a token through a reinstall, and it must never be paired with another account.
