@@ -1,5 +1,6 @@
 // Begins and ends sessions, with everything on the device that belongs to one.
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { forgetFiles } from '@/data/files/transfer';
 import { forgetSeen } from '@/data/push/seen';
 import { queryClient, startQueriesAfresh } from '@/data/queries/client';
 import { isCacheEmpty, openCache, stampCache } from '@/data/storage/cache';
@@ -39,6 +40,7 @@ async function forgetAccount({ expired }) {
   await leave({ expired });
   await tokenStorage.remove();
   await forgetSeen();
+  await forgetFiles();
   await storeAccount({ serverUrl });
 }
 
