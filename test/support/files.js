@@ -28,10 +28,10 @@ export const recordsOf = (csv) => parse(csv, { bom: true, columns: true });
 export const exported = async (member, list, query) =>
   recordsOf(await member.read(`/${list}/export`, query));
 
-/** A file of `count` answers over 2025, out of order, at `sites` sites. */
+/** A file of `count` answers over 2024, out of order, at `sites` sites. */
 export function longFile(count, { sites = 20, comment = 'Comment' } = {}) {
   const rows = Array.from({ length: count }, (_, n) => {
-    const time = new Date(Date.UTC(2025, 0, 1) + ((n * 7919) % 525_600) * 60_000);
+    const time = new Date(Date.UTC(2024, 0, 1) + ((n * 7919) % 525_600) * 60_000);
     return `${time.toISOString()},${n % 11},Site ${n % sites},${comment} ${n}\n`;
   });
   return `Date,Score,Site,Comment\n${rows.join('')}`;

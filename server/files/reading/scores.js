@@ -2,11 +2,13 @@ import { SURVEY_KINDS } from '../../../domain/kpi.js';
 
 const NO_SCORE = /^\s*(|[-–—]|#?n\/?a|nan|null)\s*$/i;
 const LABEL = String.raw`\p{L}\D*`;
+// A spreadsheet turns 4/5 into 4-May or 5-Apr.
+const NOT_A_DATE = '(?!-(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct)$)';
 const SPELLINGS = [
   // Three decimals could be a thousands separator, so they are not guessed at.
   String.raw`(?<value>[+-]?\d+(?:[.,](?!\d{3}$)\d+)?(?:[eE][+-]?\d+)?)`,
   String.raw`(?<value>\d+) ?(?:/|out of|of) ?(?<scale>\d+)(?: stars)?`,
-  String.raw`(?<value>\d+) ?[-–—:=(] ?${LABEL}`,
+  String.raw`(?<value>\d+)${NOT_A_DATE} ?[-–—:=(] ?${LABEL}`,
   String.raw`\(?(?<value>\d+)\)? (?:stars?|[\p{Lu}\p{Lo}]\D*)`,
   String.raw`${LABEL}(?:[-–—:=] |\()(?<value>\d+)\)?`,
 ].map((pattern) => new RegExp(`^${pattern}$`, 'u'));
