@@ -11,7 +11,7 @@ const SCORE =
   /score|\brat(e|ing)\b|\bstars\b|\bnot[ae]\b|bewertung|punt|\bvoto|оценка|評価|点数|评分|점수/;
 const BOOKKEEPING = /\bid\b|^#|^no\b|page|duration|progress|status|finished|nps group|\bseed\b/;
 const ENDING = /answered|submit|complet|\bend\b|timestamp|lastdata/;
-const TIME = /dat[aeu]|time|created|zeit|fecha|дата|日|时间/;
+const TIME = /dat[aeu]|time|\bwhen\b|created|zeit|fecha|дата|日|时间/;
 const COMMENT =
   /comment|[ck]om+ent|feedback|remark|anmerkung|opmerking|коммент|コメント|感想|评论|의견/;
 const REASON = /\bwhy\b|reason|improve|suggest|anything else|tell us|warum|pourquoi|理由/;
