@@ -4,7 +4,14 @@ import { unindexed } from '../db/filters.js';
 import { rankedPage } from '../kpis/ranked-page.js';
 import { spanEnding } from '../kpis/spans.js';
 import { sitesInView, sitesMatching } from '../sites/scopes.js';
-import { tallyResolved, tallyUnresolved, toSummary } from './tallies.js';
+import {
+  findMiddleWaits,
+  tallyResolved,
+  tallyUnresolved,
+  tallyWithWaits,
+  toSummary,
+  totalOf,
+} from './tallies.js';
 
 function timesOf(period, organisation, now) {
   const { first, last } = spanEnding(now, organisation, period);
@@ -12,26 +19,41 @@ function timesOf(period, organisation, now) {
   return { start: startOf(first), end: startOf(last + 1) };
 }
 
-/** The tickets that the list has under this filter, as queries that share none and have an index. */
-async function ticketsInView(db, filter) {
-  const siteIds = await sitesInView(db, filter);
-  const tickets = db.select('tickets', { siteId: siteIds });
-  if (!siteIds) {
-    const everySite = db.select('sites').select('id');
-    return [tickets.where('siteId', 'in', everySite), tickets.where('siteId', 'is', null)];
-  }
-  if (!db.viewer.siteIds) return [tickets];
-  const own = { assigneeId: [db.viewer.userId], siteId: await sitesMatching(db, filter) };
-  const elsewhere = (eb) => eb('siteId', 'is', null).or(eb.not(eb('siteId', 'in', siteIds)));
-  return [tickets, db.select('tickets', own, unindexed).where(elsewhere)];
+/** Each tally of each of `parts`, which are queries that share no ticket. */
+const readTallies = (parts, tallies, times) =>
+  Promise.all(
+    parts.flatMap((part) => tallies.map((tally) => tally(part, times).executeTakeFirst())),
+  );
+
+async function summariseAll(db, times) {
+  // Site by site, the index passes over all that was resolved before the period.
+  const parts = [
+    db.select('tickets').where('siteId', 'in', db.select('sites').select('id')),
+    db.select('tickets').where('siteId', 'is', null),
+  ];
+  const tallies = await readTallies(parts, [tallyUnresolved, tallyResolved], times);
+  return toSummary(tallies, await findMiddleWaits(db, times, totalOf(tallies, 'resolved')));
+}
+
+/** The list also shows a manager their own tickets outside their scope. */
+async function ownTicketsElsewhere(db, filter) {
+  const { userId, siteIds } = db.viewer;
+  if (!siteIds) return [];
+  const own = db.unscoped
+    .select('tickets', { siteId: await sitesMatching(db, filter) }, unindexed)
+    .where('assigneeId', '=', userId);
+  return [own.where((eb) => eb('siteId', 'is', null).or(eb.not(eb('siteId', 'in', siteIds))))];
 }
 
 export async function readTicketSummary(db, organisation, query, now) {
   const times = timesOf(query.period, organisation, now);
-  const reads = (await ticketsInView(db, query)).flatMap((tickets) =>
-    [tallyUnresolved, tallyResolved].map((tally) => tally(tickets, times).executeTakeFirst()),
-  );
-  return toSummary(await Promise.all(reads));
+  const siteIds = await sitesInView(db, query);
+  if (!siteIds) return summariseAll(db, times);
+  const parts = [
+    db.select('tickets', { siteId: siteIds }),
+    ...(await ownTicketsElsewhere(db, query)),
+  ];
+  return toSummary(await readTallies(parts, [tallyUnresolved, tallyWithWaits], times));
 }
 
 /** Most open first. An archived site is listed while it has open tickets. */
@@ -52,7 +74,7 @@ export async function listSiteSummaries(db, organisation, query, now) {
     .map(({ id }) => ({ id, rank: -(unresolved.get(id)?.open ?? 0) }));
   const { items, nextCursor } = await rankedPage(db, 'sites', entries, query);
   const resolved = await bySite(
-    tallyResolved,
+    tallyWithWaits,
     items.map(({ id }) => id),
   );
   const toRecord = ({ id, name }) => ({

@@ -28,12 +28,15 @@ const months = ({ text, compact }) => [
     from day_counts group by 1, 2, 3, 4, 5 order by 1, 2, 3, 4, 5`,
 ];
 
-// Each ticket is in one of the two, and no list's query can take either for its own.
+// Partial, so that intake writes only the first, and no list's query can take one for its own.
 const tickets = [
   `create index tickets_unresolved
     on tickets ("orgId", "siteId", "resolvedAt", "createdAt", overdue, "assigneeId")
     where "resolvedAt" is null`,
   `create index tickets_resolved on tickets ("orgId", "siteId", "resolvedAt", "createdAt")
+    where "resolvedAt" is not null`,
+  `create index tickets_by_wait
+    on tickets ("orgId", ("resolvedAt" - "createdAt"), "resolvedAt", "createdAt")
     where "resolvedAt" is not null`,
 ];
 
