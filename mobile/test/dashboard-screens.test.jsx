@@ -3,6 +3,7 @@ import './support/system-notifications';
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { DAY_MS } from '@domain/calendar';
 import { runsOf } from '@/utils/chart-runs';
+import { formatMinutes } from '@/utils/dates';
 import { aResponse } from './support/records';
 import { openAs, PATIENCE, press, see } from './support/screens';
 
@@ -12,6 +13,7 @@ const figures = (nps) => ({
   nps: { value: -13, count: 1208, previous: -1, change: -12, ...nps },
   csat: { value: null, count: 4, previous: null, change: null },
   enps: { value: 0, count: 5, previous: 0, change: 0 },
+  kinds: ['nps', 'csat', 'enps'],
 });
 
 const points = [100, null, -100, 20].map((value, day) => ({
@@ -31,8 +33,18 @@ const ROUTES = {
       { score: 10, count: 15 },
     ],
   },
+  'GET /tickets/summary': { open: 3, unassigned: 2, overdue: 0 },
   'GET /kpis/sites': pageOf([{ siteId: 's_2', siteName: 'Spa', value: -40, count: 9 }]),
 };
+
+const expectQuery = (query) =>
+  waitFor(() => expect(server.requests.map((sent) => sent.query)).toContainEqual(query), PATIENCE);
+
+test('a wait is given in the unit that suits it', () => {
+  expect([0, 59, 60, 210, 1500, 2880, 20_000].map(formatMinutes).join()).toBe(
+    '<1 min,59 min,1 h,3.5 h,25 h,2 days,14 days',
+  );
+});
 
 test('a missing value splits a line, and zero does not', () => {
   expect(runsOf([{ value: 5 }, { value: null }, { value: 0 }, { value: 7 }])).toEqual([
@@ -76,16 +88,7 @@ test('the site chosen on the Dashboard goes with a card to its trend', async () 
   await press(/1,208 responses/);
   await see('NPS trend');
   await press('By week', 'radio');
-  await waitFor(
-    () =>
-      expect(server.requests.map(({ query }) => query)).toContainEqual({
-        kind: 'nps',
-        period: '7',
-        interval: 'week',
-        siteId: 's_1',
-      }),
-    PATIENCE,
-  );
+  await expectQuery({ kind: 'nps', period: '7', interval: 'week', siteId: 's_1' });
 });
 
 test('the trend draws its charts and lists the sites', async () => {
@@ -101,8 +104,27 @@ test('the trend draws its charts and lists the sites', async () => {
   expect(labelsOf(bars)).toEqual(expect.arrayContaining(['5', '15']));
 });
 
+test('a score bar opens its answers in the Feed', async () => {
+  await openAs('manager', '/trend?kind=nps&siteId=s_1&siteName=Lobby', ROUTES);
+  await press('Score 0: 5 responses');
+  const days = { from: '2025-05-03', to: '2025-06-01' };
+  await expectQuery(
+    expect.objectContaining({ kind: 'nps', siteId: 's_1', minScore: '0', maxScore: '0', ...days }),
+  );
+});
+
+test('ticket counts that fail to load leave the cards, and can be tried again', async () => {
+  await openAs('manager', '/', { ...ROUTES, 'GET /tickets/summary': refusal(500, 'No') });
+  await see('−13');
+  await see('Tickets didn’t load');
+  server.answer(ROUTES);
+  await press(/Retry/);
+  await press('2 unassigned tickets');
+  await expectQuery(expect.objectContaining({ segment: 'open', assigneeId: 'none' }));
+});
+
 test('an empty organisation is led to Create survey', async () => {
-  await openAs('admin', '/dashboard', { ...ROUTES, 'GET /surveys': pageOf([]) });
+  await openAs('admin', '/dashboard', { ...ROUTES, 'GET /kpis': { ...figures(), kinds: [] } });
   await see('No surveys yet');
   await press('Create survey');
   expect(await see('CSAT, scored 1 to 5')).toBeOnTheScreen();

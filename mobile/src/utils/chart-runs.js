@@ -14,5 +14,9 @@ export function rangeOf(runs) {
   return [Math.min(...values), Math.max(...values)];
 }
 
-/** A month of days still reads as a line; a quarter is clearer by the week. */
-export const intervalFor = (period) => (period > 30 ? 'week' : 'day');
+/** The intervals in which a period reads as a line, and the one that it is clearest in. */
+export function intervalsFor(period) {
+  if (period <= 30) return { offered: ['day', 'week'], usual: 'day' };
+  if (period <= 90) return { offered: ['day', 'week', 'month'], usual: 'week' };
+  return { offered: ['week', 'month'], usual: 'month' };
+}

@@ -33,3 +33,10 @@ export const formatDateTime = (time, timeZone) =>
 /** Whether a response waited long enough, as on a kiosk that was offline, to be worth saying. */
 export const arrivedLate = ({ answeredAt, receivedAt }) =>
   Date.parse(receivedAt) - Date.parse(answeredAt) >= HOUR_MS;
+
+/** "45 min", "3.5 h" or "12 days". */
+export function formatMinutes(minutes) {
+  const short = (amount) => Number(amount.toFixed(amount < 10 ? 1 : 0));
+  if (minutes < 60) return `${minutes || '<1'} min`;
+  return minutes < 48 * 60 ? `${short(minutes / 60)} h` : `${short(minutes / 1440)} days`;
+}

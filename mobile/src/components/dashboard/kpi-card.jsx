@@ -7,8 +7,9 @@ import { Card, Icon, IconTile, Text } from '@/components/ui';
 import { KIND_LOOKS } from '@/data/constants/kinds';
 import { useTrend } from '@/hooks/use-kpis';
 import { idsOf } from '@/stores/filters';
-import { intervalFor } from '@/utils/chart-runs';
-import { describeChange } from '@/utils/kpi-words';
+import { intervalsFor } from '@/utils/chart-runs';
+import { describeChange, describeDoubt } from '@/utils/kpi-words';
+import { trendLink } from '@/utils/links';
 import { Sparkline } from './sparkline';
 
 const MOVES = {
@@ -18,26 +19,36 @@ const MOVES = {
 };
 
 function Course({ kind, filter }) {
-  const trend = useTrend({ kind, interval: intervalFor(filter.period), ...idsOf(filter) });
+  const trend = useTrend({ kind, interval: intervalsFor(filter.period).usual, ...idsOf(filter) });
   return <Sparkline points={trend.data?.points} className="flex-1" />;
+}
+
+/** Only a clear change is coloured, so that nobody chases noise. */
+function Change({ kpi, period }) {
+  const move = kpi.change === null ? null : MOVES[Math.sign(kpi.change)];
+  const tone = kpi.clearChange ? move.tone : 'quiet';
+  const doubt = describeDoubt(kpi);
+  return (
+    <View className="flex-row gap-1.5">
+      {move && <Icon name={move.icon} size={18} tone={tone} />}
+      <View className="flex-1">
+        <Text variant={move ? 'label' : 'detail'} tone={tone}>
+          {describeChange(kpi, period)}
+        </Text>
+        {doubt && (
+          <Text variant="detail" tone="quiet">
+            {doubt}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
 }
 
 export const KpiCard = memo(function KpiCard({ kind, kpi, filter }) {
   const { label } = SURVEY_KINDS[kind];
   const { name, icon, unit } = KIND_LOOKS[kind];
-  const { period, survey, site } = filter;
-  const move = kpi.change === null ? null : MOVES[Math.sign(kpi.change)];
-
-  const openTrend = () =>
-    router.push({
-      pathname: '/trend',
-      params: {
-        kind,
-        period,
-        ...(survey && { surveyId: survey.id, surveyName: survey.name }),
-        ...(site && { siteId: site.id, siteName: site.name }),
-      },
-    });
+  const openTrend = () => router.push(trendLink({ ...filter, kind }));
 
   return (
     <Card onPress={openTrend} padded={false} className="gap-1.5 px-4 py-3.5">
@@ -69,12 +80,7 @@ export const KpiCard = memo(function KpiCard({ kind, kpi, filter }) {
         </View>
         <Course kind={kind} filter={filter} />
       </View>
-      <View className="flex-row items-center gap-1.5">
-        {move && <Icon name={move.icon} size={18} tone={move.tone} />}
-        <Text variant={move ? 'label' : 'detail'} tone={move ? 'ink' : 'quiet'} className="flex-1">
-          {describeChange(kpi, period)}
-        </Text>
-      </View>
+      <Change kpi={kpi} period={filter.period} />
     </Card>
   );
 });

@@ -24,7 +24,7 @@ function datedPoints(count) {
 }
 
 /** `points` must hold at least one value. The one at `marked` is drawn larger. */
-export function TrendLine({ kind, points, marked, label, onMark }) {
+export function TrendLine({ kind, points, interval, marked, label, onMark }) {
   const { accent, card } = useColours();
   const axes = useAxisStyles();
   const runs = runsOf(points);
@@ -49,7 +49,9 @@ export function TrendLine({ kind, points, marked, label, onMark }) {
             offsetY={PADDING.bottom}
             crossAxis={false}
             tickValues={datedPoints(points.length)}
-            tickFormat={(x) => formatDay(points[x].date, 'D MMM')}
+            tickFormat={(x) =>
+              formatDay(points[x].date, interval === 'month' ? 'MMM ’YY' : 'D MMM')
+            }
             style={axes.bottom}
           />
           <VictoryAxis

@@ -2,12 +2,15 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { KINDS } from '@domain/kpi';
+import { FirstSteps } from '@/components/admin/first-steps';
+import { DashboardFilters } from '@/components/dashboard/dashboard-filters';
 import { KpiCard } from '@/components/dashboard/kpi-card';
+import { OpenTickets } from '@/components/dashboard/open-tickets';
 import { PeriodPicker } from '@/components/dashboard/period-picker';
-import { SIDE_BY_SIDE, SitePicker, SurveyPicker } from '@/components/pickers/record-pickers';
+import { UnsurveyedKinds } from '@/components/dashboard/unsurveyed-kinds';
 import { Button, EmptyState, HeroCard, Loaded, Screen, Text } from '@/components/ui';
+import { refresh } from '@/data/queries/client';
 import { useKpis } from '@/hooks/use-kpis';
-import { useHasSurveys } from '@/hooks/use-surveys';
 import { idsOf, useDashboardFilter } from '@/stores/filters';
 import { useMay, useOrganisation } from '@/stores/session';
 import { Entrance } from '@/theme/animations/entrance';
@@ -37,7 +40,7 @@ function NoSurveys() {
   );
 }
 
-// The screen renders with every answer and every change of tab, and these two seldom need to.
+// The screen renders with every answer and every change of tab, and this seldom needs to.
 const Hero = memo(function Hero({ empty, days = ' ' }) {
   const organisation = useOrganisation();
   const { filter, change } = useDashboardFilter();
@@ -56,58 +59,41 @@ const Hero = memo(function Hero({ empty, days = ' ' }) {
   );
 });
 
-const Scope = memo(function Scope() {
-  const { filter, change } = useDashboardFilter();
+function Cards({ figures, filter }) {
+  // One survey has one KPI; the other two cards could only ever be blank.
+  const kinds = filter.survey ? [filter.survey.kind] : figures.kinds;
   return (
-    <View className="-my-1.5 flex-row flex-wrap gap-x-2">
-      <SurveyPicker
-        chip
-        withArchived
-        label="Survey"
-        noneLabel="All surveys"
-        className={SIDE_BY_SIDE}
-        value={filter.survey}
-        onChange={(survey) => change({ survey })}
-      />
-      <SitePicker
-        chip
-        withArchived
-        label="Site"
-        noneLabel="All sites"
-        className={SIDE_BY_SIDE}
-        value={filter.site}
-        onChange={(site) => change({ site })}
-      />
+    <View className="gap-2.5">
+      {kinds.map((kind, order) => (
+        <Entrance key={kind} order={order}>
+          <KpiCard kind={kind} kpi={figures[kind]} filter={filter} />
+        </Entrance>
+      ))}
+      {!filter.survey && <UnsurveyedKinds kinds={KINDS.filter((kind) => !kinds.includes(kind))} />}
     </View>
   );
-});
+}
+
+const refreshFigures = () => Promise.all([refresh(['kpis']), refresh(['ticket-summary'])]);
 
 export default function DashboardScreen() {
   const { filter } = useDashboardFilter();
   const kpis = useKpis(idsOf(filter));
-  const empty = useHasSurveys() === false;
-  // One survey has one KPI; the other two cards could only ever be blank.
-  const kinds = filter.survey ? [filter.survey.kind] : KINDS;
+  const empty = kpis.data?.kinds.length === 0;
 
   return (
-    <Screen tab title="Dashboard" onRefresh={kpis.refetch}>
+    <Screen tab title="Dashboard" onRefresh={refreshFigures}>
       <Hero empty={empty} days={kpis.data && formatDays(kpis.data)} />
       {empty ? (
         <NoSurveys />
       ) : (
         <>
-          <Scope />
-          <Loaded query={kpis}>
-            {(figures) => (
-              <View className="gap-2.5">
-                {kinds.map((kind, order) => (
-                  <Entrance key={kind} order={order}>
-                    <KpiCard kind={kind} kpi={figures[kind]} filter={filter} />
-                  </Entrance>
-                ))}
-              </View>
-            )}
-          </Loaded>
+          <FirstSteps />
+          <DashboardFilters />
+          <View className="gap-2.5">
+            <OpenTickets filter={filter} />
+            <Loaded query={kpis}>{(figures) => <Cards figures={figures} filter={filter} />}</Loaded>
+          </View>
         </>
       )}
     </Screen>
