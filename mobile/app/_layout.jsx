@@ -30,7 +30,7 @@ const ROUTES_NEEDING = {
     'settings/password',
     'settings/delete-data',
   ],
-  monitor: ['trend', 'response/[id]'],
+  monitor: ['trend', 'ticket-figures', 'response/[id]'],
   manageTickets: ['ticket/new', 'ticket/edit'],
   administer: [
     'settings/organisation',
