@@ -3,6 +3,7 @@ import { isRewording } from '../../domain/ticket-events.js';
 import { ticketAudience } from '../announcements.js';
 import { newRisingId } from '../ids.js';
 import { queueForChat } from './chat-queue.js';
+import { announceNews } from './news.js';
 import { selectEvents, toEvent, withoutEarlierWording } from './timeline.js';
 
 /**
@@ -53,6 +54,7 @@ export async function recordEvents({ unscoped: tx }, entries, author) {
     const { ticket } = entries[index];
     const staffPayload = isRewording(event) && withoutEarlierWording(event, ticket);
     tx.announce('event:new', event, ticketAudience([ticketFacts(ticket)], { staffPayload }));
+    announceNews(tx, event, ticket);
   }
   return events;
 }
