@@ -1,142 +1,112 @@
 import { HOUR_MS } from '../../domain/calendar.js';
-import { PLATFORM_NAMES, PLATFORMS } from '../../domain/ticket-events.js';
 import { announceChange } from '../announcements.js';
-import { readCursor, toPage } from '../db/paging.js';
+import { referencedName } from '../db/references.js';
 import { newCode } from '../ids.js';
-import { fieldProblem, invalid, notFound, Problem } from '../problems.js';
-import { abandonAttempt, countWaiting, newMessageKey } from './outbox.js';
+import { fieldProblem, invalid, Problem } from '../problems.js';
+import { newMessageKey } from './attempts.js';
+import { createBots, requireSetUp } from './bots.js';
 import { PlatformError, UnusableChannel } from './platform-api.js';
-import { botOn, isSetUp } from './platforms.js';
-import { getIntegration, removeWhere, updateIntegration } from './queries.js';
+import { getIntegration, matching, removeWhere, rowWith, updateIntegration } from './queries.js';
 import { testMessage } from './wording.js';
 
 export const CHANNEL_TAKEN = 'Another organisation is connected to that channel';
-const CODE_EXPIRED = 'The code expired before it was posted. Save the channel again for a new one';
 const CODE_LIFE_MS = HOUR_MS;
 
-const isPlatform = (value) => PLATFORMS.includes(value);
+const taken = (message) => fieldProblem('channel_taken', 'channelRef', message);
+const notConnected = () => new Problem('chat_not_connected', 'Connect a channel first');
 
 function asProblem(error) {
   if (error instanceof UnusableChannel) throw invalid('channelRef', error.message);
   throw error instanceof PlatformError ? new Problem('chat_failed', error.message) : error;
 }
 
-/** What an admin can do with their organisation's channels. `db` is bound to that organisation. */
-export function createIntegrations({ settings, database, clock, log }) {
-  const bot = (platform) => botOn(platform, settings.chat[platform]);
-  const { ownerOfChannel } = database.lookups;
+const dropWaiting = (tx, which, column) =>
+  matching(tx.remove('chat_outbox'), which).where(column, 'is not', null).execute();
 
-  function mustExist(platform) {
-    if (!isPlatform(platform)) throw notFound('Platform');
-  }
+async function refuseSecondUse(tx, { platform, regionId }, channelId) {
+  const other = await rowWith(tx, 'integrations', { platform, channelId });
+  if (!other || other.regionId === regionId) return;
+  const user = (await referencedName(tx, 'regionId', other.regionId)) ?? 'the whole organisation';
+  throw taken(`That channel is already saved for ${user}. Each needs a channel of its own`);
+}
 
-  function whatIsMissing(platform) {
-    const names = settings.chat[platform].missing.join(' and ');
-    return `${PLATFORM_NAMES[platform]} is not set up. Whoever runs the server must set ${names}`;
+/** Posts that wait, and those queued until its code is posted, go to a channel's replacement. */
+async function store(tx, which, { channelId, channelRef, cursor }) {
+  await referencedName(tx, 'regionId', which.regionId);
+  await refuseSecondUse(tx, which, channelId);
+  const before = await getIntegration(tx, which);
+  if (before?.connected && before.channelId === channelId) {
+    await updateIntegration(tx, before, { channelRef, haltReason: null });
+    return before;
   }
+  const row = {
+    ...{ ...which, channelId, channelRef, cursor },
+    ...{ connected: 0, connectCode: newCode(), codeExpiresAt: tx.now + CODE_LIFE_MS },
+    ...{ attempt: null, haltReason: null, sendError: null, listenError: null },
+  };
+  await tx.insert('integrations', [{ ...row, postAlerts: 1 }], (clash) =>
+    clash.columns(['orgId', 'platform', 'regionId']).doUpdateSet(row),
+  );
+  // These answer messages in the old channel.
+  await dropWaiting(tx, which, 'remoteId');
+  announceChange(tx, 'integrations');
+  return before;
+}
 
-  async function describe(db, platform) {
-    const row = (await getIntegration(db, platform)) ?? {};
-    const isExpired = row.connectCode && row.codeExpiresAt <= clock();
-    return {
-      platform,
-      name: PLATFORM_NAMES[platform],
-      available: isSetUp(settings.chat[platform]),
-      missingSettings: settings.chat[platform].missing,
-      channelRef: row.channelRef ?? null,
-      connected: Boolean(row.connected),
-      connectCode: (!isExpired && row.connectCode) || null,
-      pending: await countWaiting(db, platform),
-      lastError: isExpired
-        ? CODE_EXPIRED
-        : (row.haltReason ?? row.sendError ?? row.listenError ?? null),
-    };
-  }
-
-  async function list(db, { cursor, limit }) {
-    const [after] = readCursor(cursor, [isPlatform]) ?? [];
-    const rest = PLATFORMS.slice(PLATFORMS.indexOf(after) + 1);
-    const records = await Promise.all(rest.map((platform) => describe(db, platform)));
-    return toPage(
-      records,
-      limit,
-      ({ platform }) => [platform],
-      (record) => record,
-    );
-  }
+/** What an admin can do with one of their channels. `which` is its `{ platform, regionId }`. */
+export function createIntegrations(services, bots = createBots(services.settings)) {
+  const { settings, database, clock, log } = services;
+  const { ownerOfChannel, integrationsOfChannel } = database.lookups;
 
   /** The admin's change stands even if the platform will not let the bot go. */
   async function leave({ platform, channelId }) {
-    if (!isSetUp(settings.chat[platform]) || (await ownerOfChannel(platform, channelId))) return;
-    await bot(platform)
-      .leave(channelId)
+    if ((await integrationsOfChannel(platform, channelId, clock())).length > 0) return;
+    await bots
+      .get(platform)
+      ?.leave(channelId)
       .catch((err) => log.warn({ err, platform }, 'The bot could not leave a channel'));
   }
 
-  /** Threads stay behind in an old channel, but messages that were waiting go to the new one. */
-  async function store(tx, channel) {
-    const { platform, channelId, channelRef } = channel;
-    const before = await getIntegration(tx, platform);
-    if (before?.connected && before.channelId === channelId) {
-      await updateIntegration(tx, before, { channelRef });
-      return before;
-    }
-    const row = {
-      ...channel,
-      connected: 0,
-      connectCode: newCode(),
-      codeExpiresAt: tx.now + CODE_LIFE_MS,
-      haltReason: null,
-      sendError: null,
-      listenError: null,
-    };
-    await tx.insert('integrations', [row], (clash) =>
-      clash.columns(['orgId', 'platform']).doUpdateSet(row),
-    );
-    await removeWhere(tx, 'chat_threads', { platform });
-    await removeWhere(tx, 'chat_messages', { platform });
-    await abandonAttempt(tx, platform);
-    announceChange(tx, 'integrations');
-    return before;
-  }
-
-  async function save({ db, write }, platform, channelRef) {
-    mustExist(platform);
-    if (!isSetUp(settings.chat[platform])) throw invalid('channelRef', whatIsMissing(platform));
-    const { channelId, cursor } = await bot(platform).enter(channelRef).catch(asProblem);
+  async function save({ db, write }, which, channelRef) {
+    const { platform } = which;
+    requireSetUp(settings, platform, (message) => invalid('channelRef', message));
+    const { channelId, cursor } = await bots.get(platform).enter(channelRef).catch(asProblem);
     const owner = await ownerOfChannel(platform, channelId);
-    if (owner && owner !== db.orgId)
-      throw fieldProblem('channel_taken', 'channelRef', CHANNEL_TAKEN);
-    const before = await write((tx) => store(tx, { platform, channelId, channelRef, cursor }));
+    if (owner && owner !== db.orgId) throw taken(CHANNEL_TAKEN);
+    const before = await write((tx) => store(tx, which, { channelId, channelRef, cursor }));
     if (before && before.channelId !== channelId) await leave(before);
-    return describe(db, platform);
   }
 
-  async function disconnect({ db, write }, platform) {
-    mustExist(platform);
-    const before = await getIntegration(db, platform);
-    await write((tx) => {
+  const change = ({ write }, which, { postAlerts }) =>
+    write(async (tx) => {
+      const channel = await getIntegration(tx, which);
+      if (!channel) throw notConnected();
+      await updateIntegration(tx, channel, { postAlerts: Number(postAlerts) });
+      if (!postAlerts) await dropWaiting(tx, which, 'alertId');
+    });
+
+  async function disconnect({ write }, which) {
+    const before = await write(async (tx) => {
+      const channel = await getIntegration(tx, which);
+      await removeWhere(tx, 'integrations', which);
       announceChange(tx, 'integrations');
-      return removeWhere(tx, 'integrations', { platform });
+      return channel;
     });
     if (before) await leave(before);
   }
 
-  async function sendTest({ db, write }, platform) {
-    mustExist(platform);
-    if (!isSetUp(settings.chat[platform]))
-      throw new Problem('chat_not_set_up', whatIsMissing(platform));
+  async function sendTest({ write }, which) {
+    requireSetUp(settings, which.platform);
     // In a write, which checks the caller again.
-    const { connected, channelId, haltReason } =
-      (await write((tx) => getIntegration(tx, platform))) ?? {};
-    if (!connected) throw new Problem('chat_not_connected', 'Connect a channel first');
-    if (haltReason) throw new Problem('chat_failed', haltReason);
-    const message = testMessage(await database.lookups.organisationById(db.orgId));
-    await bot(platform)
-      .send({ channelId, key: newMessageKey(), ...message })
-      .catch(asProblem);
-    return describe(db, platform);
+    const message = await write(async (tx) => {
+      const { connected, channelId, haltReason } = (await getIntegration(tx, which)) ?? {};
+      if (!connected) throw notConnected();
+      if (haltReason) throw new Problem('chat_failed', haltReason);
+      const regionName = await referencedName(tx, 'regionId', which.regionId);
+      return { channelId, key: newMessageKey(), ...testMessage(tx.organisation, regionName) };
+    });
+    await bots.get(which.platform).send(message).catch(asProblem);
   }
 
-  return { list, save, disconnect, leave, sendTest };
+  return { save, change, disconnect, leave, sendTest };
 }

@@ -1,7 +1,7 @@
 import { pause } from '../time.js';
 import { openInbox } from './inbox.js';
 import { backOff, createLanes } from './lanes.js';
-import { PlatformError } from './platform-api.js';
+import { nullIfHidden, PlatformError } from './platform-api.js';
 import { note } from './queries.js';
 
 // Beyond this many unhandled batches it is cheaper to forget them and read the channel's history.
@@ -10,10 +10,27 @@ const MOST_WAITING = 1000;
 const RECONNECT_EVERY_MS = 1000;
 
 /** Hears one platform until the signal, and catches each channel up after every break. */
-export async function keepListening({ database, clock, log }, { platform, bot, signal }) {
+export async function keepListening(services, { platform, bot, signal }) {
+  const { database, clock, log } = services;
   const { integrationsInUse, integrationsOfChannel } = database.lookups;
   // For each channel that has missed nothing, the batches not yet handled.
   const live = new Map();
+
+  /** Also finds out whether the bot can still use the channel, or can again. */
+  async function catchUp(integration, receive) {
+    const { channelId, cursor } = integration;
+    const haltReason = await bot.whyUnusable(channelId);
+    await note(database, integration, 'haltReason', haltReason);
+    try {
+      for await (const batch of bot.history(channelId, cursor)) {
+        // The cursor stays, so that what is said while the bot is out is read when it is back.
+        await receive(haltReason ? { items: batch.items } : batch);
+      }
+    } catch (error) {
+      if (!haltReason) throw error;
+      nullIfHidden(error);
+    }
+  }
 
   async function readChannel(channelId, failures) {
     const waiting = live.get(channelId);
@@ -24,10 +41,8 @@ export async function keepListening({ database, clock, log }, { platform, bot, s
     let integration;
     try {
       for (integration of await integrationsOfChannel(platform, channelId, clock())) {
-        const receive = openInbox(database, bot, integration);
-        for await (const batch of heard ? [heard] : bot.history(channelId, integration.cursor)) {
-          await receive(batch);
-        }
+        const receive = openInbox(services, bot, integration);
+        await (heard && !integration.haltReason ? receive(heard) : catchUp(integration, receive));
         await note(database, integration, 'listenError', null);
       }
     } catch (error) {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { unescape } from 'node:querystring';
-import { ENDINGS, EVENT_TYPES, itemsOf, KEY_FIELD } from './matrix-events.js';
-import { nullIfHidden, path, platformApi, ThreadGone, UnusableChannel } from './platform-api.js';
+import { endingOf, EVENT_TYPES, itemsOf, KEY_FIELD, WATCHED_TYPES } from './matrix-events.js';
+import { matrixRooms } from './matrix-rooms.js';
+import { nullIfHidden, path, platformApi, ThreadGone } from './platform-api.js';
 
 const POLL_MS = 30_000;
 const SYNC_TIMEOUT_MS = 90_000;
@@ -14,16 +14,6 @@ const syncFilter = (room) =>
     account_data: NOTHING,
     room: { state: NOTHING, ephemeral: NOTHING, account_data: NOTHING, ...room },
   });
-
-/** The room id or alias in what was pasted: itself, a matrix.to or Element link, or a matrix: URI. */
-function roomIn(channelRef) {
-  const ref = channelRef.trim();
-  if (/^[#!]\S+$/.test(ref)) return ref;
-  const [, type, name] = /^matrix:(r|roomid)\/([^/?#]+)/.exec(ref) ?? [];
-  if (name) return (type === 'r' ? '#' : '!') + unescape(name);
-  const linked = unescape(/#\/(?:room\/)?([^/?]+)/.exec(ref)?.[1] ?? '');
-  return /^[#!]/.test(linked) ? linked : null;
-}
 
 /** The Matrix Client-Server API. A cursor is a sync token. */
 export function matrix({ url, token, signal }) {
@@ -50,40 +40,16 @@ export function matrix({ url, token, signal }) {
   const snapshot = (rooms) =>
     sync({ filter: syncFilter({ rooms, timeline: { limit: 1, not_types: [randomUUID()] } }) });
 
-  async function enter(channelRef) {
-    const inviteFirst = new UnusableChannel(
-      `Invite ${await whoAmI()} to the room, then paste the room's link, address or id`,
-    );
-    const room = roomIn(channelRef);
-    const roomId = room?.startsWith('#')
-      ? (await find(path`/directory/room/${room}`))?.room_id
-      : room;
-    // Anybody can join a public room, so an invitation has to be looked for.
-    const now = roomId && (await snapshot([roomId]).catch(nullIfHidden));
-    if (!now?.rooms?.invite?.[roomId] && !now?.rooms?.join?.[roomId]) throw inviteFirst;
-    const joined = await call('POST', path`/join/${roomId}`, { body: {} }).catch(nullIfHidden);
-    if (!joined) throw inviteFirst;
-
-    for (const [type, reason] of Object.entries(ENDINGS)) {
-      if (await find(path`/rooms/${roomId}/state/${type}/`)) throw new UnusableChannel(reason);
-    }
-    return { channelId: roomId, cursor: now.next_batch };
-  }
-
-  async function leave(roomId) {
-    await call('POST', path`/rooms/${roomId}/leave`, { body: {} });
-  }
-
   async function isMissing(roomId, eventId) {
     return !(await find(path`/rooms/${roomId}/event/${eventId}`));
   }
 
-  async function send({ channelId, key, thread, lines, quote }) {
+  async function send({ channelId, key, thread, lines, quote, mentions = [], link }) {
     const body = {
       msgtype: 'm.text',
-      body: [...lines, ...(quote ? [quote] : [])].join('\n').toWellFormed(),
-      // Without this, a name or "@room" in the body would highlight people.
-      'm.mentions': {},
+      body: [...lines, quote, mentions.join(' '), link].filter(Boolean).join('\n').toWellFormed(),
+      // Even when empty, this stops a name or "@room" in the body from highlighting people.
+      'm.mentions': mentions.length > 0 ? { user_ids: mentions } : {},
       'm.relates_to': thread && {
         rel_type: 'm.thread',
         event_id: thread.rootId,
@@ -100,6 +66,14 @@ export function matrix({ url, token, signal }) {
       const isGone = thread && error.status === 400 && (await isMissing(channelId, thread.rootId));
       throw isGone ? new ThreadGone() : error;
     }
+  }
+
+  /** Synapse refuses a second one with a 400. */
+  async function react({ channelId, key, messageId }) {
+    const body = { 'm.relates_to': { rel_type: 'm.annotation', event_id: messageId, key: '✅' } };
+    await call('PUT', path`/rooms/${channelId}/send/m.reaction/${key}`, { body }).catch(
+      nullIfHidden,
+    );
   }
 
   const page = (roomId, { filter, ...query }) =>
@@ -130,12 +104,14 @@ export function matrix({ url, token, signal }) {
     yield { items: [], cursor: reached };
   }
 
+  const changesStanding = (event) => event.state_key === botId || endingOf(event);
+
   async function listen({ onReady, onBatch, onGap }) {
     await whoAmI();
     // Only the token is wanted: each room catches up from its own cursor.
     syncedTo = (await snapshot([])).next_batch;
     onReady();
-    const filter = syncFilter({ timeline: { types: EVENT_TYPES } });
+    const filter = syncFilter({ timeline: { types: [...EVENT_TYPES, ...WATCHED_TYPES] } });
     for (;;) {
       const { next_batch: cursor, rooms } = await sync({
         since: syncedTo,
@@ -143,18 +119,28 @@ export function matrix({ url, token, signal }) {
         filter,
       });
       syncedTo = cursor;
-      for (const [roomId, { timeline }] of Object.entries({ ...rooms?.leave, ...rooms?.join })) {
-        if (timeline?.limited) onGap(roomId);
-        else if (timeline?.events?.length)
-          onBatch(roomId, { items: itemsIn(timeline.events), cursor });
+      Object.keys({ ...rooms?.leave, ...rooms?.invite }).forEach(onGap);
+      for (const [roomId, { timeline }] of Object.entries(rooms?.join ?? {})) {
+        const events = timeline?.events ?? [];
+        if (timeline?.limited || events.some(changesStanding)) onGap(roomId);
+        else if (events.length > 0) onBatch(roomId, { items: itemsIn(events), cursor });
       }
     }
   }
 
-  async function displayName(roomId, authorId) {
-    const member = await find(path`/rooms/${roomId}/state/m.room.member/${authorId}`);
-    return typeof member?.displayname === 'string' ? member.displayname : null;
+  async function describePerson(roomId, accountId) {
+    const member = await find(path`/rooms/${roomId}/state/m.room.member/${accountId}`);
+    const name = typeof member?.displayname === 'string' ? member.displayname : null;
+    return { name, handle: accountId };
   }
 
-  return { enter, leave, send, findSent, listen, history, displayName };
+  async function whoIsIn(roomId, accountIds) {
+    const { joined = {} } = (await find(path`/rooms/${roomId}/joined_members`)) ?? {};
+    return accountIds.filter((id) => Object.hasOwn(joined, id));
+  }
+
+  return {
+    ...matrixRooms({ call, find, whoAmI, snapshot }),
+    ...{ handle: whoAmI, send, react, findSent, listen, history, describePerson, whoIsIn },
+  };
 }

@@ -1,22 +1,25 @@
 const ZERO_WIDTH_SPACE = '\u200b';
 
 /**
- * A backslash stops formatting but not a mention, an entity, a formula or an emoji, so those are
- * broken up by an invisible space, as is a start of line that would make a list.
+ * A backslash stops formatting and bare addresses, but not a mention, an entity, a formula or an
+ * emoji. Those are broken up by an invisible space, as is a start that would make a list or code.
  */
 const escaped = (line) =>
   line
-    .replace(/[\\`*_~[\]#|>]/g, '\\$&')
-    .replace(/[@&$<:](?=\S)/g, `$&${ZERO_WIDTH_SPACE}`)
-    .replace(/^(?=[-+=\d])/, ZERO_WIDTH_SPACE);
+    .replace(/[\\`*_~[\]#|>]|\.(?=[\p{L}\p{N}])/gu, '\\$&')
+    .replace(/[@&$<:;](?=\S)/g, `$&${ZERO_WIDTH_SPACE}`)
+    .replace(/^(?=[-+=\d\s])/, ZERO_WIDTH_SPACE);
 
-/** Nothing inside code is formatted or mentions anybody, so long as it can't close the fence. */
-function fenced(text) {
-  const longestRun = Math.max(2, ...(text.match(/`+/g) ?? []).map((run) => run.length));
-  const fence = '`'.repeat(longestRun + 1);
-  return `${fence}\n${text}\n${fence}`;
-}
+/** Not a code block, which the phone app cuts to four lines and does not wrap. */
+const quoted = (text) => text.split(/\r\n?|\n/).map((line) => `> ${escaped(line)}`);
+
+/** An underscore that could open emphasis would cut the name in two. */
+const mentioning = (username) => `@${username.replace(/(?<![a-z\d])_/g, '\\_')}`;
 
 /** Mattermost reads every post as Markdown. This writes a message so that it shows as typed. */
-export const toMarkdown = ({ lines, quote }) =>
-  [...lines.map(escaped), ...(quote ? [fenced(quote)] : [])].join('\n');
+export function toMarkdown({ lines, quote, usernames = [], link }) {
+  const text = [...lines.map(escaped), ...(quote ? quoted(quote) : [])].join('\n');
+  const address = link?.replace(/[()]/g, '\\$&');
+  const foot = [...usernames.map(mentioning), ...(link ? [`[Open in the app](${address})`] : [])];
+  return foot.length > 0 ? `${text}\n\n${foot.join(' ')}` : text;
+}

@@ -1,29 +1,36 @@
 import WebSocket from 'ws';
-import { PlatformError } from './platform-api.js';
+import { unreachable } from './platform-api.js';
 
-const HELLO_TIMEOUT_MS = 15_000;
-// Mattermost pings every 60 seconds.
-const SILENCE_TIMEOUT_MS = 100_000;
+const PING_EVERY_MS = 5000;
+const SILENCE_TIMEOUT_MS = 30_000;
 
-/** Hands each event to `onEvent`, and rejects when the socket closes, fails or falls silent. */
+/**
+ * Hands each event to `onEvent`, and rejects when the socket closes, fails or falls silent. One whose
+ * session was revoked stays open and is still pinged, but hears nothing. Only the refusal of the
+ * `ping` action shows that.
+ */
 export async function followSocket({ url, token, signal }, onEvent) {
   signal.throwIfAborted();
   const socket = new WebSocket(url, { headers: { authorization: `Bearer ${token}` } });
   const hangUp = () => socket.terminate();
   signal.addEventListener('abort', hangUp);
-  let watchdog = setTimeout(hangUp, HELLO_TIMEOUT_MS);
+  const watchdog = setTimeout(hangUp, SILENCE_TIMEOUT_MS);
+  let pinging;
+  let seq = 0;
+  const ping = () => socket.send(JSON.stringify({ seq: (seq += 1), action: 'ping' }));
 
   try {
     await new Promise((_resolve, reject) => {
-      const lost = (why) => reject(new PlatformError(`Lost the connection to Mattermost (${why})`));
+      const lost = (reason) => reject(unreachable('Mattermost', { reason }));
+      socket.on('open', () => (pinging = setInterval(ping, PING_EVERY_MS)));
       socket.on('error', (error) => lost(error.code ?? error.message));
       socket.on('close', (code) => lost(`closed with code ${code}`));
-      socket.on('ping', () => watchdog.refresh());
       socket.on('message', (data) => {
-        clearTimeout(watchdog);
-        watchdog = setTimeout(hangUp, SILENCE_TIMEOUT_MS);
+        watchdog.refresh();
         try {
-          onEvent(JSON.parse(data));
+          const message = JSON.parse(data);
+          if (message.status === 'FAIL') lost(message.error?.id);
+          else if (message.event) onEvent(message);
         } catch (error) {
           reject(error);
         }
@@ -33,6 +40,7 @@ export async function followSocket({ url, token, signal }, onEvent) {
     socket.removeAllListeners('message');
     signal.removeEventListener('abort', hangUp);
     clearTimeout(watchdog);
+    clearInterval(pinging);
     hangUp();
   }
 }

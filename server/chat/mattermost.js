@@ -1,6 +1,7 @@
+import { mattermostChannels } from './mattermost-channels.js';
 import { toMarkdown } from './mattermost-markdown.js';
 import { followSocket } from './mattermost-socket.js';
-import { nullIfHidden, path, platformApi, ThreadGone, UnusableChannel } from './platform-api.js';
+import { nullIfHidden, path, platformApi, ThreadGone } from './platform-api.js';
 
 const KEY_PROP = 'survey_feedback_key';
 const SINCE_CAP = 1000;
@@ -12,10 +13,7 @@ const ROOT_ERRORS = [
   'api.post.create_post.channel_root_id.app_error',
 ];
 
-const LINK =
-  /(?:^|\/)([a-z0-9_-]+)\/(?:channels\/)?([a-z0-9_-]+)(?:\/[a-z0-9]{26})?\/?(?:[?#].*)?$/;
-const NAME = /^~?([a-z0-9_-]+)$/;
-const ID = /^[a-z0-9]{26}$/;
+const POST_EVENTS = ['posted', 'post_edited', 'post_deleted'];
 
 const writtenAt = (post) => post.edit_at || post.create_at;
 
@@ -35,6 +33,8 @@ function itemsOf(post, botId) {
       id: post.edit_at ? `${post.id}:${post.edit_at}` : post.id,
       authorId: post.user_id,
       parentId: post.root_id,
+      writtenAt: writtenAt(post),
+      edited: post.edit_at > 0,
       text: [post.message_source || post.message, ...fileNames].filter(Boolean).join('\n'),
     },
   ];
@@ -58,58 +58,43 @@ export function mattermost({ url, token, signal }) {
       : undefined,
   });
 
-  async function channelsCalled(channelRef) {
-    const ref = channelRef.trim().toLowerCase();
-    const [, team, slug] = LINK.exec(ref) ?? [];
-    const name = slug ?? NAME.exec(ref)?.[1];
-    if (!name) return [];
-    const byId = ID.test(name) && (await find(path`/channels/${name}`));
-    if (byId) return [byId];
-    if (team) return [await find(path`/teams/name/${team}/channels/name/${name}`)];
-    const teams = await call('GET', path`/users/${bot.id}/teams`);
-    return Promise.all(teams.map(({ id }) => find(path`/teams/${id}/channels/name/${name}`)));
+  async function whoIsIn(channelId, accountIds) {
+    const asking = call('POST', path`/channels/${channelId}/members/ids`, { body: accountIds });
+    const present = new Set((await asking.catch(nullIfHidden))?.map((member) => member.user_id));
+    return accountIds.filter((id) => present.has(id));
   }
 
-  async function enter(channelRef) {
-    const { id: botId, username } = await whoAmI();
-    const joined = [];
-    for (const channel of await channelsCalled(channelRef)) {
-      const isOpen = channel && !channel.delete_at && ['O', 'P'].includes(channel.type);
-      if (isOpen && (await find(path`/channels/${channel.id}/members/${botId}`))) {
-        joined.push(channel);
-      }
-    }
-    if (joined.length === 0) {
-      throw new UnusableChannel(
-        `Add @${username} to the channel and its team in Mattermost, then paste the channel's link`,
-      );
-    }
-    if (joined.length > 1) {
-      throw new UnusableChannel(
-        "Several teams have a channel of that name. Paste the channel's link",
-      );
-    }
-    return { channelId: joined[0].id, cursor: String(joined[0].last_post_at) };
+  /** Asked each time, since a username can be changed and then taken by somebody else. */
+  async function usernamesOf(accountIds) {
+    if (accountIds.length === 0) return [];
+    const users = await call('POST', '/users/ids', { body: accountIds });
+    const active = (id) => users.filter((user) => user.id === id && !user.delete_at);
+    return accountIds.flatMap(active).map(({ username }) => username);
   }
 
-  async function leave(channelId) {
-    await call('DELETE', path`/channels/${channelId}/members/${(await whoAmI()).id}`);
-  }
-
-  async function send({ channelId, key, thread, ...message }) {
+  async function send({ channelId, key, thread, mentions = [], ...message }) {
     const body = {
       channel_id: channelId,
       root_id: thread?.rootId,
-      message: toMarkdown(message),
+      message: toMarkdown({ ...message, usernames: await usernamesOf(mentions) }),
       // This stops a repeat for 30 seconds only. After that, `findSent` looks for the prop.
       pending_post_id: key,
-      props: { [KEY_PROP]: key, unsafe_links: 'true' },
+      // `unsafe_links` would switch off our own link too. People's are escaped either way.
+      props: { [KEY_PROP]: key, unsafe_links: message.link ? undefined : 'true' },
     };
     try {
       return (await call('POST', '/posts', { body })).id;
     } catch (error) {
       throw ROOT_ERRORS.includes(error.code) ? new ThreadGone() : error;
     }
+  }
+
+  /** A second one changes nothing. */
+  async function react({ messageId }) {
+    const body = { user_id: (await whoAmI()).id, post_id: messageId.split(':')[0] };
+    await call('POST', '/reactions', { body: { ...body, emoji_name: 'white_check_mark' } }).catch(
+      nullIfHidden,
+    );
   }
 
   /** Newest first. `posts` also holds thread roots that were not asked for, so follow `order`. */
@@ -156,22 +141,35 @@ export function mattermost({ url, token, signal }) {
   async function listen({ onReady, onBatch, onGap }) {
     // The socket takes a bad token in silence, so let this call put it into words.
     await identify();
-    await followSocket({ url: `${baseUrl}/websocket`, token, signal }, ({ event, data }) => {
-      if (event === 'hello') onReady();
-      if (!['posted', 'post_edited', 'post_deleted'].includes(event)) return;
+    await followSocket({ url: `${baseUrl}/websocket`, token, signal }, (message) => {
+      const { event, data, broadcast } = message;
+      const isAboutBot = (data?.user_id || broadcast?.user_id) === bot.id;
+      const changesStanding =
+        ['channel_deleted', 'channel_restored'].includes(event) ||
+        (['user_added', 'user_removed'].includes(event) && isAboutBot);
+      // Leaving a team leaves all its channels, with no word of each.
+      if (event === 'hello' || (event === 'leave_team' && isAboutBot)) onReady();
+      if (changesStanding) onGap(data.channel_id || broadcast.channel_id);
+      if (!POST_EVENTS.includes(event)) return;
       const post = JSON.parse(data.post);
       // The post in a `post_deleted` event is as it was before the deletion.
       const deleted = { items: [{ kind: 'deleted', id: post.id }] };
-      if (post.props?.addedUserId === bot.id) onGap(post.channel_id);
       onBatch(post.channel_id, event === 'post_deleted' ? deleted : batchOf([post]));
     });
   }
 
-  async function displayName(_channelId, authorId) {
-    const user = await find(path`/users/${authorId}`);
+  async function describePerson(_channelId, accountId) {
+    const user = await find(path`/users/${accountId}`);
+    if (!user) return { handle: accountId };
     // A server's privacy settings can blank the full name.
-    return user && ([user.first_name, user.last_name].join(' ').trim() || user.username);
+    const name = [user.first_name, user.last_name].join(' ').trim() || user.username;
+    return { name, handle: `@${user.username}` };
   }
 
-  return { enter, leave, send, findSent, listen, history, displayName };
+  const handle = async () => `@${(await whoAmI()).username}`;
+
+  return {
+    ...mattermostChannels({ call, find, whoAmI }),
+    ...{ handle, send, react, findSent, listen, history, describePerson, whoIsIn },
+  };
 }

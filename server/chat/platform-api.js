@@ -15,6 +15,13 @@ export class PlatformError extends Error {
   }
 }
 
+/** Every kind of outage reads the same, so a screen shows it once. The `reason` is for the log. */
+export const unreachable = (name, details) =>
+  new PlatformError(
+    `Can't reach ${name}. Messages wait until it is back. If this lasts, tell whoever runs the server`,
+    details,
+  );
+
 /** What was pasted does not lead to a channel that the bot can use. The message says what to do. */
 export class UnusableChannel extends Error {}
 
@@ -44,6 +51,20 @@ function retryAfterOf(headers, waitMs) {
   return asked > 0 ? Math.min(asked, LONGEST_RETRY_AFTER_MS) : DEFAULT_RETRY_AFTER_MS;
 }
 
+const GATEWAY_FAILURES = [502, 503, 504];
+
+const NEXT_STEPS = {
+  401: 'Whoever runs the server must give the bot a new token',
+  403: 'Check that the bot is in the channel and may post there',
+  429: "Messages go out as fast as it allows. Its administrator can raise the bot's rate limit",
+};
+
+function failure(name, words, details) {
+  if (GATEWAY_FAILURES.includes(details.status)) return unreachable(name, details);
+  const sentences = [`${name} answered: ${words}`.replace(/\.$/, ''), NEXT_STEPS[details.status]];
+  return new PlatformError(sentences.filter(Boolean).join('. '), details);
+}
+
 /**
  * Gives `call(method, path, { query, body, timeoutMs })` for one bot on one platform.
  * `readError` turns the platform's error body into `{ message, code, waitMs? }`.
@@ -60,8 +81,8 @@ export function platformApi({ name, baseUrl, token, signal, readError }) {
       const response = await fetch(url, { ...request, signal: attempt.signal });
       return { response, text: await response.text() };
     } catch (error) {
-      const cause = attempt.signal.aborted ? 'no answer in time' : error.cause?.code;
-      throw new PlatformError(`Can't reach ${name} (${cause ?? 'the connection failed'})`);
+      const reason = attempt.signal.aborted ? 'no answer in time' : error.cause?.code;
+      throw unreachable(name, { reason });
     } finally {
       clearTimeout(timer);
       signal?.removeEventListener('abort', abort);
@@ -85,7 +106,7 @@ export function platformApi({ name, baseUrl, token, signal, readError }) {
     if (ok) throw new PlatformError(`The address set for ${name} does not answer as ${name} does`);
 
     const { message, code, waitMs } = readError(json ?? {});
-    throw new PlatformError(String(message ?? `${name} answered ${status} ${statusText}`), {
+    throw failure(name, message ?? `${status} ${statusText}`, {
       status,
       code,
       retryAfterMs: status === 429 ? retryAfterOf(headers, waitMs) : undefined,

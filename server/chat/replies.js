@@ -1,15 +1,31 @@
 import * as z from 'zod';
 import { PLATFORMS } from '../../domain/ticket-events.js';
-import { count, flag, maybeText, text } from '../http/replies.js';
+import { count, flag, maybeText, text, time } from '../http/replies.js';
 
-export const integration = z.strictObject({
-  platform: z.enum(PLATFORMS),
+const platform = z.enum(PLATFORMS);
+
+const channel = z.strictObject({
+  platform,
+  regionId: maybeText,
+  regionName: maybeText,
+  channelRef: maybeText,
+  postAlerts: flag,
+});
+
+export const integration = channel.extend({
   name: text,
   available: flag,
   missingSettings: z.array(text),
-  channelRef: maybeText,
+  botName: maybeText,
   connected: flag,
   connectCode: maybeText,
   pending: count,
+  halted: flag,
   lastError: maybeText,
 });
+
+export const ownChannel = channel.extend({ working: flag, joined: flag.nullable() });
+
+export const chatLink = z.strictObject({ platform, name: text });
+
+export const linkCode = z.strictObject({ code: text, expiresAt: time });

@@ -1,41 +1,108 @@
-import { channelInput } from '../../domain/inputs/integrations.js';
+import { channelChanges, channelInput, channelQuery } from '../../domain/inputs/integrations.js';
 import { pageQuery } from '../../domain/inputs/queries.js';
+import { referencedName } from '../db/references.js';
 import { nothing, pageOf } from '../http/replies.js';
-import { integration } from './replies.js';
+import { NO_REGION } from '../outbox/routing.js';
+import { createBots, knownPlatform, requireSetUp } from './bots.js';
+import { createChannelLists } from './channel-lists.js';
 import { createIntegrations } from './integrations.js';
+import { issueLinkCode, listLinks, unlink } from './links.js';
+import { chatLink, integration, linkCode, ownChannel } from './replies.js';
 
-export function integrationRoutes(services) {
-  const integrations = createIntegrations(services);
+/** Body or query will do, as overlooking a region would change the organisation's own channel. */
+async function channelNamedBy({ db, params, body, query }) {
+  const platform = knownPlatform(params.platform);
+  const regionId = body?.regionId ?? query.regionId ?? NO_REGION;
+  await referencedName(db, 'regionId', regionId);
+  return { platform, regionId };
+}
+
+function adminRoutes(integrations, lists) {
+  const onChannel = (work) => async (call) => {
+    const which = await channelNamedBy(call);
+    await work(call, which);
+    return lists.getIntegration(call.db, which);
+  };
+  const withoutBody = (handler) => (call) => handler({ ...call, body: undefined });
   return [
     {
       route: 'GET /integrations',
-      summary: "Each chat platform and the organisation's channel on it",
-      access: 'administer',
+      summary:
+        "Each chat platform with the organisation's channel on it, then the regions' channels",
       query: pageQuery,
       reply: { 200: pageOf(integration) },
-      handler: ({ db, query }) => integrations.list(db, query),
+      handler: ({ db, query }) => lists.listIntegrations(db, query),
     },
     {
       route: 'PUT /integrations/:platform',
       summary: 'Save a channel and get the code to post there',
-      access: 'administer',
       body: channelInput,
       reply: { 200: integration },
-      handler: (call) => integrations.save(call, call.params.platform, call.body.channelRef),
+      handler: onChannel((call, which) => integrations.save(call, which, call.body.channelRef)),
+    },
+    {
+      route: 'PATCH /integrations/:platform',
+      summary: 'Choose whether alerts are posted in the channel',
+      body: channelChanges,
+      reply: { 200: integration },
+      handler: onChannel((call, which) => integrations.change(call, which, call.body)),
     },
     {
       route: 'DELETE /integrations/:platform',
       summary: 'Disconnect the channel, dropping any messages that wait for it',
-      access: 'administer',
       reply: nothing,
-      handler: (call) => integrations.disconnect(call, call.params.platform),
+      handler: withoutBody(async (call) =>
+        integrations.disconnect(call, await channelNamedBy(call)),
+      ),
     },
     {
       route: 'POST /integrations/:platform/test',
       summary: 'Post a test message in the connected channel',
-      access: 'administer',
       reply: { 200: integration },
-      handler: (call) => integrations.sendTest(call, call.params.platform),
+      handler: withoutBody(onChannel(integrations.sendTest)),
     },
+  ].map((route) => ({ access: 'administer', query: channelQuery, ...route }));
+}
+
+const memberRoutes = ({ settings }, lists) =>
+  [
+    {
+      route: 'GET /me/chat-channels',
+      summary: 'The connected channels in which the caller can be mentioned',
+      query: pageQuery,
+      reply: { 200: pageOf(ownChannel) },
+      handler: ({ db, query }) => lists.listOwnChannels(db, query),
+    },
+    {
+      route: 'GET /me/chat-links',
+      summary: "The caller's linked chat accounts",
+      query: pageQuery,
+      reply: { 200: pageOf(chatLink) },
+      handler: ({ db, query }) => listLinks(db, query),
+    },
+    {
+      route: 'POST /me/chat-links/:platform',
+      summary: "Get a code that links whoever posts it in one of the organisation's channels",
+      reply: { 201: linkCode },
+      handler({ write, params: { platform } }) {
+        requireSetUp(settings, platform);
+        return write((tx) => issueLinkCode(tx, platform));
+      },
+    },
+    {
+      route: 'DELETE /me/chat-links/:platform',
+      summary: "Unlink the caller's chat account",
+      reply: nothing,
+      handler: ({ write, params, member }) =>
+        write((tx) => unlink(tx, knownPlatform(params.platform), member.userId)),
+    },
+  ].map((route) => ({ access: 'work', ...route }));
+
+export function integrationRoutes(services) {
+  const bots = createBots(services.settings);
+  const lists = createChannelLists(services, bots);
+  return [
+    ...adminRoutes(createIntegrations(services, bots), lists),
+    ...memberRoutes(services, lists),
   ];
 }

@@ -1,99 +1,103 @@
-import { CHAT_QUEUED } from '../tickets/chat-queue.js';
-import { selectTickets } from '../tickets/queries.js';
-import { getEvent, withoutEarlierWording } from '../tickets/timeline.js';
+import { CHAT_QUEUED } from '../outbox/entries.js';
 import { pause } from '../time.js';
+import {
+  attemptOf,
+  beginAttempt,
+  dropEntry,
+  endAttempt,
+  finishAttempt,
+  firstInLine,
+  maySend,
+} from './attempts.js';
+import { endHold } from './holds.js';
 import { createLanes } from './lanes.js';
-import { beginAttempt, finishAttempt, firstInLine, maySend } from './outbox.js';
 import { PlatformError, ThreadGone } from './platform-api.js';
-import { forgetThread, getIntegration, note } from './queries.js';
+import { createPoster } from './poster.js';
+import { getIntegration, note } from './queries.js';
+import { forgetThread } from './threads.js';
 import { createTurns } from './turns.js';
-import { refusalNotice, threadOpening, threadUpdate } from './wording.js';
 
-// Covers an announcement that was lost between processes.
-const LOOK_FOR_BACKLOG_MS = 5000;
-const SERVER_ERRORS_BEFORE_NOTICE = 8;
+// Ends holds, and covers an announcement that was lost between processes.
+const LOOK_ROUND_MS = 5000;
 
-/** Sends each organisation's outbox to one platform, until the signal. */
-export async function keepSending({ database, bus, log }, { platform, bot, signal }) {
-  const inTurn = createTurns(signal);
-  const serverErrors = new Map();
+const laneOf = ({ orgId, regionId }) => `${orgId} ${regionId}`;
 
-  /** Whether to suspect the message itself: it was refused, or it keeps causing a 500. */
-  function isSuspect(orgId, { status }) {
-    const count = status === 500 ? (serverErrors.get(orgId) ?? 0) + 1 : 0;
-    serverErrors.set(orgId, count);
-    return status === 400 || status === 413 || count >= SERVER_ERRORS_BEFORE_NOTICE;
-  }
+/** Sends each channel's outbox to one platform, until the signal. */
+export async function keepSending(services, { platform, bot, signal }) {
+  const { database, bus, clock, log } = services;
+  const { integrationsWithBacklog, endedHolds } = database.lookups;
+  const post = createPoster(services, bot);
 
-  async function send(db, { eventId, ticketId, ...address }) {
-    const ticket = await selectTickets(db).where('id', '=', ticketId).executeTakeFirstOrThrow();
-    const event = withoutEarlierWording(await getEvent(db, eventId), ticket);
-    const message = address.thread ? threadUpdate(event) : threadOpening(ticket, event);
-    try {
-      return await bot.send({ ...address, ...message });
-    } catch (error) {
-      if (!isSuspect(db.orgId, error)) throw error;
-      // If the notice fails too the fault is the channel's, and the message goes on waiting.
-      const remoteId = await bot.send({ ...address, ...refusalNotice(ticket) });
-      log.warn({ err: error, eventId }, 'Posted a notice in place of a message that chat refused');
-      return remoteId;
-    }
-  }
-
-  async function deliver({ orgId, channelId }, { attemptKey, attemptCursor }) {
+  async function deliver(channel) {
+    const { orgId, channelId } = channel;
     const write = (work) => database.write(orgId, work);
-    async function finish(key, remoteId) {
-      serverErrors.delete(orgId);
-      await write((tx) => finishAttempt(tx, platform, key, remoteId));
-    }
+    const finish = (key, remoteId) => write((tx) => finishAttempt(tx, channel, key, remoteId));
 
-    const earlier =
-      attemptKey && (await bot.findSent({ channelId, key: attemptKey, cursor: attemptCursor }));
-    if (earlier) return finish(attemptKey, earlier);
+    const earlier = attemptOf(channel);
+    const sentEarlier = earlier && (await bot.findSent({ ...earlier, channelId }));
+    if (sentEarlier) return finish(earlier.key, sentEarlier);
 
-    const attempt = await write((tx) => beginAttempt(tx, platform));
+    const attempt = await write((tx) => beginAttempt(tx, channel));
     if (!attempt) return;
+    const { key, entry, ticketId, rootId, isRetry } = attempt;
     try {
-      await finish(attempt.key, await send(database.read(orgId), attempt));
+      const posted = await post(database.read(orgId), attempt);
+      if (posted) await finish(key, posted.remoteId);
     } catch (error) {
+      // It is sure not to have been taken, so something more pressing can go first.
+      if (error.retryAfterMs && !isRetry) await write((tx) => endAttempt(tx, channel, key));
       if (!(error instanceof ThreadGone)) throw error;
-      await write((tx) => forgetThread(tx, platform, attempt.ticketId, attempt.thread.rootId));
+      await write((tx) =>
+        ticketId ? forgetThread(tx, platform, ticketId, rootId) : dropEntry(tx, entry),
+      );
     }
   }
 
-  async function sendNext(orgId) {
+  async function sendNext(orgId, regionId) {
     const db = database.read(orgId);
-    const [integration, entry] = await Promise.all([
-      getIntegration(db, platform),
-      firstInLine(db, platform),
-    ]);
-    if (!maySend(integration)) return false;
-    if (!entry) {
-      await note(database, integration, 'sendError', null);
+    const channel = await getIntegration(db, { platform, regionId });
+    if (!maySend(channel)) return false;
+    if (!channel.attempt && !(await firstInLine(db, channel))) {
+      await note(database, channel, 'sendError', null);
       return false;
     }
     try {
-      await deliver(integration, entry);
+      await deliver(channel);
       return true;
     } catch (error) {
       if (error instanceof PlatformError && !signal.aborted) {
-        await note(database, integration, 'sendError', error.message);
+        await note(database, channel, 'sendError', error.message);
       }
       throw error;
     }
   }
 
-  const lanes = createLanes({ step: (orgId) => inTurn(() => sendNext(orgId)), signal, log });
+  const readRanks = async () =>
+    new Map((await integrationsWithBacklog(platform)).map((one) => [laneOf(one), one.rank]));
+  const inTurn = createTurns(readRanks, signal);
+
+  function step(lane) {
+    const [orgId, regionId] = lane.split(' ');
+    return inTurn({ orgId, lane }, () => sendNext(orgId, regionId));
+  }
+  const lanes = createLanes({ step, signal, log });
+
+  async function lookRound() {
+    for (const lane of (await readRanks()).keys()) lanes.wake(lane);
+    for (const hold of await endedHolds(platform, clock())) {
+      await database.write(hold.orgId, (tx) => endHold(tx, hold), { evenIfDeleted: true });
+    }
+  }
+
   const unsubscribe = bus.subscribe((orgId, announcements) => {
-    const isOurs = ({ name, payload }) => name === CHAT_QUEUED && payload.platform === platform;
-    if (announcements.some(isOurs)) lanes.wake(orgId);
+    for (const { name, payload } of announcements) {
+      if (name === CHAT_QUEUED && payload.platform === platform)
+        lanes.wake(laneOf({ orgId, ...payload }));
+    }
   });
   while (!signal.aborted) {
-    await database.lookups.integrationsWithBacklog(platform).then(
-      (backlogs) => backlogs.forEach(({ orgId }) => lanes.wake(orgId)),
-      (err) => log.warn({ err }, 'Could not look for chat messages to send'),
-    );
-    await pause(LOOK_FOR_BACKLOG_MS, signal);
+    await lookRound().catch((err) => log.warn({ err }, 'Could not look for chat messages to send'));
+    await pause(LOOK_ROUND_MS, signal);
   }
   unsubscribe();
   await lanes.stopped();

@@ -2,8 +2,8 @@ import { ticketFacts } from '../../domain/sight.js';
 import { isRewording } from '../../domain/ticket-events.js';
 import { ticketAudience } from '../announcements.js';
 import { newRisingId } from '../ids.js';
-import { queueForChat } from './chat-queue.js';
 import { announceNews } from './news.js';
+import { queueEvents } from '../outbox/queue.js';
 import { selectEvents, toEvent, withoutEarlierWording } from './timeline.js';
 
 /**
@@ -11,7 +11,8 @@ import { selectEvents, toEvent, withoutEarlierWording } from './timeline.js';
  * @property {string} [userId] A member.
  * @property {string} [requestId] That member's request.
  * @property {string} [source] A chat platform, if not the app.
- * @property {string} [chatAuthor] The display name there.
+ * @property {string} [chatAuthor] The display name there, of somebody who is not a linked member.
+ * @property {number} [writtenAt] When they wrote it there.
  * @property {boolean} [inBulk] Whether it is one of many tickets that they change at once.
  */
 
@@ -20,10 +21,10 @@ export const BY_RULE = {};
 
 /**
  * Every ticket change passes through here, whether from the app, a rule, a job or chat.
- * An entry is `{ ticket, kind, text?, from?, to? }` with `ticket` as it is after the change.
+ * An entry is `{ ticket, kind, text?, from?, to?, edited? }`, with `ticket` as it is afterwards.
  */
 export async function recordEvents({ unscoped: tx }, entries, author) {
-  const rows = entries.map(({ ticket, kind, text = null, from = null, to = null }) => ({
+  const rows = entries.map(({ ticket, kind, text = null, from = null, to = null, edited }) => ({
     id: newRisingId('e', tx.now),
     seq: tx.next('lastEventSeq'),
     ticketId: ticket.id,
@@ -36,6 +37,8 @@ export async function recordEvents({ unscoped: tx }, entries, author) {
     text,
     from,
     to,
+    edited: edited ? 1 : 0,
+    writtenAt: author.writtenAt ?? null,
     at: tx.now,
   }));
   // Events are permanent, so wordings, which may have to be erased, are kept beside them.
@@ -47,7 +50,8 @@ export async function recordEvents({ unscoped: tx }, entries, author) {
     'ticket_wordings',
     rows.filter(isRewording).map(({ id, ticketId, from, to }) => ({ id, ticketId, from, to })),
   );
-  await queueForChat(tx, rows);
+  const happenings = rows.map((event, index) => ({ event, ticket: entries[index].ticket }));
+  await queueEvents(tx, happenings, author);
 
   const events = (await withNames(tx, rows)).map(toEvent);
   for (const [index, event] of events.entries()) {

@@ -38,5 +38,7 @@ export const event = z.strictObject({
   to: maybeText,
   toName: maybeText,
   requestId: maybeText,
+  edited: flag,
+  writtenAt: time,
   at: time,
 });

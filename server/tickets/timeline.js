@@ -26,6 +26,8 @@ export const toEvent = (row) => ({
   to: row.toWording ?? row.to,
   toName: nameOfEnd(row, 'to'),
   requestId: row.requestId,
+  edited: row.edited === 1,
+  writtenAt: isoTime(row.writtenAt ?? row.at),
   at: isoTime(row.at),
 });
 

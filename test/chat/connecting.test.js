@@ -27,7 +27,12 @@ test('a platform that is not set up names its missing settings', async (t) => {
   const server = await startTestServer(t, { env: { MATRIX_URL: 'http://127.0.0.1:1' } });
   const { admin, manager } = await createTeam(server);
   const idle = {
+    regionId: null,
+    regionName: null,
     available: false,
+    botName: null,
+    postAlerts: true,
+    halted: false,
     channelRef: null,
     connected: false,
     connectCode: null,
@@ -119,23 +124,21 @@ for (const kind of PLATFORMS) {
       }
     });
 
-    test('a channel that nobody added the bot to is refused, even a public one', async (t) => {
+    test('a channel that nobody added the bot to or a mistyped one is refused with its own cause', async (t) => {
       const { platform, admin } = await unconnected(t, kind);
       const open = await platform.person.createChannel({ withBot: false, isPublic: true });
       const closed = await platform.person.createChannel({ withBot: false });
-      const nonsense = [
-        'nowhere',
-        '#no:localhost',
-        '!no:localhost',
-        '!',
-        '../users/me',
-        'a b',
-        '%',
-        '#\ud83d',
-      ];
-      for (const ref of [open.ref, open.id, closed.ref, closed.id, ...nonsense]) {
-        expectRefusal(await saveChannel(admin, platform, ref), 422, /^(Add|Invite) @/, ref);
-      }
+      assert.equal((await integrationOf(admin, platform)).botName, platform.person.botHandle);
+      const refuses = async (ref, words) =>
+        expectRefusal(await saveChannel(admin, platform, ref), 422, words, ref);
+      for (const ref of [open.ref, open.id]) await refuses(ref, /^(Add|Invite) @/);
+      for (const ref of [closed.ref, closed.id])
+        await refuses(ref, RegExp(platform.person.botHandle));
+      await refuses(open.ref.replace('tickets', 'tickest'), /Check (its|the) spelling/);
+      await refuses('Front desk', /has no spaces/);
+      for (const ref of ['!', '%', '#\ud83d']) await refuses(ref, /^That is not a/);
+      for (const ref of ['nowhere', '#no:localhost', '!no:localhost', '../users/me'])
+        await refuses(ref);
       expectRefusal(await saveChannel(admin, platform, ' '), 422, /required/);
       assert.equal(await open.hasBot(), false);
       assert.equal((await integrationOf(admin, platform)).channelRef, null);
@@ -196,10 +199,9 @@ for (const kind of PLATFORMS) {
       const { platform, admin, channel, ticket } = await withThread(t, kind);
       await channel.removeBot();
       await addComment(admin, ticket, 'Kept');
-      const stuck = await untilIntegration(admin, platform, ({ lastError }) => lastError);
-      assert.match(stuck.lastError, platform.notInChannel);
+      const stuck = await untilIntegration(admin, platform, ({ halted }) => halted);
       assert.equal(stuck.pending, 1);
-      expectRefusal(await admin.post(`${path}/test`), 502, platform.notInChannel);
+      expectRefusal(await admin.post(`${path}/test`), 502, /The bot was removed/);
 
       const replacement = await connect(admin, platform);
       const [root, reply] = await untilPosted(replacement, 2);
@@ -209,14 +211,50 @@ for (const kind of PLATFORMS) {
       assert.equal(await replacement.hasBot(), false);
     });
 
-    test('a bot that was removed carries on in the same thread once it is back', async (t) => {
+    test('a ticket opened while a replacement waits for its code arrives there', async (t) => {
+      const { platform, admin, channel } = await connected(t, kind);
+      const replacement = await platform.person.createChannel();
+      const { connectCode } = (await saveChannel(admin, platform, replacement.ref)).body;
+      await addTicket(admin, { title: 'Flood', priority: 'urgent' });
+      assert.equal((await integrationOf(admin, platform)).pending, 1);
+      await replacement.say(connectCode);
+      assert.match((await untilPosted(replacement, 1))[0].text, /^Ticket #1: Flood/);
+      await untilPosted(channel, 0);
+    });
+
+    test('old threads work again when the same channel is connected again', async (t) => {
+      const { platform, admin, channel, ticket, rootId } = await withThread(t, kind);
+      await channel.reply(rootId, 'Before');
+      await untilReplies(admin, ticket, ['Before']);
+      expectStatus(await admin.delete(path), 204);
+      await channel.addBot();
+      await connect(admin, platform, channel);
+      await channel.reply(rootId, 'After');
+      await untilReplies(admin, ticket, ['Before', 'After']);
+      await addComment(admin, ticket);
+      assert.equal((await untilPosted(channel, 2))[1].rootId, rootId);
+    });
+
+    test('the bot stays for an organisation that is still to post its code', async (t) => {
+      const { platform, server, admin } = await unconnected(t, kind);
+      const [rival, channel] = [await server.signUp(), await platform.person.createChannel()];
+      const { connectCode } = (await saveChannel(admin, platform, channel.ref)).body;
+      expectStatus(await saveChannel(rival, platform, channel.ref), 200);
+      expectStatus(await rival.delete(path), 204);
+      assert.equal(await channel.hasBot(), true);
+      await channel.say(connectCode);
+      await untilIntegration(admin, platform, (each) => each.connected);
+    });
+
+    test('a bot that is removed says so unprompted, and carries on once it is added again', async (t) => {
       const { platform, admin, channel, ticket, rootId } = await withThread(t, kind);
       await channel.removeBot();
+      const { lastError } = await untilIntegration(admin, platform, ({ halted }) => halted);
+      assert.match(lastError, RegExp(`^The bot was removed.*${platform.person.botHandle}`));
       await channel.reply(rootId, 'While it was out');
       await addComment(admin, ticket, 'Kept');
-      await untilIntegration(admin, platform, ({ lastError }) => lastError);
       await channel.addBot();
-      assert.equal((await saveChannel(admin, platform, channel.ref)).body.connected, true);
+      await untilIntegration(admin, platform, (each) => each.connected && !each.lastError);
       await untilReplies(admin, ticket, ['While it was out']);
       await drained(admin, platform);
       assert.deepEqual(textsOf(await botMessages(channel)).slice(1), ['Ada Admin commented\nKept']);

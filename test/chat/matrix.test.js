@@ -64,13 +64,16 @@ test('replies from clients without threads are followed, less their quotation', 
     channel.post({ body, 'm.relates_to': { ...thread, 'm.in_reply_to': { event_id: id } } });
   const first = await answer(rootId, '> <@bot:localhost> Ticket #1\n> Priority\n\nTo the root');
   await answer(first, '> <@human:localhost> To the root\n\nTo a reply');
-  await answer(first, '> quoted\n\nIn the thread', { rel_type: 'm.thread', event_id: rootId });
+  const thread = { rel_type: 'm.thread', event_id: rootId };
+  await answer(first, '> * <@human:localhost> waves\n>\n> twice\n\n>3 left\nIn the thread', thread);
+  await answer(first, '>5 guests complained\n> about the lift\nThis morning');
   await answer(await channel.say('Lunch?'), 'To something else');
   await channel.reply(rootId, '> my own quotation\n\nKept');
   await untilReplies(admin, ticket, [
     'To the root',
     'To a reply',
-    'In the thread',
+    '>3 left\nIn the thread',
+    '>5 guests complained\n> about the lift\nThis morning',
     '> my own quotation\n\nKept',
   ]);
 });

@@ -6,6 +6,7 @@ import { expectRefusal, expectStatus } from '../support/http.js';
 import { MATTERMOST } from './support/platforms.js';
 import {
   connect,
+  linked,
   openThread,
   saveChannel,
   unconnected,
@@ -15,10 +16,39 @@ import {
   withThread,
 } from './support/scene.js';
 
-test('lines are escaped, and a quote is fenced by more backticks than it holds', () => {
-  const markdown = toMarkdown({ lines: ['1. *a* [b](c) @all :x: &amp;'], quote: 'x ```` @all' });
-  const visible = markdown.replaceAll('\u200b', '·');
-  assert.equal(visible, '·1. \\*a\\* \\[b\\](c) @·all :·x: &·amp;\n`````\nx ```` @all\n`````');
+const visible = (message) => toMarkdown(message).replaceAll('\u200b', '·');
+
+test('lines are escaped, so that nothing in them is formatted or becomes a link', () => {
+  assert.equal(
+    visible({ lines: ['1. *a* [b](c) @all :x: &amp; https://www.a.org/b'] }),
+    '·1. \\*a\\* \\[b\\](c) @·all :·x: &·amp; https:·//www\\.a\\.org/b',
+  );
+});
+
+test('a long comment is a quotation, with nothing that would make it a code block', () => {
+  const message = { lines: ['Said'], quote: '```\r    @all\n\nend', usernames: ['_jo_b'] };
+  assert.equal(
+    visible({ ...message, link: 'https://example.org/app' }),
+    'Said\n> \\`\\`\\`\n> ·    @·all\n> \n> end\n\n@\\_jo_b [Open in the app](https://example.org/app)',
+  );
+});
+
+test('a connection whose session was revoked is noticed and made again', async (t) => {
+  const { platform, admin, channel, ticket, rootId } = await withThread(t, MATTERMOST);
+  platform.service.revokeSessions();
+  await channel.reply(rootId, 'Unheard at first');
+  await untilReplies(admin, ticket, ['Unheard at first']);
+});
+
+test('a mention follows a change of username, and spares whoever takes the old one', async (t) => {
+  const { platform, admin, channel, ticket } = await withThread(t, MATTERMOST);
+  const sam = await admin.invite('staff');
+  const account = await linked(sam, platform, channel);
+  await account.changeUsername('samuel');
+  const namesake = await channel.admit(platform.service.addUser(account.handle.slice(1)));
+  await admin.change(`/tickets/${ticket.id}`, { assigneeId: sam.userId });
+  await untilPosted(channel, 2);
+  assert.deepEqual([await account.pings(), await namesake.pings()], [1, 0]);
 });
 
 test('a name that two teams use needs a link, and a name may look like an id', async (t) => {
@@ -35,14 +65,20 @@ test('an archived channel keeps its messages waiting and cannot be saved', async
   const { platform, admin, channel, ticket } = await withThread(t, MATTERMOST);
   await channel.archive();
   await addComment(admin, ticket);
-  const { pending, lastError } = await untilIntegration(admin, platform, (each) => each.lastError);
-  assert.deepEqual([pending, lastError], [1, 'Can not post to deleted channel.']);
+  const { pending, lastError } = await untilIntegration(admin, platform, (each) => each.halted);
+  assert.equal(pending, 1);
+  assert.match(lastError, /is archived/);
   expectRefusal(await saveChannel(admin, platform, channel.ref), 422);
+  await channel.unarchive();
+  await untilPosted(channel, 2);
 });
 
-test('posts switch off links and previews', async (t) => {
-  const { channel } = await withThread(t, MATTERMOST);
-  assert.equal((await untilPosted(channel, 1))[0].raw.props.unsafe_links, 'true');
+test('posts switch off links and previews, unless that would switch off our own link', async (t) => {
+  const { server, admin, channel } = await withThread(t, MATTERMOST);
+  await server.restart({ PUBLIC_URL: 'https://feedback.example.org' });
+  await openThread(admin, channel);
+  const switches = (await untilPosted(channel, 2)).map(({ raw }) => raw.props.unsafe_links);
+  assert.deepEqual(switches, ['true', undefined]);
 });
 
 test('a hidden full name gives way to the username, and a burning post is not kept', async (t) => {

@@ -79,7 +79,8 @@ export function createRooms() {
       const all = visibleTo(user, roomId)
         .filter((event) => (isNew && section === 'join') || positions.get(event) >= from)
         .filter(matches(wanted));
-      if (all.length === 0 && !isNew) continue;
+      // A room just left is not mentioned if the filter hides all that happened in it.
+      if (all.length === 0 && !(isNew && section === 'join')) continue;
       const latest = all.slice(-(wanted?.limit ?? 10));
       const timeline = {
         events: latest.map(({ room_id, ...event }) => event),
@@ -103,7 +104,25 @@ export function createRooms() {
     return { start, chunk, end: last && (forwards ? tokenAfter : tokenBefore)(last) };
   }
 
+  function stateFor(user, roomId) {
+    const events = visibleTo(user, roomId).filter((event) => 'state_key' in event);
+    return [
+      ...new Map(events.map((event) => [`${event.type} ${event.state_key}`, event])).values(),
+    ];
+  }
+
   const eventWith = (roomId, id) => eventsIn(roomId).find((event) => event.event_id === id);
 
-  return { stream, changes, append, stateOf, membership, visibleTo, eventWith, sync, page };
+  return {
+    stream,
+    changes,
+    append,
+    stateOf,
+    stateFor,
+    membership,
+    visibleTo,
+    eventWith,
+    sync,
+    page,
+  };
 }

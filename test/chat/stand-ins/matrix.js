@@ -1,12 +1,11 @@
 // Follows what Synapse does. `npm run test:matrix` runs the same scenarios against the real one.
 import { once } from 'node:events';
+import { isDeepStrictEqual } from 'node:util';
 import { onLoopback } from '../support/loopback.js';
 import { jsonServer } from './json-server.js';
 import { createRooms, newId, refusal } from './matrix-rooms.js';
 
 const MAX_EVENT_BYTES = 65_536;
-const BOT = '@bot:localhost';
-const HUMAN = '@human:localhost';
 
 function found(record, message) {
   if (!record) throw refusal(404, 'M_NOT_FOUND', message);
@@ -16,7 +15,7 @@ function found(record, message) {
 /** A Matrix homeserver with a bot and a person. A test may change its `settings`. */
 export async function startMatrix(t) {
   const settings = { remembersTransactions: true };
-  const tokens = new Map([BOT, HUMAN].map((user) => [newId('syt_'), user]));
+  const tokens = new Map();
   const rooms = createRooms();
   const aliases = new Map();
   const transactions = new Map();
@@ -49,6 +48,15 @@ export async function startMatrix(t) {
     if (root.content['m.relates_to']?.rel_type) {
       throw refusal(400, 'M_UNKNOWN', 'Cannot start threads from an event with a relation');
     }
+  }
+
+  function checkReaction(roomId, user, { 'm.relates_to': relation }) {
+    if (!rooms.eventWith(roomId, relation.event_id))
+      throw refusal(400, 'M_UNKNOWN', "Can't send relation to unknown event");
+    const isSame = ({ sender, content }) =>
+      sender === user && isDeepStrictEqual(content['m.relates_to'], relation);
+    if (rooms.stream.some(isSame))
+      throw refusal(400, 'M_DUPLICATE_ANNOTATION', "Can't send same reaction twice");
   }
 
   function highlights(user, { type, sender, content }) {
@@ -111,6 +119,12 @@ export async function startMatrix(t) {
       rooms.visibleTo(user, roomId);
       return found(rooms.stateOf(roomId, type, key), 'Event not found.').content;
     },
+    'GET /rooms/:roomId/state': ({ user, params }) => rooms.stateFor(user, params.roomId),
+    'GET /rooms/:roomId/joined_members': ({ user, params: { roomId } }) => {
+      mustBeIn(roomId, user);
+      const members = [...tokens.values()].filter((id) => rooms.membership(roomId, id) === 'join');
+      return { joined: Object.fromEntries(members.map((id) => [id, {}])) };
+    },
     'GET /rooms/:roomId/event/:id': ({ params }) =>
       found(rooms.eventWith(params.roomId, params.id), 'Event not found.'),
     'PUT /rooms/:roomId/send/:type/:txnId': ({ user, params: { roomId, type, txnId }, body }) => {
@@ -118,6 +132,7 @@ export async function startMatrix(t) {
       if (!settings.remembersTransactions || !transactions.has(scope)) {
         mustBeIn(roomId, user);
         if (type === 'm.room.message') checkMessage(roomId, body);
+        if (type === 'm.reaction') checkReaction(roomId, user, body);
         transactions.set(scope, rooms.append(roomId, user, { type, content: body }).event_id);
       }
       return { event_id: transactions.get(scope) };
@@ -152,6 +167,11 @@ export async function startMatrix(t) {
     t,
     jsonServer({ prefix: '/_matrix/client/v3', routes, authenticate }),
   );
-  const [botToken, humanToken] = tokens.keys();
-  return { url, botToken, humanToken, settings };
+
+  function addUser(name) {
+    const token = newId('syt_');
+    tokens.set(token, `@${name}:localhost`);
+    return token;
+  }
+  return { url, botToken: addUser('bot'), humanToken: addUser('human'), addUser, settings };
 }

@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import { Refusal } from './json-server.js';
 
 const SINCE_CAP = 1000;
@@ -68,6 +69,16 @@ export function createPosts({ settings, publish }) {
     return post;
   }
 
+  /** A reaction changes the post's update time, so catching up meets the post again. */
+  function react({ post_id: id, ...reaction }) {
+    const post = existing(id);
+    const others = (post.metadata.reactions ?? []).filter(
+      (one) => !isDeepStrictEqual(one, reaction),
+    );
+    post.metadata = { ...post.metadata, reactions: [...others, reaction] };
+    post.update_at = now();
+  }
+
   function remove(id) {
     publish('post_deleted', existing(id));
     for (const post of where((other) => other.id === id || other.root_id === id)) {
@@ -97,5 +108,5 @@ export function createPosts({ settings, publish }) {
     };
   }
 
-  return { create, edit, remove, list, where, now };
+  return { create, existing, edit, react, remove, list, where, now };
 }

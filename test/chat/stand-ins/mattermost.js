@@ -1,9 +1,9 @@
 // Written from Mattermost's API reference and source. It has never been compared with a live server.
-import { WebSocketServer } from 'ws';
 import { onCleanup } from '../../support/cleanup.js';
 import { onLoopback } from '../support/loopback.js';
-import { jsonServer, tokenOf } from './json-server.js';
+import { jsonServer } from './json-server.js';
 import { createPosts, newId, refusal } from './mattermost-posts.js';
+import { createSockets } from './mattermost-sockets.js';
 
 const CODE_BLOCK = /^(`{3,})\n[^]*?\n {0,3}\1`* *$/gm;
 
@@ -22,6 +22,12 @@ function found(record, id, message) {
   return record;
 }
 
+/** The server sorts a list of ids, and refuses an empty one. */
+function someIds(ids) {
+  if (ids.length > 0) return ids.toSorted();
+  throw refusal(400, 'api.context.invalid_body_param.app_error', 'Invalid or missing user_ids.');
+}
+
 /** A Mattermost server with two teams, a bot and a person. A test may change its `settings`. */
 export async function startMattermost(t) {
   const settings = {
@@ -30,24 +36,15 @@ export async function startMattermost(t) {
     showFullName: true,
     clockOffsetMs: 0,
   };
-  const bot = { id: newId(), username: 'feedback', first_name: '', last_name: '', is_bot: true };
-  const human = { id: newId(), username: 'hana', first_name: 'Hana', last_name: 'Human' };
-  const tokens = new Map([bot, human].map((user) => [newId(), user]));
+  const tokens = new Map();
   const teams = ['hotel', 'spa'].map((name) => ({ id: newId(), name }));
   const channels = [];
   const members = new Map();
-  const sockets = new WebSocketServer({ noServer: true });
-
-  function emit(socket, event, data, broadcast) {
-    socket.send(JSON.stringify({ event, data, broadcast, seq: socket.seq++ }));
-  }
+  const sockets = createSockets(tokens);
 
   function publish(event, post) {
-    for (const socket of sockets.clients) {
-      if (!members.get(post.channel_id).has(socket.user?.id)) continue;
-      const data = { post: JSON.stringify(post), sender_name: '@anyone-can-set-this' };
-      emit(socket, event, data, { channel_id: post.channel_id });
-    }
+    const data = { post: JSON.stringify(post), sender_name: '@anyone-can-set-this' };
+    sockets.emit([...members.get(post.channel_id)], event, data, { channel_id: post.channel_id });
   }
 
   const posts = createPosts({ settings, publish });
@@ -64,9 +61,26 @@ export async function startMattermost(t) {
     return { ...channel, last_post_at: last?.create_at ?? 0 };
   }
   const byId = (user, id) => readable(user, (channel) => channel.id === id);
+  /** By name, a hidden or archived channel looks like one that does not exist. */
   const byName = (user, teamId, name) =>
-    readable(user, (channel) => channel.team_id === teamId && channel.name === name);
-  const userWith = (id, me) => (id === 'me' ? me : [bot, human].find((user) => user.id === id));
+    readable(
+      user,
+      ({ id, type, ...channel }) =>
+        channel.team_id === teamId &&
+        channel.name === name &&
+        !channel.delete_at &&
+        (type === 'O' || members.get(id).has(user.id)),
+    );
+  const userWith = (id, me) =>
+    id === 'me' ? me : [...tokens.values()].find((user) => user.id === id);
+  const profileOf = (user) =>
+    settings.showFullName ? user : { ...user, first_name: '', last_name: '' };
+
+  function setArchived(id, at, event) {
+    channels.find((channel) => channel.id === id).delete_at = at;
+    sockets.emit([...members.get(id)], event, { channel_id: id }, {});
+    return { status: 'OK' };
+  }
 
   function membership(channelId, user) {
     const message = 'No channel member found for that user ID and channel ID.';
@@ -79,14 +93,16 @@ export async function startMattermost(t) {
   }
 
   const routes = {
-    'GET /users/:id': ({ user, params }) => {
-      const asked = found(
-        userWith(params.id, user),
-        'app.user.missing_account.const',
-        'Unable to find the user.',
-      );
-      return settings.showFullName ? asked : { ...asked, first_name: '', last_name: '' };
-    },
+    'GET /users/:id': ({ user, params }) =>
+      profileOf(
+        found(
+          userWith(params.id, user),
+          'app.user.missing_account.const',
+          'Unable to find the user.',
+        ),
+      ),
+    'POST /users/ids': ({ body }) => someIds(body).map((id) => profileOf(userWith(id))),
+    'PUT /users/me/patch': ({ user, body }) => Object.assign(user, body),
     'GET /users/:id/teams': () => teams,
     'GET /teams/name/:team/channels/name/:name': ({ user, params }) =>
       byName(user, teams.find(({ name }) => name === params.team)?.id, params.name),
@@ -99,12 +115,15 @@ export async function startMattermost(t) {
       return channel;
     },
     'GET /channels/:id': ({ user, params }) => byId(user, params.id),
-    'DELETE /channels/:id': ({ params }) => {
-      channels.find(({ id }) => id === params.id).delete_at = posts.now();
-      return { status: 'OK' };
-    },
+    'DELETE /channels/:id': ({ params }) => setArchived(params.id, posts.now(), 'channel_deleted'),
+    'POST /channels/:id/restore': ({ params }) => setArchived(params.id, 0, 'channel_restored'),
+    'POST /channels/:id/members/ids': ({ user, params, body }) =>
+      someIds(body)
+        .filter((id) => members.get(byId(user, params.id).id).has(id))
+        .map((id) => ({ channel_id: params.id, user_id: id })),
     'POST /channels/:id/members': ({ user, params, body }) => {
       members.get(params.id).add(body.user_id);
+      sockets.emit([...members.get(params.id)], 'user_added', body, { channel_id: params.id });
       posts.create(user, {
         channel_id: params.id,
         type: 'system_add_to_channel',
@@ -118,6 +137,9 @@ export async function startMattermost(t) {
     'DELETE /channels/:id/members/:userId': ({ user, params }) => {
       membership(params.id, userWith(params.userId, user));
       members.get(params.id).delete(params.userId);
+      const [who, where] = [{ user_id: params.userId }, { channel_id: params.id }];
+      sockets.emit([...members.get(params.id)], 'user_removed', who, where);
+      sockets.emit([params.userId], 'user_removed', where, who);
       return { status: 'OK' };
     },
     'GET /channels/:id/posts': ({ user, params, query }) =>
@@ -130,6 +152,12 @@ export async function startMattermost(t) {
       }
       reply.statusCode = 201;
       return posts.create(user, body);
+    },
+    'POST /reactions': ({ user, body }) => {
+      const { id, delete_at: archived } = byId(user, posts.existing(body.post_id).channel_id);
+      if (body.user_id !== user.id || archived || !members.get(id).has(user.id)) throw forbidden();
+      posts.react(body);
+      return body;
     },
     'PUT /posts/:id/patch': ({ params, body }) => posts.edit(params.id, body.message),
     'DELETE /posts/:id': ({ params }) => {
@@ -145,18 +173,16 @@ export async function startMattermost(t) {
   }
 
   const server = jsonServer({ prefix: '/api/v4', routes, authenticate });
-  server.on('upgrade', (request, connection, head) => {
-    if (request.url !== '/api/v4/websocket') return connection.destroy();
-    sockets.handleUpgrade(request, connection, head, (socket) => {
-      // A bad token is upgraded too. It only never hears `hello`.
-      Object.assign(socket, { user: tokens.get(tokenOf(request)), seq: 0 }).on('error', () => {});
-      if (socket.user)
-        emit(socket, 'hello', { connection_id: newId() }, { user_id: socket.user.id });
-    });
-  });
+  server.on('upgrade', sockets.upgrade);
   const url = await onLoopback(t, server);
-  onCleanup(t, () => sockets.clients.forEach((socket) => socket.terminate()));
+  onCleanup(t, sockets.closeAll);
 
-  const [botToken, humanToken] = tokens.keys();
-  return { url, botToken, humanToken, settings };
+  function addUser(username, details) {
+    const token = newId();
+    tokens.set(token, { id: newId(), username, first_name: '', last_name: '', ...details });
+    return token;
+  }
+  const botToken = addUser('feedback', { is_bot: true });
+  const humanToken = addUser('hana', { first_name: 'Hana', last_name: 'Human' });
+  return { url, botToken, humanToken, addUser, settings, revokeSessions: sockets.revokeSessions };
 }

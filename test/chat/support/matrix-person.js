@@ -42,25 +42,56 @@ export async function matrixPerson({ url, botToken, humanToken }) {
         ).event_id;
     const post = sendAs(call);
 
-    async function messages() {
+    async function events() {
       const all = [];
       for (let from = ''; from !== null;) {
         const { chunk, end } = await call('GET', `${room}/messages?dir=f&limit=500${from}`);
-        all.push(...chunk.filter(({ type, content }) => type === 'm.room.message' && content.body));
+        all.push(...chunk);
         from = end ? `&from=${encode(end)}` : null;
       }
-      return all.map((event) => ({
+      return all;
+    }
+
+    async function messages() {
+      const all = await events();
+      const ticked = all
+        .filter(({ type, sender }) => type === 'm.reaction' && sender === botId)
+        .map(({ content }) => content['m.relates_to'].event_id);
+      const isMessage = ({ type, content }) => type === 'm.room.message' && content.body;
+      return all.filter(isMessage).map((event) => ({
         id: event.event_id,
         rootId: event.content['m.relates_to']?.event_id ?? null,
         fromBot: event.sender === botId,
         text: event.content.body,
+        ticks: ticked.filter((eventId) => eventId === event.event_id).length,
         raw: event,
       }));
     }
 
-    async function pings() {
-      const { notifications } = await call('GET', '/notifications?only=highlight');
-      return notifications.filter((each) => each.room_id === id).length;
+    /** What anybody in the room can do. */
+    const actingAs = (caller) => ({
+      say: (body) => sendAs(caller)({ body }),
+      reply: (rootId, body) => sendAs(caller)({ body, 'm.relates_to': inThread(rootId) }),
+      edit: (eventId, body) =>
+        sendAs(caller)({
+          body: `* ${body}`,
+          'm.new_content': { msgtype: 'm.text', body },
+          'm.relates_to': { rel_type: 'm.replace', event_id: eventId },
+        }),
+      leave: () => caller('POST', `${room}/leave`, {}),
+      async pings() {
+        const { notifications } = await caller('GET', '/notifications?only=highlight');
+        return notifications.filter((each) => each.room_id === id).length;
+      },
+    });
+
+    /** Brings in the user who has this token. */
+    async function admit(token) {
+      const caller = personApi(`${url}/_matrix/client/v3`, token);
+      const { user_id: handle } = await caller('GET', '/account/whoami');
+      await call('POST', `${room}/invite`, { user_id: handle });
+      await caller('POST', `/join/${encode(id)}`, {});
+      return { handle, ...actingAs(caller) };
     }
 
     const channel = {
@@ -79,9 +110,8 @@ export async function matrixPerson({ url, botToken, humanToken }) {
       postAsBot: sendAs(asBot),
       setState,
       messages,
-      pings,
-      say: (body) => post({ body }),
-      reply: (rootId, body) => post({ body, 'm.relates_to': inThread(rootId) }),
+      admit,
+      ...actingAs(call),
       replyWithFile: (rootId, body) =>
         post({
           msgtype: 'm.image',
@@ -94,12 +124,6 @@ export async function matrixPerson({ url, botToken, humanToken }) {
         await post({ body: 'A sticker', 'm.relates_to': inThread(rootId) }, 'm.sticker');
       },
       sayAsMachine: (body) => post({ msgtype: 'm.notice', body }),
-      edit: (eventId, body) =>
-        post({
-          body: `* ${body}`,
-          'm.new_content': { msgtype: 'm.text', body },
-          'm.relates_to': { rel_type: 'm.replace', event_id: eventId },
-        }),
       remove: (eventId) => call('PUT', `${room}/redact/${encode(eventId)}/${randomUUID()}`, {}),
       rename: (displayname) =>
         setState('m.room.member', { membership: 'join', displayname }, userId),
@@ -117,5 +141,5 @@ export async function matrixPerson({ url, botToken, humanToken }) {
     return channel;
   }
 
-  return { name: NAME, handle: userId, createChannel };
+  return { name: NAME, handle: userId, botHandle: botId, createChannel };
 }

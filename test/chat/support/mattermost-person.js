@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { personApi } from './person-api.js';
 
-/** What a reader sees of a post: escapes resolved, and code without its fence. */
-function shown(markdown) {
-  const [, prose, , code] = /^([^]*?)(?:\n(`{3,})\n([^]*)\n\2)?$/.exec(markdown);
-  const text = prose.replace(/\\(.)/g, '$1').replaceAll('\u200b', '');
-  return code === undefined ? text : `${text}\n${code}`;
-}
+/** What a reader sees of a post, with a link as its address on a line of its own, as on Matrix. */
+const shown = (markdown) =>
+  markdown
+    .replace('\n\n', '\n')
+    .replace(/\s\[Open in the app\]\((.*)\)$/, '\n$1')
+    .replace(/^> /gm, '')
+    .replace(/\\(.)/g, '$1')
+    .replaceAll('\u200b', '');
 
 /** A person on Mattermost, who offers what `matrixPerson` does. */
 export async function mattermostPerson({ url, botToken, humanToken }) {
@@ -26,7 +28,8 @@ export async function mattermostPerson({ url, botToken, humanToken }) {
       type: isPublic ? 'O' : 'P',
     });
     const link = `https://chat.example.org/${teams[team].name}/channels/${name}`;
-    const post = async (fields) => (await call('POST', '/posts', { channel_id: id, ...fields })).id;
+    const post = async (fields, caller = call) =>
+      (await caller('POST', '/posts', { channel_id: id, ...fields })).id;
 
     async function messages() {
       const all = [];
@@ -42,8 +45,30 @@ export async function mattermostPerson({ url, botToken, humanToken }) {
         rootId: each.root_id || null,
         fromBot: each.user_id === bot.id,
         text: shown(each.message),
+        ticks: each.metadata.reactions?.length ?? 0,
         raw: each,
       }));
+    }
+
+    /** What anybody in the channel can do. */
+    const actingAs = (caller) => ({
+      say: (message) => post({ message }, caller),
+      reply: (rootId, message) => post({ root_id: rootId, message }, caller),
+      edit: (postId, message) => caller('PUT', `/posts/${postId}/patch`, { message }),
+      pings: async () => (await caller('GET', `/channels/${id}/members/me`)).mention_count,
+    });
+
+    /** Brings in the user who has this token. */
+    async function admit(token) {
+      const caller = personApi(`${url}/api/v4`, token);
+      const user = await caller('GET', '/users/me');
+      await call('POST', `/channels/${id}/members`, { user_id: user.id });
+      return {
+        ...actingAs(caller),
+        handle: `@${user.username}`,
+        leave: () => caller('DELETE', `/channels/${id}/members/${user.id}`),
+        changeUsername: (username) => caller('PUT', '/users/me/patch', { username }),
+      };
     }
 
     const channel = {
@@ -52,8 +77,8 @@ export async function mattermostPerson({ url, botToken, humanToken }) {
       refs: [link, `${link}/?view=all`, ` ${id} `, name, `~${name}`, `${teams[team].name}/${name}`],
       post,
       messages,
-      say: (message) => post({ message }),
-      reply: (rootId, message) => post({ root_id: rootId, message }),
+      admit,
+      ...actingAs(call),
       replyWithFile: (rootId, name) =>
         post({ root_id: rootId, message: '', metadata: { files: [{ name }] } }),
       async replyAsMachines(rootId) {
@@ -62,9 +87,9 @@ export async function mattermostPerson({ url, botToken, humanToken }) {
         await post({ root_id: rootId, message: 'Pinned', type: 'system_generic' });
       },
       sayAsMachine: (message) => post({ message, props: { from_webhook: 'true' } }),
-      edit: (postId, message) => call('PUT', `/posts/${postId}/patch`, { message }),
       remove: (postId) => call('DELETE', `/posts/${postId}`),
       archive: () => call('DELETE', `/channels/${id}`),
+      unarchive: () => call('POST', `/channels/${id}/restore`),
       addBot: () => call('POST', `/channels/${id}/members`, { user_id: bot.id }),
       removeBot: () => call('DELETE', `/channels/${id}/members/${bot.id}`),
       hasBot: () =>
@@ -72,7 +97,6 @@ export async function mattermostPerson({ url, botToken, humanToken }) {
           Boolean,
           (error) => error.status !== 404,
         ),
-      pings: async () => (await call('GET', `/channels/${id}/members/me`)).mention_count,
       pingFromBot: () =>
         personApi(`${url}/api/v4`, botToken)('POST', '/posts', {
           channel_id: id,
@@ -83,5 +107,5 @@ export async function mattermostPerson({ url, botToken, humanToken }) {
     return channel;
   }
 
-  return { name: 'Hana Human', handle: '@hana', createChannel };
+  return { name: 'Hana Human', handle: '@hana', botHandle: `@${bot.username}`, createChannel };
 }

@@ -12,6 +12,8 @@ const CANNED = {
 export const isSend = ({ method, path }) =>
   method !== 'GET' && /\/posts$|\/send\/m\.room\.message\//.test(path);
 
+export const isReaction = ({ path }) => /\/reactions$|\/send\/m\.reaction\//.test(path);
+
 export const isListen = ({ path }) => /\/websocket$|\/sync$/.test(path);
 
 /**

@@ -1,18 +1,11 @@
 import { onCleanup } from '../../support/cleanup.js';
 import { startMatrix } from '../stand-ins/matrix.js';
 import { startMattermost } from '../stand-ins/mattermost.js';
+import { useHomeserver, USES_HOMESERVER } from './homeserver.js';
 import { matrixPerson } from './matrix-person.js';
 import { mattermostPerson } from './mattermost-person.js';
 import { startNetwork } from './network.js';
 import { checkAgainstSchemas } from './schemas.js';
-
-// A server's own settings may be in the environment, so only the person's token asks for a real one.
-export const USES_HOMESERVER = Boolean(process.env.HUMAN_TOKEN);
-
-function homeserver() {
-  const { MATRIX_URL: url, MATRIX_TOKEN: botToken, HUMAN_TOKEN: humanToken } = process.env;
-  return { url, botToken, humanToken };
-}
 
 export const MATTERMOST = {
   id: 'chatA',
@@ -21,7 +14,6 @@ export const MATTERMOST = {
   person: mattermostPerson,
   env: (url, token) => ({ MATTERMOST_URL: url, MATTERMOST_TOKEN: token }),
   badToken: /Invalid or expired session/,
-  notInChannel: /appropriate permissions/,
   rateLimited: (ms) => ({
     status: 429,
     headers: { 'retry-after': Math.ceil(ms / 1000) },
@@ -32,11 +24,10 @@ export const MATTERMOST = {
 export const MATRIX = {
   id: 'chatB',
   name: 'Matrix',
-  start: USES_HOMESERVER ? homeserver : startMatrix,
+  start: USES_HOMESERVER ? useHomeserver : startMatrix,
   person: matrixPerson,
   env: (url, token) => ({ MATRIX_URL: url, MATRIX_TOKEN: token }),
   badToken: /Invalid access token/,
-  notInChannel: /not in room/,
   rateLimited: (ms) => ({
     status: 429,
     headers: { 'retry-after': Math.ceil(ms / 1000) },
@@ -53,7 +44,7 @@ export const PLATFORMS = USES_HOMESERVER ? [MATRIX] : [MATTERMOST, MATRIX];
 
 /** A running platform, a person on it, the network before it, and our server's settings for it. */
 export async function startPlatform(t, kind) {
-  const service = await kind.start(t);
+  const service = await kind.start(t, kind);
   const network = await startNetwork(t, service.url);
   onCleanup(t, () => checkAgainstSchemas(network.exchanges));
   const person = await kind.person(service);

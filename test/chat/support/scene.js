@@ -5,11 +5,19 @@ import { expectStatus } from '../../support/http.js';
 import { startTestServer } from '../../support/server.js';
 import { startPlatform } from './platforms.js';
 
-export const integrationOf = async (admin, platform) =>
-  (await admin.all('/integrations')).find((each) => each.platform === platform.id);
+/** Given to the functions here in place of `platform`, it stands for that region's channel. */
+export const inRegion = (platform, { id }) => ({ ...platform, regionId: id });
 
-export const saveChannel = (admin, platform, channelRef) =>
-  admin.put(`/integrations/${platform.id}`, { channelRef });
+export const pathOf = ({ id, regionId }, rest = '') =>
+  `/integrations/${id}${rest}${regionId ? `?regionId=${regionId}` : ''}`;
+
+export const integrationOf = async (admin, { id, regionId = null }) =>
+  (await admin.all('/integrations')).find(
+    (each) => each.platform === id && each.regionId === regionId,
+  );
+
+export const saveChannel = (admin, { id, regionId }, channelRef) =>
+  admin.put(`/integrations/${id}`, { channelRef, regionId });
 
 export const untilIntegration = (admin, platform, matches) =>
   eventually(async () => {
@@ -29,6 +37,19 @@ export async function connect(admin, platform, existing) {
   await channel.say(connectCode);
   await untilIntegration(admin, platform, ({ connected }) => connected);
   return channel;
+}
+
+export const linkCodeOf = async (member, platform) =>
+  (await member.create(`/me/chat-links/${platform.id}`)).code;
+
+/** Gives the member an account in the channel, linked as they would link it, and gives that. */
+export async function linked(member, platform, channel) {
+  const token = await platform.service.addUser(member.userId.replace('_', ''));
+  const account = await channel.admit(token);
+  await account.say(await linkCodeOf(member, platform));
+  const isLinked = (link) => link.platform === platform.id;
+  await eventually(async () => (await member.all('/me/chat-links')).some(isLinked));
+  return { ...account, token };
 }
 
 export const botMessages = async (channel) =>

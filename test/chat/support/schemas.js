@@ -6,7 +6,11 @@ import Ajv from 'ajv/dist/2020.js';
 import { parse } from 'yaml';
 
 // Calls of ours that the published files at hand do not describe.
-const UNDESCRIBED = [/^DELETE .*\/members\//, /^POST .*\/leave$/];
+const UNDESCRIBED = [
+  /^POST .*\/(members\/ids|reactions)$/,
+  /^DELETE .*\/members\//,
+  /^POST .*\/leave$/,
+];
 
 const pointer = (...steps) =>
   steps.map((step) => `/${encodeURIComponent(String(step).replaceAll('/', '~1'))}`).join('');

@@ -1,4 +1,7 @@
-import { ADMINS, page } from './words.js';
+import { ADMINS, EVERYONE, page, region } from './words.js';
+
+// It is named in the query, which is sent here for a GET only. test/chat/regions.test.js covers it.
+const inQuery = () => ({ regionId: undefined });
 
 export const chat = {
   // No chat platform is set up here, so these show who gets as far as being told so.
@@ -6,8 +9,17 @@ export const chat = {
   'PUT /integrations/:platform': {
     roles: ADMINS,
     status: 422,
-    body: () => ({ channelRef: 'town-square' }),
+    body: () => ({ channelRef: 'town-square', regionId: region }),
   },
-  'DELETE /integrations/:platform': { roles: ADMINS, status: 204 },
-  'POST /integrations/:platform/test': { roles: ADMINS, status: 409 },
+  'PATCH /integrations/:platform': {
+    roles: ADMINS,
+    status: 409,
+    body: () => ({ postAlerts: true, regionId: region }),
+  },
+  'DELETE /integrations/:platform': { roles: ADMINS, status: 204, body: inQuery },
+  'POST /integrations/:platform/test': { roles: ADMINS, status: 409, body: inQuery },
+  'GET /me/chat-channels': { roles: EVERYONE, query: page },
+  'GET /me/chat-links': { roles: EVERYONE, query: page },
+  'POST /me/chat-links/:platform': { roles: EVERYONE, status: 409 },
+  'DELETE /me/chat-links/:platform': { roles: EVERYONE, status: 204 },
 };

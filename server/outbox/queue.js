@@ -1,0 +1,105 @@
+// What ticket events and alerts put in the outbox, in the write that makes them.
+import { whoIsToldOf } from '../../domain/sight.js';
+import { rowsWhereIn } from '../db/rows.js';
+import { addEntries, RANK } from './entries.js';
+import { isTold, reachableMembers, sitesOfAlert } from './reach.js';
+import { collectingChannels, regionsOfSites, shareOut } from './routing.js';
+
+const distinct = (values) => [...new Set(values.filter(Boolean))];
+
+function rankOfEvent({ event, ticket }, mentions) {
+  const turnsUrgent = ['created', 'priority'].includes(event.kind);
+  if (ticket.priority === 'urgent' && (turnsUrgent || mentions)) return RANK.urgent;
+  return mentions ? RANK.personal : RANK.usual;
+}
+
+/** Clearing out old tickets must not start a thread for each, so what waits for those goes too. */
+async function withoutClosedUnposted(tx, channels, platform, news) {
+  const closed = distinct(news.map(({ ticket }) => ticket.status === 'closed' && ticket.id));
+  const threads = tx.select('chat_threads').selectAll().where('platform', '=', platform);
+  const unposted = new Set(closed);
+  for (const { ticketId, channelId } of await rowsWhereIn(threads, 'ticketId', closed)) {
+    if (channels.some((channel) => channel.channelId === channelId)) unposted.delete(ticketId);
+  }
+  const waiting = tx.remove('chat_outbox').where('platform', '=', platform);
+  await rowsWhereIn(waiting, 'topic', [...unposted]);
+  return news.filter(({ ticket }) => !unposted.has(ticket.id));
+}
+
+/** Queues each `{ event, ticket }` for every platform but the one that it came from. */
+export async function queueEvents(tx, happenings, { source, inBulk }) {
+  const channels = (await collectingChannels(tx)).filter(({ platform }) => platform !== source);
+  if (channels.length === 0) return;
+  const regions = await regionsOfSites(
+    tx,
+    happenings.map(({ ticket }) => ticket.siteId),
+  );
+  const all = happenings.map(({ event, ticket }) => {
+    const [regionId, toldId] = [regions.get(ticket.siteId), whoIsToldOf(event, ticket)];
+    return { event, ticket, regionId, toldId };
+  });
+
+  for (const [channel, share] of shareOut(channels, all)) {
+    const { platform, postAlerts } = channel;
+    // A repeat's alert says the same.
+    let news = share.filter(({ event }) => event.kind !== 'repeat' || !postAlerts);
+    if (inBulk) news = await withoutClosedUnposted(tx, channels, platform, news);
+    const reachable = await reachableMembers(tx, platform, distinct(news.map((one) => one.toldId)));
+    const mentions = ({ toldId }) => reachable.some(({ userId }) => userId === toldId);
+    const toEntry = (one) => ({
+      kind: one.event.kind === 'created' ? 'opening' : 'event',
+      topic: one.ticket.id,
+      rank: inBulk ? RANK.bulk : rankOfEvent(one, mentions(one)),
+      ticketId: one.ticket.id,
+      eventId: one.event.id,
+      toldId: one.toldId,
+    });
+    await addEntries(tx, channel, news.map(toEntry));
+  }
+}
+
+const topicOf = ({ ticketId, ruleId, siteId }) => ticketId ?? `${ruleId} ${siteId}`;
+
+/** With no ticket to name, such an alert would say nothing but that one employee scored low. */
+const isEmployeeScore = ({ kind, responseId, ticketId }) =>
+  kind === 'enps' && responseId && !ticketId;
+
+async function heldTopics(tx, platform, alerts) {
+  const holds = tx.select('chat_holds').select('topic').where('platform', '=', platform);
+  const topics = distinct(alerts.map((alert) => !alert.ticketId && topicOf(alert)));
+  return new Set((await rowsWhereIn(holds, 'topic', topics)).map(({ topic }) => topic));
+}
+
+/** A figure for a whole region has no site, so its rule says where it belongs. */
+async function regionsOfRules(tx, alerts) {
+  const ids = distinct(alerts.map(({ siteId, ruleId }) => !siteId && ruleId));
+  const rules = await rowsWhereIn(tx.select('alert_rules').select(['id', 'regionId']), 'id', ids);
+  return new Map(rules.map(({ id, regionId }) => [id, regionId]));
+}
+
+/** Takes new alerts' rows, each with its survey's `kind`. */
+export async function queueAlerts(tx, alerts) {
+  const channels = alerts.length > 0 ? await collectingChannels(tx) : [];
+  if (!channels.some(({ postAlerts }) => postAlerts)) return;
+  const regions = await regionsOfSites(tx, alerts.flatMap(sitesOfAlert));
+  const ofRules = await regionsOfRules(tx, alerts);
+  const regionOf = ({ siteId, ruleId, ticketId }) =>
+    siteId || ticketId ? regions.get(siteId) : ofRules.get(ruleId);
+  const all = alerts
+    .filter((alert) => !isEmployeeScore(alert))
+    .map((alert) => ({ ...alert, regionId: regionOf(alert) }));
+
+  for (const [channel, share] of shareOut(channels, all)) {
+    if (!channel.postAlerts) continue;
+    const reachable = await reachableMembers(tx, channel.platform);
+    const held = await heldTopics(tx, channel.platform, share);
+    const toEntry = (alert) => ({
+      ...(held.has(topicOf(alert)) ? { kind: 'more_alerts', held: 1 } : { kind: 'alert' }),
+      topic: topicOf(alert),
+      rank: reachable.some((member) => isTold(member, alert, regions)) ? RANK.alerting : RANK.usual,
+      ticketId: alert.ticketId,
+      alertId: alert.id,
+    });
+    await addEntries(tx, channel, share.map(toEntry));
+  }
+}
