@@ -18,7 +18,7 @@ const ASSEMBLY = '(app|start|commands|job-kinds|rebuild)\\.js$';
 
 /** The server's folders. Each imports only from those before it. */
 const LAYERS = [
-  ...['db', 'http', 'jobs', 'sites', 'surveys', 'kpis', 'responses', 'alerts', 'tickets'],
+  ...['db', 'http', 'jobs', 'sites', 'surveys', 'kpis', 'responses', 'outbox', 'alerts', 'tickets'],
   ...['rules', 'intake', 'form', 'chat', 'accounts', 'erasing', 'files', 'realtime'],
 ];
 function layersAbove(layer) {
