@@ -6,7 +6,7 @@ import { notFound, Problem } from '../problems.js';
 import { freeSitesOf } from './sites.js';
 
 // Without its region, each of these would cover the whole organisation.
-const USERS = { alert_rules: 'An alert rule' };
+const USERS = { alert_rules: 'An alert rule', integrations: 'A chat channel' };
 const WITH_SCOPES = ['members', 'invites'];
 
 const toRegion = ({ id, orgId, name, siteCount }) => ({ id, orgId, name, siteCount });
