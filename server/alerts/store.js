@@ -5,6 +5,7 @@ import { announceChange, ticketAudience } from '../announcements.js';
 import { unindexed } from '../db/filters.js';
 import { columnOf } from '../db/rows.js';
 import { newRisingId } from '../ids.js';
+import { queueAlerts } from '../outbox/queue.js';
 import { toAlert, toStaffAlert } from './records.js';
 
 export const newAlertId = (tx) => newRisingId('a', tx.now);
@@ -35,10 +36,11 @@ export async function addAlerts(tx, alerts) {
     firedAt: tx.now,
   }));
   await tx.insert('alerts', rows);
-  for (const [index, row] of rows.entries()) {
-    const alert = { ...alerts[index], ...row, orgId: tx.orgId };
-    const staffPayload = row.ticketId && toStaffAlert(alert);
-    tx.announce('alert:new', toAlert(alert), ticketAudience([factsOf(row)], { staffPayload }));
+  const added = rows.map((row, index) => ({ ...alerts[index], ...row, orgId: tx.orgId }));
+  await queueAlerts(tx, added);
+  for (const alert of added) {
+    const staffPayload = alert.ticketId && toStaffAlert(alert);
+    tx.announce('alert:new', toAlert(alert), ticketAudience([factsOf(alert)], { staffPayload }));
   }
 }
 
