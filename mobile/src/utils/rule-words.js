@@ -1,4 +1,5 @@
-import { ANY, skipsCsat } from '@domain/alert-rules';
+import { ANY, matchesEverything, skipsCsat, whyNeverFires } from '@domain/alert-rules';
+import { number } from '@domain/inputs/fields';
 import { SURVEY_KINDS } from '@domain/kpi';
 import { atSite } from '@domain/responses';
 import { plural } from '@domain/text';
@@ -27,19 +28,58 @@ const figure = (typed) => String(typed).trim().replace('-', '−') || '…';
 const hours = (typed) =>
   Number(typed) > 0 ? plural(Number(typed), 'hour') : `${figure(typed)} hours`;
 
+function placeOf({ type, siteName, regionName, perSite }) {
+  if (siteName) return atSite(siteName);
+  const region = regionName ? ` in ${regionName}` : '';
+  return type === 'kpi_below' && perSite ? ` at any one site${region}` : region;
+}
+
 const CONDITIONS = {
-  single_score_below: ({ surveyKind, siteName, threshold }) => {
+  single_score_below: ({ surveyKind, threshold }, place) => {
     const score = { nps: 'an NPS score', csat: 'a CSAT score', enps: 'an eNPS score' }[surveyKind];
-    return `${score ?? 'a score'}${atSite(siteName)} is below ${figure(threshold)}`;
+    return `${score ?? 'a score'}${place} is below ${figure(threshold)}`;
   },
-  kpi_below: ({ surveyKind, siteName, threshold, windowHours }) =>
-    `${surveyKind ? labelOf(surveyKind) : 'a survey’s KPI'}${atSite(siteName)} is below ${figure(threshold)} over the last ${hours(windowHours)}`,
-  unresolved_ticket_over: ({ siteName, threshold }) =>
-    `a ticket${atSite(siteName)} is unresolved for over ${hours(threshold)}`,
+  kpi_below: ({ surveyKind, threshold, windowHours }, place) =>
+    `${surveyKind ? labelOf(surveyKind) : 'a survey’s KPI'}${place} is below ${figure(threshold)} over the last ${hours(windowHours)}`,
+  unresolved_ticket_over: ({ threshold }, place) =>
+    `a ticket${place} is unresolved for over ${hours(threshold)}`,
 };
 
 /** The rule as a sentence. It may be half typed. */
-export const describeRule = (rule) => `Alert when ${CONDITIONS[rule.type](rule)}`;
+export const describeRule = (rule) => `Alert when ${CONDITIONS[rule.type](rule, placeOf(rule))}`;
+
+const TICKETS = {
+  urgent: 'an urgent ticket',
+  high: 'a ticket',
+  medium: 'a medium-priority ticket',
+  low: 'a low-priority ticket',
+};
+
+const poolsSites = ({ type, siteId, perSite }) =>
+  type === 'kpi_below' && siteId === ANY && !perSite;
+
+export const describeTicket = (rule) =>
+  TICKETS[rule.priority] + (rule.assign && !poolsSites(rule) ? ' for the site’s person' : '');
+
+/** What else to know of the rule's tickets. */
+export function notesOn(rule) {
+  if (!rule.autoTicket) return [];
+  const later = rule.type === 'kpi_below' ? 'falls' : 'low scores from that site';
+  return [
+    rule.groupTickets && `Later ${later} join the ticket until it is resolved`,
+    rule.assign && poolsSites(rule) && 'Nobody gets the ticket unless each site is judged alone',
+  ].filter(Boolean);
+}
+
+/** Why a threshold, as typed, would match nothing or everything. Null if it tells answers apart. */
+export function thresholdWarning(draft) {
+  const rule = { ...draft, threshold: number('Threshold').safeParse(draft.threshold).data };
+  if (rule.threshold === undefined) return null;
+  if (!matchesEverything(rule)) return whyNeverFires(rule);
+  return rule.type === 'kpi_below'
+    ? 'Every KPI would match, even a perfect one'
+    : 'Every answer would match, even the best score';
+}
 
 export function describeCoverage(rule) {
   const aboutTickets = rule.type === 'unresolved_ticket_over';

@@ -1,129 +1,116 @@
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { discriminatedUnion, literal, preprocess } from 'zod';
 import { ANY, RULE_TYPES } from '@domain/alert-rules';
-import { labelledRuleInput } from '@domain/inputs/alert-rules';
 import { LIMITS } from '@domain/limits';
-import { SitePicker, SurveyPicker } from '@/components/pickers/record-pickers';
+import { startingThreshold } from '@domain/ready-rules';
+import { RuleOptions } from '@/components/admin/rule-options';
+import { AnonymousWarning, RuleSentence, ThresholdWarning } from '@/components/admin/rule-preview';
+import { ReadyChoices } from '@/components/admin/rule-ready-choices';
 import {
-  Card,
-  ChoiceList,
+  changesToSave,
+  ruleOf,
+  ruleSchema,
+  valuesOf,
+  WINDOW_LABEL,
+} from '@/components/admin/rule-values';
+import {
+  RegionPicker,
+  SIDE_BY_SIDE,
+  SitePicker,
+  SurveyPicker,
+} from '@/components/pickers/record-pickers';
+import {
+  Field,
   Form,
   FormControl,
   FormField,
   goBack,
-  HeroCard,
+  SegmentedControl,
   SubmitButton,
-  SwitchRow,
-  Text,
   useSchemaForm,
 } from '@/components/ui';
 import { useSaveAlertRule } from '@/hooks/use-alert-rules';
-import { describeCoverage, describeRule, describeThreshold, RULE_LOOKS } from '@/utils/rule-words';
+import { useHasRegions } from '@/hooks/use-regions';
+import { describeThreshold, RULE_LOOKS } from '@/utils/rule-words';
 
-const TYPE_OPTIONS = RULE_TYPES.map((value) => ({ value, ...RULE_LOOKS[value] }));
-const WINDOW_LABEL = 'Hours to look back';
-
-export const STARTING_THRESHOLDS = {
-  single_score_below: 4,
-  kpi_below: 0,
-  unresolved_ticket_over: 24,
-};
-
-const valuesOf = (rule) => ({
-  type: rule.type,
-  threshold: String(rule.threshold),
-  windowHours: String(rule.windowHours),
-  autoTicket: rule.autoTicket,
-  surveyId:
-    rule.surveyId === ANY
-      ? null
-      : { id: rule.surveyId, name: rule.surveyName, kind: rule.surveyKind },
-  siteId: rule.siteId === ANY ? null : { id: rule.siteId, name: rule.siteName },
-});
-
-/** The rule that the form stands for, without the fields that its type does not use. */
-const ruleOf = ({ type, threshold, windowHours, autoTicket, surveyId: survey, siteId: site }) => ({
-  type,
-  threshold,
-  windowHours: type === 'kpi_below' ? windowHours : undefined,
-  autoTicket: autoTicket && type !== 'unresolved_ticket_over',
-  surveyId: survey?.id ?? ANY,
-  surveyName: survey?.name,
-  surveyKind: survey?.kind,
-  siteId: site?.id ?? ANY,
-  siteName: site?.name,
-});
-
-const inputOf = (type) =>
-  labelledRuleInput({
-    threshold: `“${describeThreshold({ type }).label}”`,
-    windowHours: `“${WINDOW_LABEL}”`,
-  }).safeExtend({ type: literal(type) });
-
-const schema = preprocess(ruleOf, discriminatedUnion('type', RULE_TYPES.map(inputOf)));
-
-function Sentence({ rule }) {
-  return (
-    <HeroCard className="gap-1.5">
-      <Text variant="heading" tone="white" aria-live="polite">
-        {`${describeRule(rule)}${rule.autoTicket ? ', and open a ticket' : ''}.`}
-      </Text>
-      <Text variant="detail" tone="white">
-        {`${describeCoverage(rule)}.`}
-      </Text>
-    </HeroCard>
-  );
-}
+const TYPE_OPTIONS = RULE_TYPES.map((value) => ({ value, label: RULE_LOOKS[value].label }));
 
 export function RuleForm({ rule, guard }) {
-  const form = useSchemaForm(schema, valuesOf(rule));
+  const form = useSchemaForm(ruleSchema, valuesOf(rule));
   const draft = ruleOf(useWatch({ control: form.control }));
   const save = useSaveAlertRule();
+  const showsRegion = useHasRegions() || rule.regionId !== ANY;
+  const surveyId = draft.surveyId === ANY ? undefined : draft.surveyId;
+  const set = (name, value) =>
+    form.setValue(name, value, { shouldDirty: true, shouldValidate: true });
 
   // A threshold means something else under each type, so it does not carry over.
   function changeType(type) {
     if (type === draft.type) return;
-    const threshold = type === rule.type ? rule.threshold : STARTING_THRESHOLDS[type];
-    form.setValue('type', type, { shouldDirty: true });
-    form.setValue('threshold', String(threshold), { shouldDirty: true, shouldValidate: true });
+    const isAsSaved = rule.id && type === rule.type;
+    set('type', type);
+    set(
+      'threshold',
+      String(isAsSaved ? rule.threshold : startingThreshold(type, draft.surveyKind)),
+    );
   }
 
-  function submit(values, changes) {
-    // Nor is either saved without the other, or without what the type rules out.
-    const { type, threshold, autoTicket } = values;
-    const condition = ('type' in changes || 'threshold' in changes) && {
-      type,
-      threshold,
-      ...(type === 'unresolved_ticket_over' && { autoTicket }),
-    };
-    return save
-      .mutateAsync(rule.id ? { id: rule.id, ...changes, ...condition } : values)
-      .then(goBack);
+  // It follows the survey's scale until somebody has chosen another.
+  function changeSurvey(survey) {
+    const startFor = (kind) => String(startingThreshold(draft.type, kind));
+    const isOurs = draft.threshold === startFor(draft.surveyKind);
+    set('surveyId', survey);
+    set('threshold', isOurs ? startFor(survey?.kind) : draft.threshold);
   }
+
+  const changePlace = (name, other) => (place) => {
+    set(name, place);
+    if (place) set(other, null);
+  };
+
+  const submit = (values, changes) =>
+    save
+      .mutateAsync(rule.id ? { id: rule.id, ...changesToSave(values, changes) } : values)
+      .then(goBack);
 
   return (
     <Form form={form} guard={guard} onSubmit={submit}>
-      <ChoiceList
-        label="Type of rule"
-        options={TYPE_OPTIONS}
-        value={draft.type}
-        onChange={changeType}
-      />
-      <View className="flex-row gap-2.5">
-        <FormControl
-          name="surveyId"
-          as={SurveyPicker}
-          label="Survey"
-          noneLabel="Any survey"
-          className="flex-1"
+      {!rule.id && <ReadyChoices draft={draft} />}
+      <Field label="Type of rule" hint={RULE_LOOKS[draft.type].hint}>
+        <SegmentedControl
+          label="Type of rule"
+          options={TYPE_OPTIONS}
+          value={draft.type}
+          onChange={changeType}
         />
+      </Field>
+      <FormControl
+        name="surveyId"
+        as={SurveyPicker}
+        label="Survey"
+        noneLabel="Any survey"
+        onChange={changeSurvey}
+      />
+      {surveyId && draft.type === 'single_score_below' && <AnonymousWarning surveyId={surveyId} />}
+      <View className="flex-row flex-wrap gap-2.5">
+        {showsRegion && (
+          <FormControl
+            name="regionId"
+            as={RegionPicker}
+            label="Region"
+            noneLabel="Any region"
+            onChange={changePlace('regionId', 'siteId')}
+            className={SIDE_BY_SIDE}
+          />
+        )}
         <FormControl
           name="siteId"
           as={SitePicker}
           label="Site"
           noneLabel="Any site"
-          className="flex-1"
+          surveyId={surveyId}
+          onChange={changePlace('siteId', 'regionId')}
+          className={SIDE_BY_SIDE}
         />
       </View>
       <FormField
@@ -132,6 +119,7 @@ export function RuleForm({ rule, guard }) {
         keyboardType={draft.type === 'kpi_below' ? 'numbers-and-punctuation' : 'number-pad'}
         {...describeThreshold(draft)}
       />
+      <ThresholdWarning rule={draft} />
       {draft.type === 'kpi_below' && (
         <FormField
           name="windowHours"
@@ -140,17 +128,8 @@ export function RuleForm({ rule, guard }) {
           hint={`From 1 to ${LIMITS.windowHours}`}
         />
       )}
-      {draft.type !== 'unresolved_ticket_over' && (
-        <Card padded={false}>
-          <FormControl
-            name="autoTicket"
-            as={SwitchRow}
-            label="Open a ticket"
-            hint="High priority, with nobody assigned"
-          />
-        </Card>
-      )}
-      <Sentence rule={draft} />
+      {draft.type !== 'unresolved_ticket_over' && <RuleOptions draft={draft} />}
+      <RuleSentence rule={draft} />
       <SubmitButton label="Save rule" />
     </Form>
   );

@@ -1,13 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 import { RULE_DEFAULTS } from '@domain/alert-rules';
-import { RuleForm, STARTING_THRESHOLDS } from '@/components/admin/rule-form';
+import { startingThreshold } from '@domain/ready-rules';
+import { RuleForm } from '@/components/admin/rule-form';
 import { Button, Failure, goBack, Loaded, Screen, useConfirm } from '@/components/ui';
 import { useAlertRule, useDeleteAlertRule } from '@/hooks/use-alert-rules';
 
 const NEW_RULE = {
   ...RULE_DEFAULTS,
   type: 'single_score_below',
-  threshold: STARTING_THRESHOLDS.single_score_below,
+  threshold: startingThreshold('single_score_below'),
 };
 
 function SavedRule({ id }) {

@@ -19,6 +19,20 @@ import { describeCoverage, describeRule, RULE_LOOKS } from '@/utils/rule-words';
 
 const add = () => router.push('/settings/rules/new');
 
+function Outcomes({ rule: { type, autoTicket, groupTickets, assign } }) {
+  const opens = autoTicket && type !== 'unresolved_ticket_over';
+  return (
+    <View className="flex-1 flex-row flex-wrap gap-1.5 py-2">
+      <Badge
+        icon={opens ? 'clipboard-check-outline' : 'bell-outline'}
+        label={opens ? 'Opens a ticket' : 'Alert only'}
+      />
+      {opens && groupTickets && <Badge icon="layers-outline" label="Groups" />}
+      {opens && assign && <Badge icon="account-arrow-right-outline" label="Assigns" />}
+    </View>
+  );
+}
+
 function RuleRow({ rule, save }) {
   const sentence = describeRule(rule);
   const saving = save.isPending && save.variables.id === rule.id;
@@ -34,11 +48,8 @@ function RuleRow({ rule, save }) {
         onPress={() => router.push(`/settings/rules/${rule.id}`)}
       />
       <View className="min-h-12 flex-row items-center gap-2.5 border-t border-line px-3.5">
-        <Badge
-          icon={rule.autoTicket ? 'clipboard-check-outline' : 'bell-outline'}
-          label={rule.autoTicket ? 'Opens a ticket' : 'Alert only'}
-        />
-        <Text variant="label" tone="quiet" className="flex-1 text-right">
+        <Outcomes rule={rule} />
+        <Text variant="label" tone="quiet">
           {enabled ? 'On' : 'Off'}
         </Text>
         <Toggle
