@@ -25,6 +25,9 @@ export const toAlert = (row) => ({
   siteId: row.siteId,
   siteName: row.siteName,
   regionId: row.regionId,
+  pooledRegion: row.pooledRegionName
+    ? { id: row.pooledRegionId, name: row.pooledRegionName }
+    : null,
   firedAt: isoTime(row.firedAt),
   read: Boolean(row.read),
 });

@@ -16,6 +16,7 @@ export const alert = stored({
   siteId: maybeText,
   siteName: maybeText,
   regionId: maybeText,
+  pooledRegion: z.strictObject({ id: text, name: text }).nullable(),
   firedAt: time,
   read: flag,
 });

@@ -33,6 +33,7 @@ export async function addAlerts(tx, alerts) {
     offeredSiteId: alert.offeredSiteId ?? null,
     surveyId: alert.surveyId,
     siteId: alert.siteId,
+    pooledRegionId: alert.pooledRegionId ?? null,
     firedAt: tx.now,
   }));
   await tx.insert('alerts', rows);

@@ -42,7 +42,7 @@ export function judgeKpiRule(rule, { window, arrivals, firing: earlier = {} }, n
 
 /** @returns {Finding} */
 export function describeFall(rule, { value, count }, { survey, site, region }) {
-  const place = site || !region ? atSite(site?.name) : ` in ${region.name}`;
+  const place = region ? ` in ${region.name}` : atSite(site?.name);
   const headline = `${SURVEY_KINDS[survey.kind].label}${place} fell to ${formatKpi(value)} on ${survey.name}`;
   const responses = plural(count, 'response') + (rule.perSite && !site ? ' with no site' : '');
   const basis = `${responses} in the last ${plural(rule.windowHours, 'hour')}`;
@@ -54,6 +54,8 @@ export function describeFall(rule, { value, count }, { survey, site, region }) {
     siteId: site?.id ?? null,
     siteName: site?.name ?? null,
     regionId: site?.regionId ?? null,
+    pooledRegionId: region?.id,
+    pooledRegionName: region?.name,
   };
   const title = shorten(oneLine(headline), LIMITS.ticketTitle);
   return { rule, message, about, draft: { title, description: `${message}.` } };

@@ -33,8 +33,7 @@ export function watchesTouched(rule, responses) {
   }));
 }
 
-const poolsRegion = ({ rule }) => !rule.perSite && rule.regionId !== ANY;
-const regionIdOf = ({ rule }) => (rule.regionId === ANY ? null : rule.regionId);
+const pooledRegionOf = ({ rule }) => (rule.perSite || rule.regionId === ANY ? null : rule.regionId);
 
 function sumOver(window, places) {
   if (places.length === 1) return window.get(places[0]);
@@ -47,10 +46,11 @@ function sumOver(window, places) {
 /** Gives the means to look up a watch's totals. Each length of window is read once. */
 async function loadWindows(tx, watches, responses) {
   const sites = tx.select('sites').select(['id', 'regionId']);
-  const pooled = await rowsWhereIn(sites, 'regionId', watches.filter(poolsRegion).map(regionIdOf));
+  const pooled = await rowsWhereIn(sites, 'regionId', watches.map(pooledRegionOf).filter(Boolean));
   const sitesIn = groupBy(pooled, ({ regionId }) => regionId);
   function placesOf(watch) {
-    if (poolsRegion(watch)) return sitesIn.get(regionIdOf(watch))?.map(({ id }) => id) ?? [];
+    const regionId = pooledRegionOf(watch);
+    if (regionId) return sitesIn.get(regionId)?.map(({ id }) => id) ?? [];
     return [watch.rule.perSite ? watch.siteId : (watch.siteId ?? ALL_SITES)];
   }
   const read = async ([hours, alike]) => [
@@ -72,7 +72,7 @@ async function describeFalls(tx, falls) {
   const [surveyOf, siteOf, regionOf] = await allFinished([
     lookUp('surveys', ['kind', 'archived'], ({ surveyId }) => surveyId),
     lookUp('sites', ['regionId', 'archived'], ({ siteId }) => siteId),
-    lookUp('regions', [], regionIdOf),
+    lookUp('regions', [], pooledRegionOf),
   ]);
   return falls.flatMap((fall) => {
     const origin = { survey: surveyOf(fall), site: siteOf(fall), region: regionOf(fall) };

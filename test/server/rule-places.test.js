@@ -77,6 +77,7 @@ test('a region’s KPI pools its own sites and no others', async () => {
   assert.deepEqual(await alerted('message'), [
     'CSAT in North fell to 40 on Washrooms, below 60 (5 responses in the last 2 hours)',
   ]);
+  assert.deepEqual(await alerted('pooledRegion'), [{ id: regionId, name: 'North' }]);
 });
 
 test('judged alone, one site’s fall is heard, where pooled it is not', async () => {

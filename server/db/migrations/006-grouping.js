@@ -6,6 +6,8 @@ const rules = ({ text, compact }) => [
     (flag) => `alter table alert_rules add column "${flag}" smallint not null default 0`,
   ),
   `alter table alert_rules add column priority ${text} not null default 'high'`,
+  // The region whose sites a KPI was pooled over, as such an alert has no site to tell it by.
+  `alter table alerts add column "pooledRegionId" ${text}`,
   // `siteId` is blank for the answers that have no site.
   `create table rule_site_states (
     ${orgColumn(text)},
