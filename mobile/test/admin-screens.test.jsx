@@ -17,7 +17,13 @@ const RULE = {
   surveyKind: 'csat',
   siteId: 's_1',
   siteName: 'Lobby',
+  regionId: 'any',
+  regionName: null,
+  perSite: false,
   autoTicket: true,
+  groupTickets: false,
+  assign: false,
+  priority: 'high',
   enabled: true,
 };
 const CODE = { code: 'K7M2P9QX', expiresAt: '2025-06-07T15:30:00Z' };

@@ -3,7 +3,7 @@ import { may } from '../../domain/roles.js';
 import { unindexed, unindexedNumber, withEqual } from '../db/filters.js';
 import { NUMBER, readCursor, toPage } from '../db/paging.js';
 import { mergeRows, pathTo } from '../db/paths.js';
-import { columnOf, originOf, regionOf } from '../db/rows.js';
+import { columnOf, nameOf, originOf, regionOf } from '../db/rows.js';
 import { sitesMatching } from '../sites/scopes.js';
 import { loadReadMarks } from './read-marks.js';
 import { toAlert, toStaffAlert } from './records.js';
@@ -35,6 +35,7 @@ async function findAlerts(db, marks, { unread, type, cursor, limit, ...where }) 
       .select((eb) => isRead(eb).as('read'))
       .select(columnOf(db, 'tickets', 'title', 'alerts.ticketId').as('ticketTitle'))
       .select([...originOf(db, 'alerts'), regionOf(db, 'alerts')])
+      .select(nameOf(db, 'regions', 'alerts.pooledRegionId').as('pooledRegionName'))
       .orderBy(isGathered ? unindexedNumber('seq') : 'seq', 'desc')
       .limit(limit + 1)
       .execute();
