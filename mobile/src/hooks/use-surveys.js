@@ -1,5 +1,4 @@
 import { surveysApi } from '@/data/api/surveys';
-import { keptOffline } from '@/data/queries/offline';
 import { useCollection } from '@/hooks/use-paged-list';
 import { useRead, useRecord } from '@/hooks/use-read';
 import { showRecord, useSaveRecord, useWrite } from '@/hooks/use-write';
@@ -25,15 +24,3 @@ export const usePosterKey = ({ id, intakeKey, formCode }) =>
     queryKey: ['surveys', 'poster key', intakeKey, formCode],
     queryFn: () => surveysApi.posterKey(id),
   });
-
-const hasAny = async (query) => (await surveysApi.list({ ...query, limit: 1 })).items.length > 0;
-
-/** Archived surveys count, since their answers stay in the figures. Undefined until known. */
-export function useHasSurveys() {
-  const queryKey = ['surveys', 'any'];
-  return useRead({
-    queryKey,
-    queryFn: async () => (await hasAny()) || hasAny({ archived: true }),
-    ...keptOffline(queryKey, { pinned: true }),
-  }).data;
-}

@@ -5,6 +5,7 @@ import { FormControls, FormIsOff } from '@/components/admin/survey-form-controls
 import { SurveyRuleOffer } from '@/components/admin/survey-rule-offer';
 import { SurveySharing } from '@/components/admin/survey-sharing';
 import { SurveyWiring } from '@/components/admin/survey-wiring';
+import { ImportLink } from '@/components/files/import-link';
 import { Button, ListRow, Loaded, Notice, Screen } from '@/components/ui';
 import { KIND_LOOKS } from '@/data/constants/kinds';
 import { useSaveSurvey, useSurvey } from '@/hooks/use-surveys';
@@ -18,6 +19,7 @@ function Collecting({ survey }) {
       <SurveyRuleOffer key={survey.anonymous} survey={survey} />
       <SurveyAnonymity survey={survey} />
       {enabled && <FormControls survey={survey} />}
+      {!survey.anonymous && <ImportLink survey={survey} />}
       <SurveyWiring survey={survey} />
     </>
   );
