@@ -1,10 +1,12 @@
 import { useState } from 'react';
+import { ExportButton, useExport } from '@/components/files/export-button';
 import { Button, IconButton, Notice, Sheet, Text } from '@/components/ui';
 import { describeTicketView } from '@/utils/filter-words';
 
 /** What a manager can do with the whole list. `view` is from `useTicketView`. */
 export function ListActions({ view, isChanging, onSelect }) {
   const [isOpen, setOpen] = useState(false);
+  const exporting = useExport('tickets', view.query);
 
   function select() {
     setOpen(false);
@@ -31,6 +33,7 @@ export function ListActions({ view, isChanging, onSelect }) {
           disabled={isChanging}
           onPress={select}
         />
+        <ExportButton exporting={exporting} />
       </Sheet>
     </>
   );

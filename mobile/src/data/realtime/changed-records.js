@@ -13,7 +13,7 @@ const ALSO_SHOWN_IN = {
   members: TICKETS,
   tickets: TICKETS,
   alerts: ALERTS,
-  responses: ANSWERS,
+  responses: [...ANSWERS, 'imports'],
 };
 
 /** `refreshSoon` takes the first part of a query key. */
