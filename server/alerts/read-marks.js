@@ -5,6 +5,7 @@
 import { sightOf } from '../../domain/sight.js';
 import { announceChange } from '../announcements.js';
 import { allFinished } from '../db/all-finished.js';
+import { unindexedNumber } from '../db/filters.js';
 import { overwriting, rowById } from '../db/rows.js';
 import { notFound, notSignedIn } from '../problems.js';
 
@@ -20,7 +21,7 @@ function isUnread(db, { alertsReadThrough, ownAlertsReadBefore }, hasSiteMarks) 
     .whereRef('throughSeq', '>=', 'alerts.seq');
   return (eb) =>
     eb.and([
-      eb('seq', '>', alertsReadThrough),
+      eb(unindexedNumber('seq'), '>', alertsReadThrough),
       eb('readRound', '>=', ownAlertsReadBefore).or(
         'assigneeId',
         'is distinct from',

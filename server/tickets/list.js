@@ -34,11 +34,11 @@ export async function findTickets(db, filter, { after = -1, wanted, select = sel
   const range = { after: Math.max(after, first - 1), through: last };
   const inSegment = (query) =>
     withEqual(query, { done: segment && Number(segment === 'resolved') });
+  // Written out, not bound, so that the small index of each is used.
   const narrow = (query) =>
-    select(
-      db,
-      withEqual(query, { overdue: overdue === undefined ? undefined : Number(overdue) }),
-    ).$if(assigneeId === NOBODY, (tickets) => tickets.where('assigneeId', 'is', null));
+    select(db, query)
+      .$if(assigneeId === NOBODY, (tickets) => tickets.where('assigneeId', 'is', null))
+      .$if(overdue !== undefined, (tickets) => tickets.where((eb) => eb('overdue', '=', eb.lit(Number(overdue)))));
   const part = {
     siteId: await sitesMatching(db, filter),
     assigneeId: inBoth(
