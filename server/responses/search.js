@@ -21,7 +21,6 @@ import { ALL_SCORES, filterNeeds, timeNeeds, unindexedSeqs } from './terms.js';
 // with under `fewAtSites` are scanned at once.
 const WITH_TEXT = { first: 1200, step: 10_000, fewAtSites: 2000 };
 const WITHOUT_TEXT = { first: 25_000, step: 50_000, fewAtSites: 20_000 };
-const WALKED_PER_ROW = 20;
 const MAX_INDEX_STEP = 1_200_000;
 const MIN_CANDIDATES = 1000;
 const SCANNED_PER_LOOK_UP = 50;
@@ -98,7 +97,7 @@ async function likelySeqs(db, organisation, needs, span, size) {
   if (!indexed) return null;
   const seqs = [...new Set([...indexed, ...unindexedSeqs(organisation)])];
   const times = await rowsWhereIn(
-    db.select('responses').select(['answeredAt', 'seq']),
+    db.unscoped.select('responses').select(['answeredAt', 'seq']),
     'seq',
     seqs,
   );
@@ -125,12 +124,13 @@ export async function findResponses(db, organisation, select, filter, span, want
   let [part, rest] = [null, span];
   const isFinished = () => !rest || rows.length === wanted;
 
-  // If the sites have a fair share of the answers, this fills the page with no sorting.
+  // The more sites, the likelier that a walk down the feed fills the page, with no sorting.
+  const walked = walk ? Math.min(wanted * siteIds.length, first) : 0;
   if (walk) {
-    ({ part, rest } = await splitSpan(db, rest, WALKED_PER_ROW * wanted));
+    ({ part, rest } = await splitSpan(db, rest, walked));
     rows.push(...(await newestIn(walk, part).limit(wanted).execute()));
   }
-  if (!isFinished()) {
+  if (walked < first && !isFinished()) {
     ({ part, rest } = await splitSpan(db, rest, first));
     rows.push(...(await newest(part, wanted - rows.length)));
   }

@@ -32,14 +32,14 @@ export const sortedIn = (query, span) =>
 
 export const oldestIn = (db, span) =>
   positionAtRow(
-    inOrderAfter(within(db.select('responses'), span), FEED_ORDER, 'asc'),
+    inOrderAfter(within(db.unscoped.select('responses'), span), FEED_ORDER, 'asc'),
     FEED_ORDER,
     1,
   );
 
 /** Splits off about the newest `count` responses as `part`. `rest` is null if that is all. */
 export async function splitSpan(db, span, count) {
-  const milestones = db
+  const milestones = db.unscoped
     .select('responses')
     .where((eb) => eb(eb('seq', '%', eb.lit(MILESTONE_EVERY)), '=', eb.lit(0)));
   const cut = await positionAtRow(

@@ -30,6 +30,8 @@ const tickets = ({ text }) => [
       and type = 'unresolved_ticket_over')`,
   `create index tickets_on_offer on tickets ("orgId", "offeredSiteId", done, position)
     where "offeredSiteId" is not null`,
+  `create index tickets_unassigned on tickets ("orgId", done, position) where "assigneeId" is null`,
+  `create index tickets_overdue on tickets ("orgId", done, position) where overdue = 1`,
   `alter table jobs add column outcome ${text}`,
 ];
 
@@ -53,4 +55,20 @@ const alerts = ({ text, compact }) => [
   ) ${compact}`,
 ];
 
-export const regions = (schema) => [places, tickets, alerts].flatMap((part) => part(schema));
+// How many of a large organisation's alerts share an index's first column, its first two, and so on.
+const ALERTS_PER_KEY = {
+  sqlite_autoindex_alerts_1: [200_000, 1],
+  sqlite_autoindex_alerts_2: [200_000, 1],
+  alerts_by_ticket: [200_000, 2, 1],
+  alerts_by_response: [200_000, 2],
+  alerts_by_assignee: [200_000, 100, 1],
+  alerts_by_round: [200_000, 100, 50, 1],
+  alerts_on_offer: [200_000, 40, 1],
+  alerts_by_site: [200_000, 400, 1],
+  alerts_by_type: [200_000, 70_000, 1],
+};
+
+export const regions = (schema) => [
+  ...[places, tickets, alerts].flatMap((part) => part(schema)),
+  ...schema.indexHints('alerts', ALERTS_PER_KEY),
+];

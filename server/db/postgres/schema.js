@@ -22,6 +22,7 @@ export const postgresSchema = {
     `create trigger ${table}_no_delete before delete on ${table}
       for each row when (not ${table}_may_go(old)) execute function refuse_change()`,
   ],
+  indexHints: () => [],
   plannerHints: ({ largeTables }) =>
     largeTables.map((table) => `alter table ${table} alter "orgId" set (n_distinct = 1)`),
   replacePlannerHints: (hints) => postgresSchema.plannerHints(hints),

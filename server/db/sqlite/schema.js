@@ -1,14 +1,16 @@
 // The words that migrations use where the engines differ. Released migrations rely on these too.
 
 /** Fixed statistics give every database the same plans, whatever its age. */
-const plannerHints = ({ responsesPerKey }) => [
+const indexHints = (table, rowsPerKey) => [
   'analyze sqlite_schema', // Makes the table of statistics, and later reads it.
-  ...Object.entries(responsesPerKey).map(([index, rows]) => {
+  ...Object.entries(rowsPerKey).map(([index, rows]) => {
     const figures = [100 * rows[0], ...rows].join(' ');
-    return `insert into sqlite_stat1 values ('responses', '${index}', '${figures}')`;
+    return `insert into sqlite_stat1 values ('${table}', '${index}', '${figures}')`;
   }),
   'analyze sqlite_schema',
 ];
+
+const plannerHints = ({ responsesPerKey }) => indexHints('responses', responsesPerKey);
 
 const termTable = (name) => `create virtual table ${name} using fts5 (
   terms, content = '', contentless_delete = 1, detail = none, tokenize = ascii)`;
@@ -28,6 +30,7 @@ export const sqliteSchema = {
     refusal(table, 'update'),
     refusal(table, 'delete', `when not ${mayGo}`),
   ],
+  indexHints,
   plannerHints,
   replacePlannerHints: (hints) => ['delete from sqlite_stat1', ...plannerHints(hints)],
   termTables: (names) => [
