@@ -49,6 +49,5 @@ export const rowsAtPlace = ({ db, sourceOf, siteIds = [ALL_SITES] }, terms, colu
     ),
   );
 
-/** The whole organisation's rows, whoever asks. They say what is worth reading, and are not shown. */
-export const organisationRows = ({ db, sourceOf }, terms, columns) =>
-  rowsAtPlace({ db: db.unscoped, sourceOf }, terms, columns);
+/** The series for the whole organisation, whoever asks. What it gives must not be shown as it is. */
+export const widened = ({ db, sourceOf }) => ({ db: db.unscoped, sourceOf });

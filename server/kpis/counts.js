@@ -69,14 +69,17 @@ function tally({ periodOf, placesOf, sources, scores }, generation, dated, times
   return [...rows.values()];
 }
 
+// Built once for each table, as every batch of intake needs them.
+const clauses = {};
+
 const addingTo =
   ({ name, key }) =>
   (clash) => {
     const totals = ['count', 'points', ...Object.keys(TALLIES[name].scores ?? {})];
     const sum = (eb, total) => [total, eb(`${name}.${total}`, '+', eb.ref(`excluded.${total}`))];
-    return clash
+    return (clauses[name] ??= clash
       .columns(['orgId', ...key])
-      .doUpdateSet((eb) => Object.fromEntries(totals.map((total) => sum(eb, total))));
+      .doUpdateSet((eb) => Object.fromEntries(totals.map((total) => sum(eb, total)))));
   };
 
 /** Counts each response `times` more, in any order, in one generation of the counts. */

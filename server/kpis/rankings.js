@@ -1,25 +1,25 @@
 // One KPI for each site or region: lowest first, and those with too few answers last.
 import { kpiValue } from '../../domain/kpi.js';
 import { addTo } from '../../domain/totals.js';
-import { organisationRows, readTogether, selectTerms, seriesFor } from './count-rows.js';
+import { readTogether, rowsAtPlace, selectTerms, seriesFor, widened } from './count-rows.js';
 import { ALL_SITES } from './counts.js';
 import { rankedPage } from './ranked-page.js';
 import { DAY, MONTH, spanEnding, termsOf } from './spans.js';
 
 const NO_VALUE_RANK = 101;
+// Looking a site up costs as much as walking past five, so for more than these all sites are read.
+const MOST_LOOKED_UP = 100;
 
 /** Leaves out periods with no answers, which would be looked for at every site. */
 async function termsWithAnswers(series, span) {
   const terms = termsOf(span, span.last);
-  const rows = await organisationRows(series, terms, []);
+  const rows = await rowsAtPlace(widened(series), terms, []);
   return terms.filter((term) =>
     rows.some(({ unit, period }) => unit === term.unit && period === term.period),
   );
 }
 
-async function totalsBySite(db, organisation, { kind, period, ...filter }, now) {
-  const series = await seriesFor(db, [kind], filter);
-  const terms = await termsWithAnswers(series, spanEnding(now, organisation, period));
+function sumsBySite(series, terms) {
   function sums(unit, sign) {
     const signed = terms.filter((term) => term.sign === sign);
     return selectTerms(series, Object.values(series.sourceOf), unit, signed)
@@ -27,9 +27,17 @@ async function totalsBySite(db, organisation, { kind, period, ...filter }, now) 
       .select(({ fn }) => [fn.sum('count').as('count'), fn.sum('points').as('points')])
       .groupBy('siteId');
   }
+  return readTogether([sums(MONTH, 1), sums(DAY, 1), sums(DAY, -1)]);
+}
+
+async function totalsBySite(db, organisation, { kind, period, ...filter }, now) {
+  const series = await seriesFor(db, [kind], filter);
+  const terms = await termsWithAnswers(series, spanEnding(now, organisation, period));
+  const inView = series.siteIds && new Set(series.siteIds);
+  const rows = await sumsBySite(inView?.size > MOST_LOOKED_UP ? widened(series) : series, terms);
   const totals = new Map();
-  for (const row of await readTogether([sums(MONTH, 1), sums(DAY, 1), sums(DAY, -1)])) {
-    if (row.siteId !== ALL_SITES) addTo(totals, row.siteId, row, row.sign);
+  for (const { siteId, sign, ...sums } of rows) {
+    if (inView?.has(siteId) ?? siteId !== ALL_SITES) addTo(totals, siteId, sums, sign);
   }
   return totals;
 }

@@ -3,7 +3,7 @@
 import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import { digest } from '../digest.js';
-import { keyOf, organisationRows, selectTerms, TOTALS } from './count-rows.js';
+import { keyOf, rowsAtPlace, selectTerms, TOTALS, widened } from './count-rows.js';
 import { DAY, MONTH } from './spans.js';
 
 const ROWS_A_STEP = 2500;
@@ -36,7 +36,7 @@ export async function rowsAtSites(series, terms) {
   const nameOf = (row) => `${sites} ${keyOf(row, row.source)}`;
   // States are read before sums, so a sum is never older than the state that it is kept under.
   const erasures = db.organisationColumn('erasures').as('erasures');
-  const periods = await organisationRows(series, terms, ['generation', 'count', erasures]);
+  const periods = await rowsAtPlace(widened(series), terms, ['generation', 'count', erasures]);
 
   const [known, changed] = [[], []];
   for (const period of periods) {

@@ -100,7 +100,7 @@ async function regionOf(t, size) {
     const { points } = await admin.read('/kpis/trend', { kind: 'nps', regionId });
     return points.map(({ count }) => count);
   }
-  return { admin, sites, inside, outside, answerAt, countsByDay };
+  return { admin, regionId, sites, inside, outside, answerAt, countsByDay };
 }
 
 test('a region loses an erased answer, though one like it has arrived elsewhere', async (t) => {
@@ -121,9 +121,22 @@ test('a region’s days move with the zone, though the organisation’s count of
   assert.deepEqual((await countsByDay()).slice(-2), [0, 1]);
 });
 
-test('a region so large that it is read in steps has every day once', async (t) => {
-  const { sites, answerAt, countsByDay } = await regionOf(t, 210);
+test('a large region has every day once, and its manager’s rankings hold no other site', async (t) => {
+  const { admin, regionId, sites, outside, answerAt, countsByDay } = await regionOf(t, 210);
   const dayOf = (at) => new Date(Date.UTC(2026, 2, 1 + (at % 30))).toISOString();
   await Promise.all(sites.map((site, at) => answerAt(site, dayOf(at))));
   assert.deepEqual(await countsByDay(), Array(30).fill(7));
+
+  await answerAt(outside);
+  await admin.change(`/sites/${outside.id}`, { regionId: (await addRegion(admin, 'South')).id });
+  const manager = await admin.invite('manager');
+  await setScope(admin, manager, { regionIds: [regionId] });
+  const ranked = await manager.all('/kpis/sites', { kind: 'nps' });
+  assert.deepEqual(
+    ranked.map(({ siteId }) => siteId),
+    idsOf(sites),
+  );
+  assert.deepEqual(await manager.all('/kpis/regions', { kind: 'nps' }), [
+    { regionId, regionName: 'North', value: 100, count: 210 },
+  ]);
 });
