@@ -19,7 +19,7 @@ import { assertAccessible } from './support/inspect.js';
 import { expectRows, listOn } from './support/lists.js';
 import { networkOf, testAtBothSpeeds } from './support/network.js';
 
-const CHANCE = 'Could be chance with this many responses';
+const CHANCE = 'This could be chance';
 const cardOf = (page, label) => button(page, new RegExp(`^${label} `));
 
 async function twoRegions(t, now) {

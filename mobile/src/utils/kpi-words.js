@@ -18,7 +18,7 @@ export function describeChange({ value, change, count }, period) {
 
 /** Follows `describeChange` where the change is within the margin. */
 export const describeDoubt = ({ change, clearChange }) =>
-  change && !clearChange ? 'Could be chance with this many responses' : null;
+  change && !clearChange ? 'This could be chance' : null;
 
 /** The sites that are listed under a figure. One that is chosen is shown among the others. */
 export function describeSites({ region, site }) {

@@ -41,6 +41,5 @@ export const ticketFiguresLink = ({ period, region, site }) =>
 export function alertLink(alert) {
   if (alert.ticketId) return ticketLink(alert.ticketId);
   if (alert.responseId) return responseLink(alert.responseId);
-  const filter = figureFilterOf(alert);
-  return trendLink(filter.site ? { ...filter, region: null } : filter);
+  return trendLink({ ...figureFilterOf(alert), region: alert.pooledRegion });
 }

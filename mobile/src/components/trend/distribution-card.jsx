@@ -108,7 +108,7 @@ export function DistributionCard(props) {
   return (
     <Card>
       <Text variant="detail" tone="quiet" className="pb-1 text-center">
-        Tap a score or a group to read its responses
+        Tap a bar to read its responses
       </Text>
       <View>
         <Bars {...props} />

@@ -14,6 +14,7 @@ function ValueBar({ kind, value }) {
         className={`h-1.5 min-w-1 rounded-full ${value < 0 ? 'bg-bad-bar' : 'bg-accent'}`}
         style={{ left: percent(Math.min(value, 0) - minValue), width: percent(Math.abs(value)) }}
       />
+      {minValue < 0 && <View className="absolute -top-0.5 left-1/2 h-2.5 w-px bg-quiet" />}
     </View>
   );
 }

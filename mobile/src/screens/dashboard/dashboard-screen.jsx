@@ -69,6 +69,7 @@ function Cards({ figures, filter }) {
           <KpiCard kind={kind} kpi={figures[kind]} filter={filter} />
         </Entrance>
       ))}
+      <FirstSteps />
       {!filter.survey && <UnsurveyedKinds kinds={KINDS.filter((kind) => !kinds.includes(kind))} />}
     </View>
   );
@@ -88,7 +89,6 @@ export default function DashboardScreen() {
         <NoSurveys />
       ) : (
         <>
-          <FirstSteps />
           <DashboardFilters />
           <View className="gap-2.5">
             <OpenTickets filter={filter} />
