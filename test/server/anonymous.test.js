@@ -58,6 +58,8 @@ test('no route, socket event or export changes until the fifth answer', async ()
     return replies.map(({ status, body }) => ({ status, body }));
   }
 
+  const [{ seq }] = (await admin.all('/responses')).sort((a, b) => b.seq - a.seq);
+  const { count } = (await admin.read('/kpis')).nps;
   const before = await everything();
   const details = { siteId: ids.site, comment: 'My manager shouts at us' };
   for (const score of [0, 1, 2, 3]) {
@@ -73,8 +75,9 @@ test('no route, socket event or export changes until the fifth answer', async ()
 
   await answer(server, survey, 4, details);
   await eventually(() => socket.heard('response:new').length === 5);
-  assert.deepEqual(valuesOf(socket.heard('response:new'), 'seq'), [6, 7, 8, 9, 10]);
-  assert.equal((await admin.read('/kpis')).nps.count, 10);
+  assert.deepEqual(valuesOf(socket.heard('response:new'), 'seq'), range(seq + 1, seq + 5));
+  assert.equal((await admin.read('/kpis')).nps.count, count + 5);
+  assert.equal((await admin.read('/responses/export')).match(/shouts/g).length, 5);
 });
 
 test('each site’s five are stored together, dated at that moment, under ids that no receipt gave', async () => {

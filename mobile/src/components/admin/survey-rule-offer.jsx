@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { ruleForSurvey } from '@domain/ready-rules';
 import { Button, Failure, Notice } from '@/components/ui';
 import { useIsUnwatched, useSaveAlertRule } from '@/hooks/use-alert-rules';
@@ -10,6 +11,14 @@ export function SurveyRuleOffer({ survey }) {
   const rule = ruleForSurvey(survey);
   const effect = `${describeRule({ ...rule, surveyKind: survey.kind })}${rule.autoTicket ? ', and open a ticket' : ''}`;
 
+  // A second tap can come before the button shows that it is busy.
+  const isTapped = useRef(false);
+  function add() {
+    if (isTapped.current) return;
+    isTapped.current = true;
+    save.mutate(rule, { onError: () => (isTapped.current = false) });
+  }
+
   if (save.isSuccess) return <Notice tone="good">{`Rule added: “${effect}”.`}</Notice>;
   if (!isUnwatched) return null;
   return (
@@ -17,14 +26,7 @@ export function SurveyRuleOffer({ survey }) {
       <Notice
         tone="caution"
         icon="bell-off-outline"
-        action={
-          <Button
-            compact
-            label="Add this rule"
-            busy={save.isPending}
-            onPress={() => save.mutate(rule)}
-          />
-        }
+        action={<Button compact label="Add this rule" busy={save.isPending} onPress={add} />}
       >
         {`No rule covers this survey, so bad answers alert nobody. This one fits: “${effect}”.`}
       </Notice>
