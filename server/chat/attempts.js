@@ -5,7 +5,14 @@ import { newId } from '../ids.js';
 import { addEntries, moveTopics, RANK } from '../outbox/entries.js';
 import { beginHold } from './holds.js';
 import { getIntegration, matching, removeWhere, rowWith, updateIntegration } from './queries.js';
-import { endThread, findThread, homeOf, rememberMessage, startThread } from './threads.js';
+import {
+  endThread,
+  findMessage,
+  findThread,
+  homeOf,
+  rememberMessage,
+  startThread,
+} from './threads.js';
 import { CLOSED_MEANWHILE } from './wording.js';
 
 export const newMessageKey = () => newId('m', 20);
@@ -96,9 +103,12 @@ export async function finishAttempt(tx, which, key, remoteId) {
   const { channel, attempt } = await endAttempt(tx, which, key);
   if (!attempt) return;
   const { platform } = channel;
-  const { seq, kind, topic, ticketId, rootId, throughSeq } = attempt;
+  const { seq, kind, topic, rootId, throughSeq } = attempt;
   if (channel.sendError) await updateIntegration(tx, channel, { sendError: null });
-  if (ticketId) {
+  // The bot's own remarks belong to a ticket through their thread, and can be answered too.
+  const ticketId =
+    attempt.ticketId ?? (rootId && (await findMessage(tx, platform, rootId))?.ticketId);
+  if (ticketId && remoteId) {
     await rememberMessage(tx, { platform, remoteId, ticketId, rootId: rootId ?? remoteId });
     if (!rootId) return finishOpening(tx, channel, ticketId, remoteId);
   }

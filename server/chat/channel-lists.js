@@ -39,6 +39,20 @@ const basicsOf = (row) => ({
 });
 
 export function createChannelLists({ settings, clock }, bots) {
+  const askingName = new Map();
+
+  /** All the channels of a list share one question to the platform. */
+  function botNameOn(platform) {
+    if (!askingName.has(platform)) {
+      const asking = ifAnswered(bots.get(platform).handle());
+      askingName.set(
+        platform,
+        asking.finally(() => askingName.delete(platform)),
+      );
+    }
+    return askingName.get(platform);
+  }
+
   async function describe(db, row) {
     const { platform, connectCode, codeExpiresAt } = row;
     const isExpired = connectCode && codeExpiresAt <= clock();
@@ -47,7 +61,7 @@ export function createChannelLists({ settings, clock }, bots) {
       name: PLATFORM_NAMES[platform],
       available: bots.has(platform),
       missingSettings: settings.chat[platform].missing,
-      botName: bots.has(platform) ? await ifAnswered(bots.get(platform).handle()) : null,
+      botName: bots.has(platform) ? await botNameOn(platform) : null,
       connected: Boolean(row.connected),
       connectCode: (!isExpired && connectCode) || null,
       pending: await countWaiting(db, row),

@@ -1,4 +1,5 @@
 // After an alert with no ticket is posted, those of the same rule and site wait out a minute.
+import { overwriting } from '../db/rows.js';
 import { wakeSender } from '../outbox/entries.js';
 import { removeWhere, rowWith, updateWhere } from './queries.js';
 
@@ -6,11 +7,13 @@ const HOLD_MS = 60_000;
 
 export async function beginHold(tx, platform, topic) {
   const hold = { platform, topic, endsAt: tx.now + HOLD_MS };
-  await tx.insert('chat_holds', [hold], (clash) => clash.doNothing());
+  await tx.insert('chat_holds', [hold], overwriting(['endsAt'], 'platform', 'topic'));
   await updateWhere(tx, 'chat_outbox', { platform, topic }, { kind: 'more_alerts', held: 1 });
 }
 
-export async function endHold(tx, { platform, topic }) {
+/** Unless it has begun again since it was read. */
+export async function endHold(tx, { platform, topic, endsAt }) {
+  if (!(await rowWith(tx, 'chat_holds', { platform, topic, endsAt }))) return;
   await removeWhere(tx, 'chat_holds', { platform, topic });
   await updateWhere(tx, 'chat_outbox', { platform, topic }, { held: 0 });
   const waiting = await rowWith(tx, 'chat_outbox', { platform, topic });

@@ -67,7 +67,7 @@ export function createIntegrations(services, bots = createBots(services.settings
       .catch((err) => log.warn({ err, platform }, 'The bot could not leave a channel'));
   }
 
-  async function save({ db, write }, which, channelRef) {
+  async function save({ db, write }, which, { channelRef }) {
     const { platform } = which;
     requireSetUp(settings, platform, (message) => invalid('channelRef', message));
     const { channelId, cursor } = await bots.get(platform).enter(channelRef).catch(asProblem);

@@ -9,21 +9,18 @@ import { createIntegrations } from './integrations.js';
 import { issueLinkCode, listLinks, unlink } from './links.js';
 import { chatLink, integration, linkCode, ownChannel } from './replies.js';
 
-/** Body or query will do, as overlooking a region would change the organisation's own channel. */
-async function channelNamedBy({ db, params, body, query }) {
-  const platform = knownPlatform(params.platform);
-  const regionId = body?.regionId ?? query.regionId ?? NO_REGION;
-  await referencedName(db, 'regionId', regionId);
-  return { platform, regionId };
-}
+const inQuery = ({ query }) => query.regionId;
+/** Overlooking a region in the wrong place would change the organisation's own channel. */
+const inBodyOrQuery = (call) => call.body.regionId ?? inQuery(call);
 
 function adminRoutes(integrations, lists) {
-  const onChannel = (work) => async (call) => {
-    const which = await channelNamedBy(call);
-    await work(call, which);
+  const onChannel = (regionOf, work) => async (call) => {
+    const platform = knownPlatform(call.params.platform);
+    const which = { platform, regionId: regionOf(call) ?? NO_REGION };
+    await referencedName(call.db, 'regionId', which.regionId);
+    await work(call, which, call.body);
     return lists.getIntegration(call.db, which);
   };
-  const withoutBody = (handler) => (call) => handler({ ...call, body: undefined });
   return [
     {
       route: 'GET /integrations',
@@ -38,28 +35,26 @@ function adminRoutes(integrations, lists) {
       summary: 'Save a channel and get the code to post there',
       body: channelInput,
       reply: { 200: integration },
-      handler: onChannel((call, which) => integrations.save(call, which, call.body.channelRef)),
+      handler: onChannel(inBodyOrQuery, integrations.save),
     },
     {
       route: 'PATCH /integrations/:platform',
       summary: 'Choose whether alerts are posted in the channel',
       body: channelChanges,
       reply: { 200: integration },
-      handler: onChannel((call, which) => integrations.change(call, which, call.body)),
+      handler: onChannel(inBodyOrQuery, integrations.change),
     },
     {
       route: 'DELETE /integrations/:platform',
       summary: 'Disconnect the channel, dropping any messages that wait for it',
       reply: nothing,
-      handler: withoutBody(async (call) =>
-        integrations.disconnect(call, await channelNamedBy(call)),
-      ),
+      handler: onChannel(inQuery, integrations.disconnect),
     },
     {
       route: 'POST /integrations/:platform/test',
       summary: 'Post a test message in the connected channel',
       reply: { 200: integration },
-      handler: withoutBody(onChannel(integrations.sendTest)),
+      handler: onChannel(inQuery, integrations.sendTest),
     },
   ].map((route) => ({ access: 'administer', query: channelQuery, ...route }));
 }

@@ -64,17 +64,21 @@ const topicOf = ({ ticketId, ruleId, siteId }) => ticketId ?? `${ruleId} ${siteI
 const isEmployeeScore = ({ kind, responseId, ticketId }) =>
   kind === 'enps' && responseId && !ticketId;
 
+/** A hold that has run out still gathers while others wait on it, or their count would never go. */
 async function heldTopics(tx, platform, alerts) {
-  const holds = tx.select('chat_holds').select('topic').where('platform', '=', platform);
+  const waiting = tx
+    .select('chat_outbox')
+    .select('rank')
+    .whereRef('chat_outbox.topic', '=', 'chat_holds.topic')
+    .where('chat_outbox.platform', '=', platform)
+    .limit(1);
+  const holds = tx
+    .select('chat_holds')
+    .select('topic')
+    .where('platform', '=', platform)
+    .where((eb) => eb('endsAt', '>', tx.now).or(waiting, 'is not', null));
   const topics = distinct(alerts.map((alert) => !alert.ticketId && topicOf(alert)));
   return new Set((await rowsWhereIn(holds, 'topic', topics)).map(({ topic }) => topic));
-}
-
-/** A figure for a whole region has no site, so its rule says where it belongs. */
-async function regionsOfRules(tx, alerts) {
-  const ids = distinct(alerts.map(({ siteId, ruleId }) => !siteId && ruleId));
-  const rules = await rowsWhereIn(tx.select('alert_rules').select(['id', 'regionId']), 'id', ids);
-  return new Map(rules.map(({ id, regionId }) => [id, regionId]));
 }
 
 /** Takes new alerts' rows, each with its survey's `kind`. */
@@ -82,9 +86,9 @@ export async function queueAlerts(tx, alerts) {
   const channels = alerts.length > 0 ? await collectingChannels(tx) : [];
   if (!channels.some(({ postAlerts }) => postAlerts)) return;
   const regions = await regionsOfSites(tx, alerts.flatMap(sitesOfAlert));
-  const ofRules = await regionsOfRules(tx, alerts);
-  const regionOf = ({ siteId, ruleId, ticketId }) =>
-    siteId || ticketId ? regions.get(siteId) : ofRules.get(ruleId);
+  // A figure for a whole region has no site. Its ticket, if it has one, is the organisation's.
+  const regionOf = ({ siteId, ticketId, pooledRegionId }) =>
+    siteId || ticketId ? regions.get(siteId) : pooledRegionId;
   const all = alerts
     .filter((alert) => !isEmployeeScore(alert))
     .map((alert) => ({ ...alert, regionId: regionOf(alert) }));

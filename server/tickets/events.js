@@ -2,8 +2,8 @@ import { ticketFacts } from '../../domain/sight.js';
 import { isRewording } from '../../domain/ticket-events.js';
 import { ticketAudience } from '../announcements.js';
 import { newRisingId } from '../ids.js';
-import { announceNews } from './news.js';
 import { queueEvents } from '../outbox/queue.js';
+import { announceNews } from './news.js';
 import { selectEvents, toEvent, withoutEarlierWording } from './timeline.js';
 
 /**

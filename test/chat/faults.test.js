@@ -12,8 +12,12 @@ import {
   botMessages,
   commentsFromChat,
   integrationOf,
+  drained,
+  linked,
+  openThread,
+  regionWithChannel,
   textsOf,
-  withThread,
+  unconnected,
 } from './support/scene.js';
 
 const SEED = process.env.FAULT_SEED ?? '1';
@@ -66,23 +70,68 @@ function killOnAccepting(network, servers) {
   return state;
 }
 
+const numbers = Array.from({ length: MESSAGES }, (_, index) => index);
+
+/** What is written in chat, and what it should add to the timeline. One in five is a command. */
+function incoming(number) {
+  const words = `In ${number}`;
+  if (number % 25 === 3) return { text: `!close ${words}`, effects: [`!close ${words}`] };
+  if (number % 5 !== 0) return { text: words, effects: [words] };
+  const level = number % 20 < 10 ? 'high' : 'low';
+  return { text: `!priority ${level} ${words}`, effects: [level, words] };
+}
+
+/** A region with its own channel, a linked member and a ticket, for every other message. */
+async function setUpRegion({ admin, platform }, name, parity) {
+  const region = await regionWithChannel(admin, platform, name);
+  const account = await linked(await admin.invite('manager'), platform, region.channel);
+  const thread = await openThread(admin, region.channel, { siteId: region.site.id });
+  await drained(admin, region.platform);
+  return {
+    ...region,
+    ...thread,
+    account,
+    share: numbers.filter((number) => number % 2 === parity),
+  };
+}
+
+async function assertWhole(admin, { channel, ticket, rootId, share }) {
+  const [, ...posted] = await botMessages(channel);
+  const isRefusal = (text) => text.startsWith('Nothing changed');
+  assert.deepEqual(
+    textsOf(posted).filter((text) => !isRefusal(text)),
+    share.map((number) => `Ada Admin commented\nOut ${number}`),
+  );
+  assert.ok(posted.every((message) => message.rootId === rootId));
+  const written = share.map(incoming);
+  assert.deepEqual(
+    (await commentsFromChat(admin, ticket)).map(({ text, to }) => text ?? to),
+    [...written.flatMap(({ effects }) => effects), 'End'],
+  );
+  assert.equal(
+    textsOf(posted).filter(isRefusal).length,
+    written.filter(({ text }) => text.startsWith('!close')).length,
+  );
+  for (const { text, ticks } of (await channel.messages()).filter((one) => one.rootId === rootId)) {
+    assert.equal(ticks, Number(text.startsWith('!priority')), text);
+  }
+}
+
 async function talkThroughFaults(t, kind, processes) {
   t.diagnostic(`FAULT_SEED=${SEED}`);
-  const { platform, network, server, admin, channel, ticket, rootId } = await withThread(
-    t,
-    kind,
-    startServerProcess,
-  );
+  const scene = await unconnected(t, kind, startServerProcess);
+  const { platform, network, server, admin } = scene;
+  const regions = [await setUpRegion(scene, 'North', 0), await setUpRegion(scene, 'South', 1)];
   const servers = processes === 1 ? [server] : [server, await server.sibling()];
   const clients = servers.map((each) => each.as(admin));
   const met = injectFaults(platform);
   const crashes = killOnAccepting(network, servers);
-  const numbers = Array.from({ length: MESSAGES }, (_, index) => index);
   let calls = 0;
   const anyClient = () => clients[calls++ % clients.length];
 
   async function writeInApp() {
     for (const number of numbers) {
+      const { ticket } = regions[number % 2];
       const comment = { text: `Out ${number}`, requestId: `out-${number}` };
       await eventually(async () => {
         const reply = await anyClient().post(`/tickets/${ticket.id}/comments`, comment);
@@ -94,7 +143,8 @@ async function talkThroughFaults(t, kind, processes) {
   /** Keeps pace with the bot, so that replies are being written at every crash. */
   async function writeInChat() {
     for (const number of numbers) {
-      await channel.reply(rootId, `In ${number}`);
+      const { account, rootId } = regions[number % 2];
+      await account.reply(rootId, incoming(number).text);
       await eventually(() => network.exchanges.filter(isSend).length >= number - 10, {
         ...PATIENCE,
         interval: 5,
@@ -103,27 +153,16 @@ async function talkThroughFaults(t, kind, processes) {
   }
 
   await Promise.all([writeInApp(), writeInChat()]);
-  await channel.reply(rootId, 'End');
-  await eventually(
-    async () => (await integrationOf(anyClient(), platform)).pending === 0,
-    PATIENCE,
-  );
+  for (const region of regions) {
+    await region.account.reply(region.rootId, 'End');
+    const isOver = async () =>
+      (await commentsFromChat(anyClient(), region.ticket)).at(-1).text === 'End' &&
+      (await integrationOf(anyClient(), region.platform)).pending === 0;
+    await eventually(isOver, PATIENCE);
+  }
   await crashes.restarts;
-  await eventually(
-    async () => (await commentsFromChat(admin, ticket)).at(-1).text === 'End',
-    PATIENCE,
-  );
 
-  const [, ...posted] = await botMessages(channel);
-  assert.deepEqual(
-    textsOf(posted),
-    numbers.map((number) => `Ada Admin commented\nOut ${number}`),
-  );
-  assert.ok(posted.every((message) => message.rootId === rootId));
-  assert.deepEqual(textsOf(await commentsFromChat(admin, ticket)), [
-    ...numbers.map((number) => `In ${number}`),
-    'End',
-  ]);
+  for (const region of regions) await assertWhole(admin, region);
   assert.equal(crashes.kills, KILLS);
   assert.ok(
     Object.values(met).every((count) => count > 0),

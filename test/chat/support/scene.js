@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { eventually } from '../../support/eventually.js';
-import { addTicket, timelineOf } from '../../support/fixtures.js';
+import { addRegion, addSite, addTicket, timelineOf } from '../../support/fixtures.js';
 import { expectStatus } from '../../support/http.js';
 import { startTestServer } from '../../support/server.js';
 import { startPlatform } from './platforms.js';
@@ -37,6 +37,14 @@ export async function connect(admin, platform, existing) {
   await channel.say(connectCode);
   await untilIntegration(admin, platform, ({ connected }) => connected);
   return channel;
+}
+
+/** A new region with one site and a connected channel. */
+export async function regionWithChannel(admin, on, name) {
+  const region = await addRegion(admin, name);
+  const site = await addSite(admin, `${name} gate`, { regionId: region.id });
+  const platform = inRegion(on, region);
+  return { region, site, platform, channel: await connect(admin, platform) };
 }
 
 export const linkCodeOf = async (member, platform) =>
