@@ -1,105 +1,28 @@
+import { useState } from 'react';
 import { View } from 'react-native';
-import { channelInput } from '@domain/inputs/integrations';
 import { plural } from '@domain/text';
-import {
-  Badge,
-  Button,
-  Card,
-  CopyBox,
-  Failure,
-  Form,
-  FormField,
-  IconTile,
-  Notice,
-  SubmitButton,
-  Text,
-  useConfirm,
-  useSchemaForm,
-  VERBATIM,
-} from '@/components/ui';
-import { useConnectChannel, useDisconnectChannel, useTestMessage } from '@/hooks/use-integrations';
+import { AlertsSwitch, DisconnectButton, TestButton } from '@/components/admin/integration-actions';
+import { ChannelForm } from '@/components/admin/integration-form';
+import { Badge, Button, Card, CopyBox, IconTile, Notice, Text } from '@/components/ui';
 
-const PLATFORMS = {
-  chatA: {
-    icon: 'forum-outline',
-    label: 'Channel link or id',
-    placeholder: 'https://chat.example.com/team/channels/feedback',
-    hint: 'Add the bot to the channel first.',
-  },
-  chatB: {
-    icon: 'matrix',
-    label: 'Room link, address or id',
-    placeholder: '#feedback:example.org',
-    hint: 'Invite the bot to the room first. The room must not be encrypted.',
-  },
-};
+const ICONS = { chatA: 'forum-outline', chatB: 'matrix' };
 
-function stateOf({ available, connected, connectCode, lastError }) {
+function stateOf({ available, connected, connectCode, halted, lastError }) {
   if (!available) return { label: 'Not set up', tone: 'quiet' };
-  if (connected)
-    return lastError ? { label: 'Delayed', tone: 'caution' } : { label: 'Connected', tone: 'good' };
-  return connectCode
-    ? { label: 'Waiting for code', tone: 'caution' }
-    : { label: 'Not connected', tone: 'quiet' };
+  if (connectCode) return { label: 'Waiting for code', tone: 'caution' };
+  if (!connected) return { label: 'Not connected', tone: 'quiet' };
+  if (halted) return { label: 'Stopped', tone: 'bad' };
+  return lastError ? { label: 'Delayed', tone: 'caution' } : { label: 'Connected', tone: 'good' };
 }
 
-function ChannelForm({ platform, name, channelRef }) {
-  const { label, placeholder, hint } = PLATFORMS[platform];
-  const form = useSchemaForm(channelInput, { channelRef: channelRef ?? '' });
-  const connect = useConnectChannel();
-  return (
-    <Form form={form} onSubmit={(values) => connect.mutateAsync({ platform, ...values })}>
-      <FormField
-        name="channelRef"
-        label={label}
-        placeholder={placeholder}
-        hint={hint}
-        {...VERBATIM}
-      />
-      <SubmitButton label={`Connect ${name}`} />
-    </Form>
-  );
-}
-
-function SavedChannel({ platform, name, channelRef, connected, connectCode, pending }) {
-  const test = useTestMessage();
-  const disconnection = useDisconnectChannel();
-  const [confirm, dialog] = useConfirm();
-
-  async function disconnect() {
-    const question = {
-      title: `Disconnect ${name}?`,
-      message:
-        'Tickets stop being posted there, and replies stop arriving here. Messages already in the channel stay.',
-      action: 'Disconnect channel',
-      danger: true,
-    };
-    if (!connected || (await confirm(question))) disconnection.mutate(platform);
-  }
-
+function SavedChannel({ integration }) {
+  const { connectCode, halted, lastError } = integration;
+  const [isReplacing, setReplacing] = useState(false);
+  if (isReplacing)
+    return <ChannelForm integration={integration} onClose={() => setReplacing(false)} />;
   return (
     <>
-      <Text selectable variant="code" tone="quiet">
-        {channelRef}
-      </Text>
-      {connected ? (
-        <>
-          <Text>
-            {pending > 0
-              ? `${plural(pending, 'message')} waiting to be sent`
-              : 'No messages waiting'}
-          </Text>
-          {test.isSuccess && <Notice tone="good">Test message sent.</Notice>}
-          <Button
-            compact
-            variant="secondary"
-            icon="send-outline"
-            label="Send test message"
-            busy={test.isPending}
-            onPress={() => test.mutate(platform)}
-          />
-        </>
-      ) : (
+      {connectCode ? (
         <>
           <Text>
             Post this code there within the hour, to show that the channel is yours. Nothing is sent
@@ -107,40 +30,75 @@ function SavedChannel({ platform, name, channelRef, connected, connectCode, pend
           </Text>
           <CopyBox large name="connect code" text={connectCode} />
         </>
+      ) : (
+        <AlertsSwitch integration={integration} />
       )}
-      <Failure of={[test, disconnection]} />
+      {!connectCode && !halted && <TestButton key={lastError} integration={integration} />}
       <Button
         compact
-        variant={connected ? 'danger' : 'plain'}
-        label={connected ? 'Disconnect' : 'Use another channel'}
-        busy={disconnection.isPending}
-        onPress={disconnect}
+        variant="secondary"
+        label="Use another channel"
+        onPress={() => setReplacing(true)}
       />
-      {dialog}
+      <DisconnectButton integration={integration} />
     </>
   );
 }
 
-export function IntegrationCard({ integration }) {
-  const { platform, name, available, connected, connectCode, lastError, missingSettings } =
-    integration;
-  const Channel = connected || connectCode ? SavedChannel : ChannelForm;
+function Channel({ integration }) {
+  const { channelRef, connected, connectCode, pending } = integration;
+  const waiting = pending > 0 && <Text>{`${plural(pending, 'message')} waiting to be sent`}</Text>;
+  if (!connected && !connectCode) {
+    return (
+      <>
+        {waiting}
+        <ChannelForm integration={integration} />
+        {Boolean(channelRef) && <DisconnectButton integration={integration} />}
+      </>
+    );
+  }
   return (
-    <Card role="group" aria-label={name} className="gap-3">
+    <>
+      <Text selectable variant="code" tone="quiet">
+        {channelRef}
+      </Text>
+      {waiting || (connected && <Text>No messages waiting</Text>)}
+      <SavedChannel integration={integration} />
+    </>
+  );
+}
+
+/** `serves` says whose tickets go there, in an organisation that has regions. */
+export function IntegrationCard({ integration, serves }) {
+  const { platform, name, regionName, available, halted, lastError, missingSettings } = integration;
+  return (
+    <Card
+      role="group"
+      aria-label={regionName ? `${name} for ${regionName}` : name}
+      className="gap-3"
+    >
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
-        <IconTile square name={PLATFORMS[platform].icon} />
-        <Text variant="heading" role="heading" aria-level={2} className="grow">
-          {name}
-        </Text>
+        <IconTile square name={ICONS[platform]} />
+        <View className="min-w-28 flex-1">
+          <Text variant="heading" role="heading" aria-level={2}>
+            {name}
+          </Text>
+          {Boolean(available && serves) && (
+            <Text variant="detail" tone="quiet">
+              {serves}
+            </Text>
+          )}
+        </View>
         <Badge {...stateOf(integration)} />
       </View>
-      {Boolean(lastError) && <Notice tone="caution">{`Last error: ${lastError}`}</Notice>}
-      {/* Saving a channel again keeps the waiting messages, which disconnecting would drop. */}
-      {Boolean(available && connected && lastError) && <ChannelForm {...integration} />}
+      {Boolean(lastError) && <Notice tone={halted ? 'bad' : 'caution'}>{lastError}</Notice>}
       {available ? (
-        <Channel {...integration} />
+        <Channel integration={integration} />
       ) : (
-        <Notice tone="quiet">{`Whoever runs the server must set ${missingSettings.join(' and ')}, then restart it.`}</Notice>
+        <>
+          <Notice tone="quiet">{`Whoever runs the server must set ${missingSettings.join(' and ')}, then restart it.`}</Notice>
+          {Boolean(integration.channelRef) && <DisconnectButton integration={integration} />}
+        </>
       )}
     </Card>
   );

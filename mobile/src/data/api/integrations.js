@@ -1,8 +1,18 @@
+import { LIMITS } from '@domain/limits';
 import { http, path } from '@/data/api/http';
 
+const routeOf = ({ platform, regionId }, rest = '') =>
+  path`/integrations/${platform}` + rest + (regionId ? path`?regionId=${regionId}` : '');
+
+async function listFrom(cursor) {
+  const { items, nextCursor } = await http.get('/integrations', { cursor, limit: LIMITS.page });
+  return nextCursor ? [...items, ...(await listFrom(nextCursor))] : items;
+}
+
 export const integrationsApi = {
-  list: () => http.get('/integrations'),
-  connect: ({ platform, channelRef }) => http.put(path`/integrations/${platform}`, { channelRef }),
-  disconnect: (platform) => http.delete(path`/integrations/${platform}`),
-  sendTest: (platform) => http.post(path`/integrations/${platform}/test`),
+  list: () => listFrom(),
+  connect: ({ channelRef, ...channel }) => http.put(routeOf(channel), { channelRef }),
+  change: ({ postAlerts, ...channel }) => http.patch(routeOf(channel), { postAlerts }),
+  disconnect: (channel) => http.delete(routeOf(channel)),
+  sendTest: (channel) => http.post(routeOf(channel, '/test')),
 };
