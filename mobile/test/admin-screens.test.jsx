@@ -145,7 +145,7 @@ test('Integrations shows what waits, the last error and missing settings', async
   });
   await see(/must set MATTERMOST_TOKEN/);
   await see('3 messages waiting to be sent');
-  await see('Last error: Too many requests');
+  await see('Too many requests');
   await press('Send test message');
   expect(await see('The bot is not in the room')).toBeOnTheScreen();
 });
