@@ -3,7 +3,7 @@
 import { countRows, rowById } from '../db/rows.js';
 import { newId } from '../ids.js';
 import { addEntries, moveTopics, RANK } from '../outbox/entries.js';
-import { beginHold } from './holds.js';
+import { beginHold, countedBy } from './holds.js';
 import { getIntegration, matching, removeWhere, rowWith, updateIntegration } from './queries.js';
 import {
   endThread,
@@ -103,7 +103,7 @@ export async function finishAttempt(tx, which, key, remoteId) {
   const { channel, attempt } = await endAttempt(tx, which, key);
   if (!attempt) return;
   const { platform } = channel;
-  const { seq, kind, topic, rootId, throughSeq } = attempt;
+  const { seq, kind, topic, rootId } = attempt;
   if (channel.sendError) await updateIntegration(tx, channel, { sendError: null });
   // The bot's own remarks belong to a ticket through their thread, and can be answered too.
   const ticketId =
@@ -113,10 +113,8 @@ export async function finishAttempt(tx, which, key, remoteId) {
     if (!rootId) return finishOpening(tx, channel, ticketId, remoteId);
   }
   await dropEntry(tx, { platform, seq });
-  if (kind === 'more_alerts') {
-    const counted = matching(tx.remove('chat_outbox'), { platform, topic });
-    await counted.where('seq', '<=', throughSeq).execute();
-  }
+  if (kind === 'more_alerts')
+    await countedBy(tx.remove('chat_outbox'), platform, attempt).execute();
   if (!rootId) await beginHold(tx, platform, topic);
   if (kind === 'moved') await endThread(tx, platform, rootId);
 }

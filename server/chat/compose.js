@@ -5,7 +5,7 @@ import { isTold, nearestFirst, reachableMembers, sitesOfAlert } from '../outbox/
 import { regionsOfSites } from '../outbox/routing.js';
 import { getTicketRow } from '../tickets/queries.js';
 import { getEvent, withoutEarlierWording } from '../tickets/timeline.js';
-import { matching } from './queries.js';
+import { countedBy, seqOfEntry } from './holds.js';
 import {
   alertPost,
   botSays,
@@ -54,13 +54,14 @@ async function aboutTicket(db, { entry, thread }) {
   return { ticket, told, screen: told.length > 0 && screen, message: threadUpdate(event) };
 }
 
-async function aboutMoreAlerts(db, { entry: { platform, topic }, throughSeq }) {
-  const all = matching(db.select('chat_outbox'), { platform, topic });
-  // The sum keeps the planner on the topic's index.
-  const seq = (eb) => eb('seq', '+', eb.lit(0));
-  const counted = all.where(seq, '<=', throughSeq);
+async function aboutMoreAlerts(db, platform, attempt) {
+  const counted = countedBy(db.select('chat_outbox'), platform, attempt);
   const count = await countRows(counted);
-  const latest = await counted.select('alertId').orderBy(seq, 'desc').limit(1).executeTakeFirst();
+  const latest = await counted
+    .select('alertId')
+    .orderBy(seqOfEntry, 'desc')
+    .limit(1)
+    .executeTakeFirst();
   const write = (alert) => ({ screen: 'alerts', message: moreAlertsPost(toAlert(alert), count) });
   return latest ? aboutAlert(db, platform, latest.alertId, write) : null;
 }
@@ -69,7 +70,7 @@ async function aboutMoreAlerts(db, { entry: { platform, topic }, throughSeq }) {
 export async function compose(db, attempt) {
   const { kind, platform, ticketId, alertId, text } = attempt.entry;
   if (ticketId) return aboutTicket(db, attempt);
-  if (kind === 'more_alerts') return aboutMoreAlerts(db, attempt);
+  if (kind === 'more_alerts') return aboutMoreAlerts(db, platform, attempt);
   if (kind !== 'alert') return { message: botSays(kind === 'moved' ? MOVED : text) };
   return aboutAlert(db, platform, alertId, (alert) => ({
     screen: alert.responseId ? `response/${alert.responseId}` : 'alerts',

@@ -1,23 +1,21 @@
 // Whom a post can mention: members who have linked an account and want notifications.
 import { may } from '../../domain/roles.js';
 import { isToldOfAlert } from '../../domain/sight.js';
-import { rowsWhereIn } from '../db/rows.js';
 
 export const sitesOfAlert = ({ siteId, offeredSiteId }) => [siteId, offeredSiteId].filter(Boolean);
 
 /** All of them on this platform, or those among `userIds`. */
 export async function reachableMembers(db, platform, userIds) {
-  const account = db
-    .select('chat_links')
-    .select('accountId')
-    .whereRef('memberId', '=', 'members.id')
-    .where('platform', '=', platform);
-  const members = db
+  if (userIds?.length === 0) return [];
+  const links = db.select('chat_links').where('platform', '=', platform);
+  const account = links.select('accountId').whereRef('memberId', '=', 'members.id');
+  const wanted = userIds ? links.where('memberId', 'in', userIds) : links;
+  const rows = await db
     .select('members')
     .select(['id as userId', 'role', 'scope', account.as('accountId')])
-    .where('id', 'in', db.select('chat_links').select('memberId').where('platform', '=', platform))
-    .where('pushEnabled', '=', 1);
-  const rows = await (userIds ? rowsWhereIn(members, 'id', userIds) : members.execute());
+    .where('id', 'in', wanted.select('memberId'))
+    .where('pushEnabled', '=', 1)
+    .execute();
   return rows.map((row) => ({ ...row, scope: JSON.parse(row.scope) }));
 }
 
