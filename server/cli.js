@@ -9,6 +9,7 @@ Settings, from the environment:
   PORT, HOST                        where to listen (3000, 127.0.0.1)
   DATA_DIR                          folder of the SQLite database (./data)
   DATABASE_URL                      use PostgreSQL instead
+  PUBLIC_URL                        the address at which people reach the server
   MATTERMOST_URL, MATTERMOST_TOKEN  the Mattermost bot
   MATRIX_URL, MATRIX_TOKEN          the Matrix bot
   ALLOW_SIGNUP                      false refuses new organisations (true)
@@ -42,6 +43,10 @@ program
   .command('rebuild')
   .description('recompute the counts and search terms from the stored answers')
   .action(run('rebuild'));
+program
+  .command('move-to-postgres')
+  .description('copy the stopped SQLite database to the empty one at DATABASE_URL')
+  .action(run('moveToPostgres'));
 
 try {
   await program.parseAsync();

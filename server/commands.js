@@ -1,15 +1,19 @@
 import { open, rm } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { email as emailField } from '../domain/inputs/accounts.js';
+import { plural } from '../domain/text.js';
 import { issueResetCode } from './accounts/codes.js';
 import { openDatabase } from './db/database.js';
+import { copyToPostgres } from './db/move.js';
 import { JOB_KINDS } from './job-kinds.js';
 import { finishJobs } from './jobs/runner.js';
 import { createLog } from './log.js';
 import { OperatorError } from './problems.js';
 import { createProgress } from './progress.js';
 import { startRebuild } from './rebuild.js';
+import { indexResponses } from './responses/terms.js';
 import { readSettings } from './settings.js';
+import { indexTickets } from './tickets/search.js';
 
 const CLIENT_LIMIT_MS = 20_000;
 const STOP_LIMIT_MS = 25_000;
@@ -99,3 +103,17 @@ async function rebuildAll(database) {
 }
 
 export const rebuild = () => withDatabase(rebuildAll, { alone: true });
+
+export async function moveToPostgres() {
+  const settings = readSettings(process.env);
+  if (!settings.databaseUrl) {
+    throw new OperatorError('Set DATABASE_URL to the empty PostgreSQL database to move to');
+  }
+  const { rows, from, to } = await copyToPostgres(settings, {
+    indexers: { responses: indexResponses, tickets: indexTickets },
+    progress: createProgress(),
+    log: createLog('warn'),
+  });
+  console.log(`Copied ${plural(rows, 'row')} from ${from} to ${to}, and checked them.`);
+  console.log('Start the server with DATABASE_URL set. The SQLite database is unchanged.');
+}

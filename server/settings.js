@@ -8,6 +8,11 @@ const webAddress = z
   .url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' })
   .transform((url) => url.replace(/\/+$/, ''));
 
+// Paths are added to it. The address that the server prints ends in /app/, and gets pasted here.
+const publicAddress = webAddress
+  .refine((url) => !/[?#@]/.test(url), 'must be an address with no ?, # or user name')
+  .transform((url) => url.replace(/([^/])\/app$/, '$1'));
+
 const token = z.string().regex(/^[\x21-\x7e]+$/, 'must be a token, without spaces');
 
 const proxy = z.union([
@@ -30,7 +35,7 @@ const environment = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
     .optional(),
-  PUBLIC_URL: webAddress.optional(),
+  PUBLIC_URL: publicAddress.optional(),
   MATTERMOST_URL: webAddress.optional(),
   MATTERMOST_TOKEN: token.optional(),
   MATRIX_URL: webAddress.optional(),

@@ -13,7 +13,7 @@ test('--version and --help answer without a database', async () => {
   assert.equal((await runCommand(['--version'])).stdout, `${version}\n`);
   const { code, stdout } = await runCommand(['--help']);
   assert.equal(code, 0);
-  for (const word of ['reset-code', 'backup', 'rebuild', 'DATA_DIR'])
+  for (const word of ['reset-code', 'backup', 'rebuild', 'move-to-postgres', 'DATA_DIR'])
     assert.ok(stdout.includes(word), word);
 });
 
@@ -30,6 +30,8 @@ test('a bad setting stops the start with one line that names it', async (t) => {
     { PORT: 'eighty' },
     { PORT: '70000' },
     { DATABASE_URL: 'mysql://127.0.0.1/feedback' },
+    { PUBLIC_URL: 'feedback.example.org' },
+    { PUBLIC_URL: 'https://feedback.example.org/?from=poster' },
     { ALLOW_SIGNUP: 'perhaps' },
     { RATE_LIMITS: 'some' },
     { TRUST_PROXY: 'my proxy' },
@@ -56,6 +58,12 @@ test('so does a port in use, a data folder that is a file, or no database there'
   const DATABASE_URL = `postgres://feedback:hunter2@${new URL(url).host}/feedback`;
   const line = await assertRefused([], { PORT: '0', DATABASE_URL }, /DATABASE_URL/);
   assert.doesNotMatch(line, /hunter2/);
+});
+
+test('PUBLIC_URL may be given as the app’s own address', async (t) => {
+  const env = { PUBLIC_URL: 'https://feedback.example.org/app/' };
+  const admin = await (await startServerProcess(t, { env })).signUp();
+  assert.deepEqual(await admin.read('/address'), { publicUrl: 'https://feedback.example.org' });
 });
 
 test('only starting the server creates a database', async (t) => {
