@@ -17,7 +17,7 @@ export function drawAnswer({ surveys, sites }, daysAgo) {
   const kind = pick(KINDS_OF_A_DAY);
   const site = pick(Object.keys(SITES));
   const { liking, comments, question } = SURVEYS[kind];
-  const tone = drawTone(liking(daysAgo) + SITES[site]);
+  const tone = drawTone(liking(daysAgo) + SITES[site].liking);
   const scores = scoresOf(kind).filter((score) => scoreTone(kind, score) === tone);
   return {
     intakeKey: surveys[kind].intakeKey,

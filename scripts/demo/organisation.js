@@ -1,23 +1,29 @@
-// Everything in this folder is made up: the organisation, its sites, its members and every answer.
+// Everything in this folder is made up: the organisation, its places, its members and every answer.
+import { READY_RULES } from '../../domain/ready-rules.js';
 
 export const ORGANISATION = 'Demo Leisure Centres (made up)';
 export const PASSWORD = 'demo-password';
 
+export const REGIONS = ['North', 'South'];
+
 export const MEMBERS = {
   admin: { role: 'admin', name: 'Demo Admin' },
   manager: { role: 'manager', name: 'Duty Manager' },
-  staff: { role: 'staff', name: 'Facilities Staff' },
+  north: { role: 'manager', name: 'North Manager', regions: ['North'] },
+  staff: { role: 'staff', name: 'Facilities Staff', regions: ['North', 'South'] },
   reception: { role: 'staff', name: 'Reception Staff' },
 };
 
-/** How much better or worse than the average each site is liked. */
+/** `liking` is how far above the average a site is. Hilltop has no person, so staff take its tickets. */
 export const SITES = {
-  Riverside: 0.06,
-  Hilltop: 0.03,
-  'Old Town': 0,
-  'Harbour Pool': -0.02,
-  'Station Road': -0.1,
+  Riverside: { region: 'North', person: 'staff', liking: 0.06 },
+  Hilltop: { region: 'North', liking: 0.03 },
+  'Old Town': { region: 'South', person: 'reception', liking: 0 },
+  'Harbour Pool': { region: 'North', person: 'staff', liking: -0.02 },
+  'Station Road': { region: 'South', person: 'staff', liking: -0.1 },
 };
+
+export const FORM_THANKS = 'Thank you. This is a demo, and its organisation is made up.';
 
 /** `liking` gives the chance of a good score, by days before today. */
 export const SURVEYS = {
@@ -57,6 +63,7 @@ export const SURVEYS = {
   },
   csat: {
     name: 'Changing room check',
+    reasons: ['No soap', 'No paper', 'Wet floor', 'Cold showers'],
     perDay: 16,
     liking: (daysAgo) => (daysAgo < 12 ? 0.74 : 0.83),
     question: ['Which room?', ['Poolside', 'Gym', 'Family', 'Accessible']],
@@ -111,11 +118,10 @@ export const SURVEYS = {
 };
 
 export const RULES = [
-  { survey: 'csat', type: 'single_score_below', threshold: 2, autoTicket: true },
+  { survey: 'csat', ...READY_RULES.washroom },
+  { survey: 'enps', ...READY_RULES.morale },
+  READY_RULES.complaint,
   { survey: 'nps', type: 'single_score_below', threshold: 3 },
-  { survey: 'enps', type: 'kpi_below', threshold: 0, windowHours: 168 },
-  { survey: 'csat', site: 'Station Road', type: 'kpi_below', threshold: 60, windowHours: 72 },
-  { type: 'unresolved_ticket_over', threshold: 72 },
 ];
 
 /** Tickets that the manager opens. Each step is [who, a comment or a change], 20 minutes apart. */

@@ -20,7 +20,7 @@ const server = await startServer(settings, { clock: () => time ?? Date.now(), we
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit());
 
 console.log('Writing 180 days of made-up history.');
-const { accounts, postAnswer } = await seedDemo({
+const { accounts, surveys, postAnswer } = await seedDemo({
   url: server.url,
   setTime: (to) => (time = to),
   sweepRules: server.sweepRules,
@@ -37,5 +37,6 @@ ${Object.values(accounts)
   .map(({ name, email }) => `  ${name.padEnd(18)}${email}`)
   .join('\n')}
 
-The password is ${PASSWORD}. An answer arrives every few seconds.
+The password is ${PASSWORD}. A made-up answer arrives every few seconds.
+Give one yourself at ${server.url}/f/${surveys.csat.formCode}
 Ctrl+C stops the demo and deletes its data.`);

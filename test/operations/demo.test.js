@@ -26,7 +26,8 @@ test('the demo fills its own database, never the configured one', async (t) => {
   const [url] = printed.match(/http:\S+(?=\/app\/)/);
   const [email] = printed.match(/manager@\S+/);
   const [, password] = printed.match(/password is (\S+)\./);
-  const manager = await createVisitor(t, () => url).signIn({ email, password });
+  const visitor = createVisitor(t, () => url);
+  const manager = await visitor.signIn({ email, password });
   assert.match(manager.organisation.name, /made up/);
   const kpis = await manager.read('/kpis', { period: 90 });
   for (const kind of KINDS) assert.notEqual(kpis[kind].change, null);
@@ -36,6 +37,14 @@ test('the demo fills its own database, never the configured one', async (t) => {
   ];
   assert.deepEqual(new Set(tickets.map(({ status }) => status)), new Set(STATUSES));
   await (await manager.listen()).waitFor('response:new');
+
+  const regional = await visitor.signIn({ email: 'north@example.com', password });
+  const regionsOf = async (member) =>
+    new Set((await member.all('/sites')).map(({ regionName }) => regionName));
+  assert.deepEqual(await regionsOf(manager), new Set(['North', 'South']));
+  assert.deepEqual(await regionsOf(regional), new Set(['North']));
+  assert.ok(tickets.some(({ responseCount, assigneeId }) => responseCount > 1 && assigneeId));
+  assert.match(await visitor.read(printed.match(/\/f\/\S+/)[0]), /made up/);
 
   demo.kill('SIGINT');
   await ended;
