@@ -1,9 +1,12 @@
 // Begins and ends sessions, with everything on the device that belongs to one.
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { may } from '@domain/roles';
 import { forgetFiles } from '@/data/files/transfer';
 import { forgetSeen } from '@/data/push/seen';
 import { queryClient, startQueriesAfresh } from '@/data/queries/client';
-import { isCacheEmpty, openCache, stampCache } from '@/data/storage/cache';
+import { useCleanings } from '@/data/queries/erasures';
+import { hint } from '@/data/realtime/hints';
+import { clearCache, isCacheEmpty, openCache, stampCache } from '@/data/storage/cache';
 import { openFilters } from '@/data/storage/filter-storage';
 import { queueStorage } from '@/data/storage/queue-storage';
 import { parseRecord } from '@/data/storage/records';
@@ -11,12 +14,13 @@ import { tokenStorage } from '@/data/storage/token-storage';
 import { useConnection } from '@/stores/connection';
 import { clearFilters } from '@/stores/filters';
 import { useQueue } from '@/stores/queue';
-import { currentOwner, erasuresOf, ownerOf, useSession } from '@/stores/session';
+import { erasuresOf, ownerOf, useSession } from '@/stores/session';
 import { oneAtATime } from '@/utils/one-at-a-time';
 
 const ACCOUNT_KEY = 'account';
 
-const storeAccount = (account) => AsyncStorage.setItem(ACCOUNT_KEY, JSON.stringify(account));
+const storeAccount = ({ serverUrl, member, organisation }) =>
+  AsyncStorage.setItem(ACCOUNT_KEY, JSON.stringify({ serverUrl, member, organisation }));
 
 async function enter(session) {
   await openCache(ownerOf(session));
@@ -24,7 +28,7 @@ async function enter(session) {
   await openFilters(ownerOf(session));
   useQueue.setState({ items: await queueStorage.read(ownerOf(session)) });
   queryClient.clear();
-  useSession.setState({ ...session, status: 'signedIn', expired: false });
+  useSession.setState({ ...session, status: 'signedIn', expired: false, wasAdmin: false });
 }
 
 async function leave({ expired }) {
@@ -78,21 +82,36 @@ export async function endSession(owner) {
 /** The server refused the token. Unsent work waits for the same member's next sign-in. */
 export const expireSession = () => forgetAccount({ expired: true });
 
+/** A scope that has only gained sites hides nothing that it showed. */
+function mayHaveLostSight(before, member) {
+  if (member.role !== before.role) return true;
+  if (!before.siteIds || !member.siteIds) return before.siteIds !== member.siteIds;
+  const kept = new Set(member.siteIds);
+  return before.siteIds.some((siteId) => !kept.has(siteId));
+}
+
+/** Memory and storage are emptied together, as each would fill the other again. */
+async function forgetWhatWasRead() {
+  clearFilters();
+  const clearing = clearCache();
+  startQueriesAfresh();
+  hint('erased');
+  await Promise.all([clearing, forgetFiles()]);
+  stampCache(erasuresOf(useSession.getState()));
+  useCleanings.setState((count) => count + 1);
+}
+
 export async function updateAccount(changes) {
   const before = useSession.getState();
-  const { serverUrl, member, organisation } = { ...before, ...changes };
+  const { member, organisation } = { ...before, ...changes };
   if (
     JSON.stringify([member, organisation]) === JSON.stringify([before.member, before.organisation])
   )
     return;
-  useSession.setState({ member, organisation });
-  await storeAccount({ serverUrl, member, organisation });
-  if (member.role === before.member.role) return;
-
-  // The old role's data may be more than the new role is allowed to read.
-  clearFilters();
-  await openCache(null);
-  await openCache(currentOwner());
-  stampCache(erasuresOf(useSession.getState()));
-  startQueriesAfresh();
+  const wasAdmin = before.wasAdmin || may(before.member, 'administer');
+  useSession.setState({ member, organisation, wasAdmin });
+  // This comes first, so that an app which is closed midway wipes again when it next opens.
+  if (mayHaveLostSight(before.member, member)) await forgetWhatWasRead();
+  const now = useSession.getState();
+  if (now.token === before.token) await storeAccount(now);
 }

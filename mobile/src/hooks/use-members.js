@@ -7,15 +7,13 @@ import { useMay } from '@/stores/session';
 
 export const useMembers = (query, options) => useCollection('members', membersApi, query, options);
 
-export const useInvite = () => useWrite(membersApi.invite);
-
-export const useChangeRole = () =>
-  useWrite(membersApi.changeRole, {
+export const useChangeAccess = () =>
+  useWrite(membersApi.changeAccess, {
     refreshes: ['members'],
     // Until the list is refetched the old role would show again, and choosing it would do nothing.
-    onSuccess: (result, { userId, role }) =>
+    onSuccess: (member) =>
       editRows(['members', 'list'], (rows) =>
-        rows.map((row) => (row.userId === userId ? { ...row, role } : row)),
+        rows.map((row) => (row.userId === member.userId ? member : row)),
       ),
   });
 

@@ -14,6 +14,8 @@ export const useSession = create(() => ({
   organisation: null,
   /** Whether the server, rather than the member, ended the last session. */
   expired: false,
+  /** Whether the member was an admin before some change to their account since the app opened. */
+  wasAdmin: false,
 }));
 
 export const useMember = () => useSession((session) => session.member);

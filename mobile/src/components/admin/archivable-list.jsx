@@ -19,7 +19,7 @@ const SHELVES = [
 ];
 
 /** The screen that lists sites or surveys. `rowOf` gives a record's icon and subtitle. */
-export function ArchivableList({ title, path, useList, rowOf, addLabel, invitation }) {
+export function ArchivableList({ title, path, useList, rowOf, addLabel, invitation, children }) {
   const [search, setSearch] = useState('');
   const [archived, setArchived] = useState(false);
   const q = useDebounced(search).trim();
@@ -49,6 +49,7 @@ export function ArchivableList({ title, path, useList, rowOf, addLabel, invitati
       <View className="gap-2 px-4 pb-2 pt-1">
         <SearchField label={`Search ${records}`} value={search} onChangeText={setSearch} />
         <SegmentedControl label="Show" options={SHELVES} value={archived} onChange={setArchived} />
+        {children}
       </View>
       <PagedList
         list={list}

@@ -1,13 +1,15 @@
+import { useState } from 'react';
 import { FORMER_MEMBER, ROLE_LABELS } from '@domain/roles';
 import { Button, Failure, Notice, Sheet, Text, useConfirm } from '@/components/ui';
 import {
-  useChangeRole,
+  useChangeAccess,
   useRemoveMember,
   useResetCode,
   useResetCodeHasEnded,
   useSoleAdmin,
 } from '@/hooks/use-members';
 import { useMember } from '@/stores/session';
+import { MemberScopeEditor, MemberScopeRow } from './member-scope';
 import { OneTimeCode } from './one-time-code';
 import { RoleChoice } from './role-choice';
 import { SoleAdminCard } from './sole-admin-card';
@@ -33,8 +35,31 @@ function ResetCode({ userId, reset }) {
 
 const steppingDownTo = (role) => ({
   title: `Change your own role to ${ROLE_LABELS[role]}?`,
-  message: 'You lose these settings at once, and only another admin can give them back.',
+  message:
+    'You lose these settings at once, and only another admin can give them back. The invites and reset codes that you issued stop working.',
   action: 'Change my role',
+  danger: true,
+});
+
+const THEIR_CODES_END = 'The invites and reset codes that they issued stop working.';
+
+const demoting = (name, role) => ({
+  title: `Change this admin to ${ROLE_LABELS[role]}?`,
+  message: `${name} loses these settings at once. ${THEIR_CODES_END}`,
+  action: 'Change role',
+  danger: true,
+});
+
+const removing = ({ name, role }, hasInvites) => ({
+  title: 'Remove this member?',
+  message: [
+    `${name} is signed out and their account is deleted. Their unresolved tickets become unassigned, and timelines show “${FORMER_MEMBER}”.`,
+    role === 'admin' && THEIR_CODES_END,
+    hasInvites && 'If they know an invite that still works, withdraw it, or they can join again.',
+  ]
+    .filter(Boolean)
+    .join(' '),
+  action: 'Remove',
   danger: true,
 });
 
@@ -44,36 +69,34 @@ const promoting = (name) => ({
   action: 'Make admin',
 });
 
-export function MemberSheet({ member, visible, onClose }) {
-  const { userId, name, email } = member;
+function questionFor({ name, role: before }, role, isMe) {
+  if (isMe) return steppingDownTo(role);
+  if (before === 'admin') return demoting(name, role);
+  return role === 'admin' ? promoting(name) : null;
+}
+
+function MemberActions({ member, hasInvites, onEditScope, onRemoved }) {
+  const { userId } = member;
   const isMe = useMember().userId === userId;
   const mustStay = useSoleAdmin().data && isMe;
-  const roleChange = useChangeRole();
+  const roleChange = useChangeAccess();
   const removal = useRemoveMember();
   const reset = useResetCode();
   const [confirm, dialog] = useConfirm();
 
   async function changeRole(role) {
     if (role === member.role) return;
-    const question = isMe ? steppingDownTo(role) : role === 'admin' && promoting(name);
+    const question = questionFor(member, role, isMe);
     if (!question || (await confirm(question))) roleChange.mutate({ userId, role });
   }
 
   async function remove() {
-    const agreed = await confirm({
-      title: 'Remove this member?',
-      message: `${name} is signed out and their account is deleted. Their unresolved tickets become unassigned, and timelines show “${FORMER_MEMBER}”.`,
-      action: 'Remove',
-      danger: true,
-    });
-    if (agreed) removal.mutate(userId, { onSuccess: onClose });
+    const agreed = await confirm(removing(member, hasInvites));
+    if (agreed) removal.mutate(userId, { onSuccess: onRemoved });
   }
 
   return (
-    <Sheet title={name} visible={visible} onClose={onClose}>
-      <Text selectable tone="quiet" className="-mt-2 px-1">
-        {email}
-      </Text>
+    <>
       {mustStay ? (
         <SoleAdminCard />
       ) : (
@@ -82,6 +105,7 @@ export function MemberSheet({ member, visible, onClose }) {
           onChange={changeRole}
         />
       )}
+      {member.role !== 'admin' && <MemberScopeRow member={member} onPress={onEditScope} />}
       <Failure of={[roleChange, removal, reset]} />
       {!isMe && <ResetCode userId={userId} reset={reset} />}
       {!isMe && (
@@ -94,6 +118,27 @@ export function MemberSheet({ member, visible, onClose }) {
         />
       )}
       {dialog}
+    </>
+  );
+}
+
+export function MemberSheet({ member, hasInvites, visible, onClose }) {
+  const [editsScope, setEditsScope] = useState(false);
+  return (
+    <Sheet title={member.name} visible={visible} onClose={onClose}>
+      <Text selectable tone="quiet" className="-mt-2 px-1">
+        {member.email}
+      </Text>
+      {editsScope && member.role !== 'admin' ? (
+        <MemberScopeEditor member={member} onDone={() => setEditsScope(false)} />
+      ) : (
+        <MemberActions
+          member={member}
+          hasInvites={hasInvites}
+          onEditScope={() => setEditsScope(true)}
+          onRemoved={onClose}
+        />
+      )}
     </Sheet>
   );
 }

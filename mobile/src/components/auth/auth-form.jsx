@@ -44,7 +44,7 @@ const SERVER_FIELD = {
 };
 
 /** A form that ends signed in. On a phone it also asks which server to talk to. */
-export function AuthForm({ schema, fields, action, onSubmit, guard }) {
+export function AuthForm({ schema, fields, given, action, onSubmit, guard }) {
   const serverUrl = useSession((session) => session.serverUrl);
   const shown = ASKS_FOR_SERVER ? [...fields, SERVER_FIELD] : fields;
   const form = useSchemaForm(
@@ -52,6 +52,7 @@ export function AuthForm({ schema, fields, action, onSubmit, guard }) {
     {
       ...Object.fromEntries(fields.map(({ name }) => [name, ''])),
       ...(ASKS_FOR_SERVER && { serverUrl }),
+      ...given,
     },
   );
   return (

@@ -1,8 +1,12 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
+import { preprocess } from 'zod';
 import { siteInput } from '@domain/inputs/sites';
 import { ArchiveButton } from '@/components/admin/archive-button';
+import { MemberPicker, RegionPicker } from '@/components/pickers/record-pickers';
 import {
+  Button,
   Form,
+  FormControl,
   FormField,
   goBack,
   Loaded,
@@ -11,10 +15,28 @@ import {
   SubmitButton,
   useSchemaForm,
 } from '@/components/ui';
+import { useHasRegions } from '@/hooks/use-regions';
 import { useSaveSite, useSite } from '@/hooks/use-sites';
 
+// The pickers hold `{ id, name }` under the server's names for them, by which their errors find them.
+const schema = preprocess(
+  ({ name, regionId, assigneeId }) => ({
+    name,
+    regionId: regionId?.id ?? null,
+    assigneeId: assigneeId?.id ?? null,
+  }),
+  siteInput,
+);
+
+const chosen = (id, name) => (id ? { id, name } : null);
+
 function SiteForm({ site }) {
-  const form = useSchemaForm(siteInput, { name: site?.name ?? '' });
+  const form = useSchemaForm(schema, {
+    name: site?.name ?? '',
+    regionId: chosen(site?.regionId, site?.regionName),
+    assigneeId: chosen(site?.assigneeId, site?.assigneeName),
+  });
+  const hasRegions = useHasRegions();
   const save = useSaveSite();
   return (
     <Form
@@ -29,6 +51,23 @@ function SiteForm({ site }) {
         icon="map-marker-outline"
         placeholder="Lobby"
         autoFocus={!site}
+      />
+      {hasRegions && (
+        <FormControl
+          name="regionId"
+          as={RegionPicker}
+          label="Region"
+          icon="map-outline"
+          noneLabel="No region"
+        />
+      )}
+      <FormControl
+        name="assigneeId"
+        as={MemberPicker}
+        label="Person in charge"
+        icon="account-outline"
+        noneLabel="Nobody"
+        hint="Alert rules can assign this site’s tickets to them."
       />
       <SubmitButton label="Save site" />
     </Form>
@@ -59,7 +98,15 @@ export default function SiteScreen() {
           )}
         </Loaded>
       ) : (
-        <SiteForm />
+        <>
+          <SiteForm />
+          <Button
+            variant="plain"
+            icon="playlist-plus"
+            label="Add many at once"
+            onPress={() => router.replace('/settings/sites/many')}
+          />
+        </>
       )}
     </Screen>
   );

@@ -6,12 +6,15 @@ import { Consequences } from '@/components/consequences';
 import { Button, Failure, Screen, Text, useConfirm } from '@/components/ui';
 import { useDeleteAccount } from '@/hooks/use-account';
 import { useSoleAdmin } from '@/hooks/use-members';
+import { useMay } from '@/stores/session';
 
 const GOES = [
   'Your account, with your name, email and password',
   'Your place on unresolved tickets, which become unassigned',
   'What this device has saved, and anything it has not sent',
 ];
+
+const GOES_WITH_AN_ADMIN = [...GOES, 'The invites and reset codes that you issued'];
 
 const STAYS = [
   `Ticket timelines, where your name becomes “${FORMER_MEMBER}”`,
@@ -20,6 +23,7 @@ const STAYS = [
 ];
 
 function Deletion({ isChecking }) {
+  const goes = useMay('administer') ? GOES_WITH_AN_ADMIN : GOES;
   const deletion = useDeleteAccount();
   const [confirm, dialog] = useConfirm();
 
@@ -36,7 +40,7 @@ function Deletion({ isChecking }) {
 
   return (
     <>
-      <Consequences goes={GOES} stays={STAYS} />
+      <Consequences goes={goes} stays={STAYS} />
       <Failure of={deletion} />
       <Button
         variant="destructive"

@@ -10,13 +10,15 @@ import {
   Failure,
   HeroCard,
   ListRow,
+  Notice,
   Screen,
   SectionTitle,
   Text,
   useConfirm,
 } from '@/components/ui';
 import { useSignOut, useUnsentCount } from '@/hooks/use-account';
-import { useMay, useMember, useOrganisation } from '@/stores/session';
+import { useScopeWords } from '@/hooks/use-scope';
+import { useMay, useMember, useOrganisation, useSession } from '@/stores/session';
 
 const ADMIN_LINKS = [
   {
@@ -88,6 +90,8 @@ function MemberCard() {
 
 export default function SettingsScreen() {
   const isAdmin = useMay('administer');
+  const wasAdmin = useSession((session) => session.wasAdmin);
+  const ownSites = useScopeWords(useMember().scope);
   const unsent = useUnsentCount();
   const signOut = useSignOut();
   const [confirm, dialog] = useConfirm();
@@ -105,6 +109,19 @@ export default function SettingsScreen() {
   return (
     <Screen tab title="Settings">
       <MemberCard />
+      {wasAdmin && !isAdmin && (
+        <Notice tone="quiet">
+          You are no longer an admin, so the invites and reset codes that you issued have ended.
+        </Notice>
+      )}
+      {ownSites && (
+        <ListRow
+          icon="map-marker-multiple-outline"
+          title="Your sites"
+          subtitle={ownSites}
+          onPress={() => router.push('/settings/my-sites')}
+        />
+      )}
       {isAdmin && (
         <>
           <SectionTitle>Your organisation</SectionTitle>
