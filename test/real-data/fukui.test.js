@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { daysEnding, PERIODS } from '../../domain/calendar.js';
+import { daysEnding } from '../../domain/calendar.js';
 import { startApp } from '../browser/support/app.js';
 import { choose, see } from '../browser/support/controls.js';
 import { screenshot } from '../browser/support/inspect.js';
@@ -8,9 +8,15 @@ import { exactKpi } from '../support/exact-kpi.js';
 import { expected, KINDS, replayFukui, rows } from './fukui.js';
 
 const LAST_DAY = '2025-09-30';
+// Each margin, and whether the change is clear, worked out from the file in exact fractions.
+const MARGINS = {
+  7: { nps: [6, false], csat: [2, true] },
+  30: { nps: [3, false], csat: [1, false] },
+  90: { nps: [2, true], csat: [1, true] },
+};
+const PERIODS = Object.keys(MARGINS).map(Number);
 const { server, open } = await startApp({ after });
 
-// No period reaches back to April, so each day's point is read on that day.
 const pointsByDay = {};
 const { admin, surveys, siteIds } = await replayFukui(server, async (day, reader) => {
   pointsByDay[day] = {};
@@ -30,10 +36,24 @@ for (const period of PERIODS) {
         ...current[kind],
         previous: previous[kind].value,
         change: change[kind],
+        margin: MARGINS[period][kind][0],
+        clearChange: MARGINS[period][kind][1],
       });
     }
   });
 }
+
+test('12 months hold every answer, overall and at each site', async () => {
+  const cards = await admin.read('/kpis', { period: 365 });
+  for (const kind of KINDS) {
+    assert.deepEqual({ count: cards[kind].count, value: cards[kind].value }, expected.all[kind]);
+    const listed = await admin.all('/kpis/sites', { kind, period: 365 });
+    assert.equal(listed.length, Object.keys(expected.bySite).length);
+    for (const { siteName, count, value } of listed) {
+      assert.deepEqual({ count, value }, expected.bySite[siteName][kind], siteName);
+    }
+  }
+});
 
 test('every day had the expected point on that day', () => {
   assert.deepEqual(pointsByDay, expected.byDay);
