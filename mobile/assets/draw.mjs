@@ -1,10 +1,11 @@
-// Draws the icons beside this file from mark.svg: node mobile/assets/draw.mjs "$(which chromium)"
+// Draws the app's icons from mark.svg: node mobile/assets/draw.mjs "$(which chromium)"
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { chromium } from 'playwright-core';
 
 const here = (name) => fileURLToPath(new URL(name, import.meta.url));
 const BLUE = 'linear-gradient(135deg, #062a66, #0b4da6 45%, #2b8cf5)';
+const FLAT_BLUE = '#0b4da6';
 
 // `share` is the mark's part of the width. Android may crop an adaptive icon to its middle 61%.
 const IMAGES = {
@@ -13,6 +14,11 @@ const IMAGES = {
   'adaptive-icon.png': { size: 1024, share: 48 },
   'notification-icon.png': { size: 96, share: 100 },
   'mark.png': { size: 168, share: 100 },
+  // For the installed web app. A flat ground keeps them to a few kilobytes.
+  '../public/icons/192.png': { size: 192, share: 64, ground: FLAT_BLUE, radius: 22 },
+  '../public/icons/512.png': { size: 512, share: 64, ground: FLAT_BLUE, radius: 22 },
+  '../public/icons/maskable.png': { size: 512, share: 56, ground: FLAT_BLUE },
+  '../public/icons/badge.png': { size: 96, share: 100 },
 };
 
 const browser = await chromium.launch({ executablePath: process.argv[2] });

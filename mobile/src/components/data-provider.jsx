@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
+import { UpdateBanner } from '@/components/web-app/update-banner';
 import { PushGateway } from '@/data/push/push-gateway';
 import { queryClient } from '@/data/queries/client';
 import { reloadQueue } from '@/data/queue/queue';
@@ -61,6 +62,7 @@ export function DataProvider({ children }) {
 
   return (
     <QueryClientProvider client={queryClient}>
+      <UpdateBanner />
       {children}
       {token && <SessionServices key={token} />}
     </QueryClientProvider>

@@ -18,5 +18,5 @@ export async function assertServesWebApp(server) {
     for (const encoding of ['br', 'gzip']) assert.deepEqual(await download(route, encoding), file);
     for (const more of linksIn(file)) linked.add(more);
   }
-  assert.ok([...linked].some((route) => route.endsWith('.ttf')));
+  assert.ok([...linked].some((route) => route.endsWith('.woff2')));
 }

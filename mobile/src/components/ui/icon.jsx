@@ -7,8 +7,13 @@ function useTone(tone) {
   return tone === 'white' ? 'white' : colours[tone];
 }
 
-/** Always decoration: the control or text beside it carries the name. */
+/**
+ * Always decoration: the control or text beside it carries the name. The web build holds only the
+ * icons whose `name` is written out somewhere in the source.
+ */
 export function Icon({ name, size = 20, tone = 'quiet' }) {
+  // A logged error fails the browser tests.
+  if (!(name in MaterialCommunityIcons.glyphMap)) console.error(`There is no icon "${name}"`);
   return <MaterialCommunityIcons name={name} size={size} color={useTone(tone)} aria-hidden />;
 }
 

@@ -1,0 +1,2 @@
+/** A phone gets a new build by installing it. */
+export const UpdateBanner = () => null;
