@@ -6,8 +6,8 @@ import { hint } from '@/data/realtime/hints';
 import { updateAccount } from '@/data/session';
 import { useSession } from '@/stores/session';
 import { moveAppTo } from './support/app-state';
-import { ME, pass, register, titles } from './support/notifying';
-import { anAlert, anEvent, aTicket } from './support/records';
+import { newsOf, pass, register, titles } from './support/notifying';
+import { anAlert } from './support/records';
 
 test('Android gets its channel before the prompt, and permission gives a token', async () => {
   expect(await PushGateway.getPermission()).toBe('undetermined');
@@ -68,31 +68,29 @@ test('a burst that goes on keeps replacing one summary', async () => {
   expect(titles().at(-1)).toBe('50 new alerts');
 });
 
-test('being assigned notifies, unless the member did it', async () => {
+test.each([
+  [{ kind: 'assign' }, 'Ticket assigned to you', '#1 Mop the lobby'],
+  [{ kind: 'status', to: 'open' }, 'Sam reopened your ticket', '#1 Mop the lobby'],
+  [{ kind: 'comment', text: 'Still wet' }, '#1 Mop the lobby', 'Sam: Still wet'],
+])('news of a ticket says what happened, and leads there: %j', async (event, title, body) => {
   await register();
-  for (const [id, authorId] of [
-    ['t_1', ME],
-    ['t_2', 'u_other'],
-  ]) {
-    server.emit('ticket:updated', aTicket({ id, title: id, assigneeId: ME }));
-    server.emit('event:new', anEvent({ ticketId: id, kind: 'assign', to: ME, authorId }));
-  }
+  server.emit('ticket:news', newsOf(event));
   await pass();
-  expect(system.shown).toMatchObject([
-    { content: { title: 'Ticket assigned to you', body: '#1 t_2' } },
-  ]);
+  const data = { link: { params: { id: 't_1' } } };
+  expect(system.shown).toMatchObject([{ content: { title, body, data } }]);
 });
 
-test('being assigned notifies when another ticket’s event came just before', async () => {
+test.each([
+  ['one ticket leads to it', 1, { id: 't_1' }],
+  ['several tickets leads to their list', 2, { segment: 'mine' }],
+])('a summary about %s', async (name, number, params) => {
   await register();
-  server.emit('event:new', anEvent({ ticketId: 't_other' }));
-  server.emit('ticket:updated', aTicket({ id: 't_1', assigneeId: ME }));
-  server.emit(
-    'event:new',
-    anEvent({ ticketId: 't_1', kind: 'assign', to: ME, authorId: 'u_other' }),
-  );
+  server.emit('ticket:news', newsOf({ id: 'e_1', kind: 'assign' }));
+  server.emit('ticket:news', newsOf({ id: 'e_2', kind: 'status' }, number));
+  server.emit('ticket:news', newsOf({ id: 'e_3', kind: 'comment' }));
   await pass();
-  expect(titles()).toEqual(['Ticket assigned to you']);
+  expect(titles()).toEqual(['1 ticket assigned to you, 1 ticket reopened and 1 new comment']);
+  expect(system.shown[0].content.data.link.params).toEqual(params);
 });
 
 test('only unread alerts that came while away are summarised', async () => {
@@ -170,8 +168,7 @@ describe('in the background, where no timer runs', () => {
   test('an alert and an assignment are each shown as they arrive', async () => {
     await moveAppTo('background');
     await arrivesAfter(0, 'alert:new', anAlert());
-    await arrivesAfter(5_000, 'ticket:updated', aTicket({ assigneeId: ME }));
-    await arrivesAfter(0, 'event:new', anEvent({ kind: 'assign', to: ME }));
+    await arrivesAfter(5_000, 'ticket:news', newsOf({ kind: 'assign' }));
     expect(titles()).toEqual(['New alert', 'Ticket assigned to you']);
 
     await moveAppTo('active');

@@ -4,8 +4,13 @@ import { system } from './system-notifications';
 import { PushGateway } from '@/data/push/push-gateway';
 import { openSocket } from '@/data/realtime/socket';
 import { useSession } from '@/stores/session';
+import { anEvent } from './records';
 
-export const ME = 'u_manager';
+/** As the server tells of an event on the member's own ticket. */
+export function newsOf(details, number = 1) {
+  const ticket = { id: `t_${number}`, number, title: 'Mop the lobby' };
+  return { ticket, event: anEvent({ ticketId: ticket.id, authorName: 'Sam', ...details }) };
+}
 
 export const pass = (ms = 2_000) => jest.advanceTimersByTimeAsync(ms);
 

@@ -5,14 +5,16 @@ import { eventually } from '../../support/eventually.js';
 import { startTestServer } from '../../support/server.js';
 import { launchChromium } from './chromium.js';
 import { watchSocket } from './network.js';
-import { recordNotifications } from './notifications.js';
+import { standInForWorker } from './notifications.js';
 
 export const webRoot = path.resolve(
   process.env.WEB_BUILD ?? path.join(import.meta.dirname, '../../../mobile/dist'),
 );
 
-// Chromium logs every refused or failed request, and tests cause those on purpose.
-const FAILED_REQUEST = /^(Failed to load resource|WebSocket connection to)/;
+// Chromium logs every refused or failed request, and tests cause those on purpose. Over plain HTTP
+// it also logs that it ignores one of the security headers.
+const EXPECTED =
+  /^(Failed to load resource|WebSocket connection to|The Cross-Origin-Opener-Policy)/;
 
 export async function signIn(page, { email, password }) {
   const button = page.getByRole('button', { name: 'Sign in', exact: true });
@@ -34,20 +36,27 @@ export async function startApp(t, serverOptions = {}) {
   const errors = [];
   t.after(() => assert.deepEqual(errors, []));
 
-  async function open({ as, url = server.url, notifications = 'granted', ...device } = {}) {
-    const page = await browser.newPage({
+  function watchErrors(page) {
+    page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+    page.on('console', (message) => {
+      const text = message.text();
+      if (message.type() === 'error' && !EXPECTED.test(text)) errors.push(text);
+    });
+  }
+
+  /** With `worker`, the service worker and its notifications are the browser's own. */
+  async function open(options = {}) {
+    const { as, url = server.url, notifications = 'granted', worker = false, ...device } = options;
+    const context = await browser.newContext({
       viewport: { width: 390, height: 844 },
       locale: 'en-GB',
       timezoneId: 'UTC',
       reducedMotion: 'reduce',
       ...device,
     });
-    page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
-    page.on('console', (message) => {
-      const text = message.text();
-      if (message.type() === 'error' && !FAILED_REQUEST.test(text)) errors.push(text);
-    });
-    await page.addInitScript(recordNotifications, notifications);
+    context.on('page', watchErrors);
+    if (!worker) await context.addInitScript(standInForWorker, notifications);
+    const page = await context.newPage();
     const isConnected = watchSocket(page);
     await page.goto(`${url}/app/`);
     if (as) {

@@ -9,13 +9,18 @@ const LONGEST_WAIT_MS = 10_000;
 // Android runs no timers in the background, so there nothing may wait for one.
 const canWait = () => AppState.currentState !== 'background';
 
+function include(burst, notice) {
+  burst.counts[notice.kind] = (burst.counts[notice.kind] ?? 0) + 1;
+  burst.isOneSubject &&= notice.link.params.id === (burst.latest ?? notice).link.params.id;
+  burst.latest = notice;
+}
+
 /** Gathers notices that come close together, and shows them as one that is kept up to date. */
 export function gatherBursts(show) {
   let burst = null;
   let quietTimer;
 
-  const noticeOfBurst = () =>
-    burst.alerts + burst.assignments === 1 ? burst.latest : summaryNotice(burst);
+  const noticeOfBurst = () => (burst.latest.id === burst.id ? burst.latest : summaryNotice(burst));
 
   function present() {
     clearTimeout(quietTimer);
@@ -31,10 +36,10 @@ export function gatherBursts(show) {
     const now = Date.now();
     if (!burst || now - burst.latestAt >= QUIET_MS) {
       present();
-      burst = { id: notices[0].id, alerts: 0, assignments: 0, soundedAt: 0, missed };
+      burst = { id: notices[0].id, counts: {}, isOneSubject: true, soundedAt: 0, missed };
     }
-    for (const { alertId } of notices) burst[alertId ? 'alerts' : 'assignments'] += 1;
-    Object.assign(burst, { latest: notices.at(-1), latestAt: now });
+    for (const notice of notices) include(burst, notice);
+    burst.latestAt = now;
     burst.waitingSince ??= now;
 
     clearTimeout(quietTimer);
@@ -56,5 +61,5 @@ export function gatherBursts(show) {
     appState.remove();
   }
 
-  return { add, withdraw, stop };
+  return { add, present, withdraw, stop };
 }

@@ -1,13 +1,24 @@
-import mitt from 'mitt';
+// Notifications go through the service worker: Android's browsers show no others, and a tap on one
+// can open the app after its tab has closed.
+import { Link } from 'expo-router';
+import { APP_PATH, findWorker, workers } from '@/data/web-app/worker';
 
-const taps = mitt();
-const shown = new Map();
-
-// Browsers offer notifications only over HTTPS or on localhost, and Android's only to a service worker.
-const isSupported = () =>
-  'Notification' in window && window.isSecureContext && !/Android/.test(navigator.userAgent);
+// Browsers offer both only over HTTPS or on localhost.
+const isSupported = () => Boolean(workers) && 'Notification' in window;
 
 const statusOf = (permission) => (permission === 'default' ? 'undetermined' : permission);
+
+const showing = async () => (isSupported() && (await findWorker())?.getNotifications()) || [];
+
+const listeners = new Set();
+let launchTap = null;
+
+export function listenForTaps() {
+  workers?.addEventListener('message', ({ data: { tapped } }) => {
+    if (listeners.size === 0) launchTap = tapped;
+    for (const listener of listeners) listener(tapped);
+  });
+}
 
 export const deviceNotifications = {
   getPermission: async () => (isSupported() ? statusOf(Notification.permission) : 'unsupported'),
@@ -18,35 +29,33 @@ export const deviceNotifications = {
   /** A page cannot open the browser's settings. */
   openSettings: null,
 
-  async prepare() {},
+  prepare: async () => workers?.ready,
 
   /** A notice replaces an earlier one with the same id, also one from another tab. */
   async show(notice) {
-    const { id, title, body, silent } = notice;
-    const notification = new Notification(title, {
+    const { id, title, body, link, silent } = notice;
+    const registration = await workers.ready;
+    await registration.showNotification(title, {
       body,
       tag: id,
-      data: notice,
+      icon: `${APP_PATH}/icons/192.png`,
+      badge: `${APP_PATH}/icons/badge.png`,
+      data: { notice, address: APP_PATH + Link.resolveHref(link) },
       ...(silent && { silent }),
     });
-    shown.set(id, notification);
-    notification.onclose = () => shown.get(id) === notification && shown.delete(id);
-    notification.onclick = () => {
-      window.focus();
-      notification.close();
-      taps.emit('tap', notice);
-    };
   },
 
-  listShowing: async () => [...shown.values()].map(({ data }) => data),
+  listShowing: async () => (await showing()).map(({ data }) => data.notice),
 
   async dismissAll() {
-    for (const notification of shown.values()) notification.close();
-    shown.clear();
+    for (const notification of await showing()) notification.close();
   },
 
+  /** Also reports the tap that opened the app. */
   onTap(listener) {
-    taps.on('tap', listener);
-    return () => taps.off('tap', listener);
+    if (launchTap) listener(launchTap);
+    launchTap = null;
+    listeners.add(listener);
+    return () => void listeners.delete(listener);
   },
 };

@@ -1,65 +1,52 @@
 // Asks the server what has happened since the last catch-up.
 import { LIMITS } from '@domain/limits';
+import { accountApi } from '@/data/api/account';
 import { alertsApi } from '@/data/api/alerts';
-import { ticketsApi } from '@/data/api/tickets';
+import { newsApi } from '@/data/api/news';
+import { erasuresOf, useSession } from '@/stores/session';
 
-const TIMELINES_AT_ONCE = 10;
-/** A reply is dated after its rows were read, and perhaps by a proxy with a clock of its own. */
-const DATE_SLACK_MS = 60_000;
+const ATTEMPTS = 2;
 
 // A restored backup turns sequence numbers back, and a corrected clock times, so either will do.
 const isAfter = (alert, mark) => !mark || alert.seq > mark.seq || alert.firedAt > mark.firedAt;
 
-/** Only its timeline shows that a ticket went to someone else and came back. */
-async function latestAssignment(ticket, since = '') {
-  let cursor;
-  do {
-    const { items, nextCursor } = await ticketsApi.events({ id: ticket.id, cursor });
-    const recent = items.filter(({ at }) => at > since);
-    const event = recent.find(({ kind }) => kind === 'assign');
-    if (event) return [{ ticket, event }];
-    cursor = recent.length === items.length && nextCursor;
-  } while (cursor);
-  return [];
-}
-
-/** A ticket can leave again between its list and its timeline. */
-const noneIfRefused = (error) => (error.isRefusal ? [] : Promise.reject(error));
-
-async function assignmentsAmong(tickets, { tickets: updatedAtOf, caughtUpAt }) {
-  const changed = tickets.filter(({ id, updatedAt }) => updatedAt !== updatedAtOf.get(id));
-  const found = [];
-  while (changed.length > 0) {
-    const lookups = changed
-      .splice(0, TIMELINES_AT_ONCE)
-      .map((ticket) =>
-        latestAssignment(ticket, updatedAtOf.get(ticket.id) ?? caughtUpAt).catch(noneIfRefused),
-      );
-    found.push(...(await Promise.all(lookups)).flat());
-  }
-  return found.sort((a, b) => a.event.seq - b.event.seq);
-}
-
-/** Gives `{ alerts, assignments }`, oldest first, and moves `seen` on to the present. */
-export async function fetchMissed(seen) {
-  const [alerts, tickets] = await Promise.all([
+async function readSince(mark) {
+  const [alerts, news] = await Promise.all([
     alertsApi.list({ limit: LIMITS.page }),
-    ticketsApi.listDated({ segment: 'mine', limit: LIMITS.page }),
+    newsApi.list({ since: mark?.since }),
   ]);
-  const unread = alerts.items.filter((alert) => !alert.read && isAfter(alert, seen.newestAlert));
-  // After signing in, what is already there is not news.
-  const missed = seen.hasCaughtUp
-    ? { alerts: unread.reverse(), assignments: await assignmentsAmong(tickets.items, seen) }
-    : {};
-
   const [newest] = alerts.items;
-  seen.hasCaughtUp = true;
-  if (tickets.servedAt) seen.caughtUpAt = new Date(tickets.servedAt - DATE_SLACK_MS).toISOString();
-  seen.newestAlert = newest && { seq: newest.seq, firedAt: newest.firedAt };
-  for (const { id, updatedAt } of tickets.items) {
-    // Put last, so that tickets which are no longer the member's are forgotten first.
-    seen.tickets.delete(id);
-    seen.tickets.set(id, updatedAt);
+  const nextMark = {
+    alert: newest && { seq: newest.seq, firedAt: newest.firedAt },
+    since: news.nextSince,
+    events: news.items.map(({ event }) => event.id),
+  };
+  // After signing in, what is already there is not news.
+  if (!mark) return { alerts: [], news: [], mark: nextMark };
+  return {
+    alerts: alerts.items.filter((alert) => !alert.read && isAfter(alert, mark.alert)).reverse(),
+    news: news.items.filter(({ event }) => !mark.events.includes(event.id)).reverse(),
+    mark: nextMark,
+  };
+}
+
+const knownErasures = () => erasuresOf(useSession.getState());
+
+/**
+ * Gives `{ alerts, news }`, oldest first, and the `mark` to go on from. What was read may quote an
+ * answer that has been erased since, so it stands only if the count of erasures is the same after
+ * it. Null while erasing goes on; the next catch-up then finds the same news.
+ */
+export async function fetchMissed(mark) {
+  let before = knownErasures();
+  for (let attempt = 0; attempt < ATTEMPTS; attempt += 1) {
+    const known = knownErasures();
+    const missed = await readSince(mark);
+    if (missed.alerts.length + missed.news.length === 0) return missed;
+    const after = erasuresOf(await accountApi.get());
+    // Word of a still later erasure can overtake that reply.
+    if (after === before && [known, after].includes(knownErasures())) return missed;
+    before = after;
   }
-  return missed;
+  return null;
 }

@@ -1,5 +1,6 @@
 // What notifications say and where they lead.
 import { plural } from '@domain/text';
+import { authorOf } from '@domain/ticket-events';
 import { searchableTitle } from '@domain/tickets';
 import { alertLink, ticketLink } from '@/utils/links';
 
@@ -8,29 +9,44 @@ const MY_TICKETS = { pathname: '/tickets', params: { segment: 'mine' } };
 
 export const alertNotice = (alert) => ({
   id: `alert-${alert.id}`,
+  kind: 'alert',
   alertId: alert.id,
   title: 'New alert',
   body: alert.message,
   link: alertLink(alert),
 });
 
-export const assignmentNotice = ({ ticket, event }) => ({
-  id: `assignment-${event.id}`,
-  title: 'Ticket assigned to you',
-  body: searchableTitle(ticket),
+const TICKET_WORDS = {
+  assign: (name) => ({ title: 'Ticket assigned to you', body: name }),
+  status: (name, event) => ({ title: `${authorOf(event)} reopened your ticket`, body: name }),
+  comment: (name, event) => ({ title: name, body: `${authorOf(event)}: ${event.text}` }),
+};
+
+export const ticketNotice = ({ ticket, event }) => ({
+  id: `event-${event.id}`,
+  kind: event.kind,
+  ...TICKET_WORDS[event.kind](searchableTitle(ticket), event),
   link: ticketLink(ticket.id),
 });
 
-export function summaryNotice({ id, alerts, assignments, latest, missed }) {
-  const counts = [
-    alerts > 0 && plural(alerts, 'new alert'),
-    assignments > 0 && `${plural(assignments, 'ticket')} assigned to you`,
-  ];
+const COUNTED = {
+  alert: (count) => plural(count, 'new alert'),
+  assign: (count) => `${plural(count, 'ticket')} assigned to you`,
+  status: (count) => `${plural(count, 'ticket')} reopened`,
+  comment: (count) => plural(count, 'new comment'),
+};
+
+/** `counts` is by kind of notice, and `isOneSubject` says that they all lead to the same screen. */
+export function summaryNotice({ id, counts, latest, isOneSubject, missed }) {
+  const parts = Object.keys(COUNTED)
+    .filter((kind) => counts[kind])
+    .map((kind) => COUNTED[kind](counts[kind]));
+  const tickets = isOneSubject ? latest.link : MY_TICKETS;
   return {
     id,
-    title: counts.filter(Boolean).join(' and '),
+    title: [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and '),
     body: `${missed ? 'While you were away. ' : ''}Latest: ${latest.body}`,
-    link: alerts > 0 ? ALERTS : MY_TICKETS,
+    link: counts.alert ? ALERTS : tickets,
   };
 }
 

@@ -8,34 +8,27 @@ const KEY = 'news/seen';
 /** Twice what catching up fetches, so that nothing it finds has been forgotten. */
 const REMEMBERED = 2 * LIMITS.page;
 
-/**
- * `alerts` and `assignments` are ids already told of. The rest is how the last catch-up left things,
- * if `hasCaughtUp`: its time by the server's clock, the newest alert, and each of the member's
- * tickets' `updatedAt`.
- */
+/** As release 0.1.0 stored them. */
+const fromFirstFormat = ({ assignments, hasCaughtUp, newestAlert, caughtUpAt }) => ({
+  events: assignments,
+  mark: hasCaughtUp && { alert: newestAlert, since: caughtUpAt, events: [] },
+});
+
+/** `alerts` and `events` are ids already told of. `mark` is where the last catch-up ended, if any. */
 export async function readSeen(owner) {
   const record = parseRecord(await AsyncStorage.getItem(KEY));
-  const stored = record?.owner === owner ? record : { owner };
-  return {
-    ...stored,
-    alerts: new Set(stored.alerts),
-    assignments: new Set(stored.assignments),
-    tickets: new Map(stored.tickets),
-  };
+  const stored = record?.owner === owner ? record : {};
+  const { alerts, events, mark } = { ...fromFirstFormat(stored), ...stored };
+  return { owner, alerts: new Set(alerts), events: new Set(events), mark };
 }
 
-function keepNewest(collection) {
-  for (const key of [...collection.keys()].slice(0, -REMEMBERED)) collection.delete(key);
-  return [...collection];
+function keepNewest(ids) {
+  for (const id of [...ids].slice(0, -REMEMBERED)) ids.delete(id);
+  return [...ids];
 }
 
 export async function saveSeen(seen) {
-  const record = {
-    ...seen,
-    alerts: keepNewest(seen.alerts),
-    assignments: keepNewest(seen.assignments),
-    tickets: keepNewest(seen.tickets),
-  };
+  const record = { ...seen, alerts: keepNewest(seen.alerts), events: keepNewest(seen.events) };
   // A full device costs at most a repeated notification.
   await AsyncStorage.setItem(KEY, JSON.stringify(record)).catch(() => {});
 }
