@@ -29,6 +29,7 @@ const ROUTES_NEEDING = {
     'settings/profile',
     'settings/email',
     'settings/password',
+    'settings/notifications',
     'settings/delete-data',
   ],
   monitor: ['trend', 'ticket-figures', 'response/[id]'],
