@@ -16,7 +16,7 @@ import { forbidden } from '../problems.js';
  *   rows, with people's text guarded, and the position to go on from unless they are the last.
  */
 
-const [FIRST_ROWS, MOST_ROWS] = [50, 800];
+const [FIRST_ROWS, MOST_ROWS] = [50, 500];
 const PAGE_CHARACTERS = 128_000;
 const BOM = '\ufeff';
 

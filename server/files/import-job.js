@@ -2,7 +2,7 @@ import { announceChange } from '../announcements.js';
 import { overwriting, rowById } from '../db/rows.js';
 import { WAITING } from '../jobs/jobs.js';
 import { newResponse, recordResponses } from '../responses/record.js';
-import { getImportableSurvey, interrupted, updateImport } from './imports.js';
+import { getImportableSurvey, interrupted, latestSpan, updateImport } from './imports.js';
 import { BLOCK, rowsOfBlock, takeBlocks } from './staging.js';
 
 // A request that is staging writes several times a second.
@@ -24,8 +24,7 @@ async function awaitRows(tx, { task }) {
 /** Notes that the latest `count` responses are the import's. */
 async function extendSpans(tx, importId, count) {
   const lastSeq = tx.organisation.lastResponseSeq;
-  const spans = tx.select('import_spans').selectAll().where('importId', '=', importId);
-  const latest = await spans.orderBy('firstSeq', 'desc').limit(1).executeTakeFirst();
+  const latest = await latestSpan(tx, importId);
   const firstSeq = latest?.lastSeq === lastSeq - count ? latest.firstSeq : lastSeq - count + 1;
   const extending = overwriting(['lastSeq'], 'importId', 'firstSeq');
   await tx.insert('import_spans', [{ importId, firstSeq, lastSeq }], extending);

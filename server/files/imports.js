@@ -36,6 +36,16 @@ export function listImports(db, { surveyId, ...page }) {
 export const updateImport = (tx, id, columns) =>
   tx.update('imports').set(columns).where('id', '=', id).execute();
 
+/** The last run of sequence numbers, `{ firstSeq, lastSeq }`, whose responses are the import's. */
+export const latestSpan = (db, importId) =>
+  db
+    .select('import_spans')
+    .selectAll()
+    .where('importId', '=', importId)
+    .orderBy('firstSeq', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+
 export async function getImportableSurvey(db, id) {
   const survey = await rowById(db, 'surveys', id);
   if (!survey) throw unknownId('surveyId', 'Survey');

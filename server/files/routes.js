@@ -4,15 +4,14 @@ import {
   responseExportQuery,
   ticketExportQuery,
 } from '../../domain/inputs/files.js';
-import { createQueues } from '../db/queues.js';
 import { pageOf } from '../http/replies.js';
-import { withUpload } from '../http/uploads.js';
 import { job } from '../jobs/replies.js';
 import { sendSheet } from './export.js';
 import { previewImport, startImport } from './import.js';
 import { getImportableSurvey, listImports } from './imports.js';
 import { csv, pastImport, preview } from './replies.js';
 import { responseSheet, ticketSheet } from './sheets.js';
+import { takingTurns } from './turns.js';
 import { undoImport } from './undo.js';
 
 export const fileRoutes = (services) => [
@@ -51,8 +50,7 @@ export const fileRoutes = (services) => [
 
 /** These read their bodies themselves. */
 export function uploadRoutes() {
-  // An organisation's files are read one at a time, so that many take no more memory than one.
-  const turns = createQueues(() => false);
+  const inTurn = takingTurns();
   return [
     {
       route: 'POST /imports',
@@ -65,9 +63,7 @@ export function uploadRoutes() {
         const survey = await getImportableSurvey(db, query.surveyId);
         if (query.dryRun) reply.code(200);
         const read = query.dryRun ? previewImport : startImport;
-        return withUpload(reply.request.raw, (upload) =>
-          turns.add(db.orgId, () => read(call, survey, upload)),
-        );
+        return inTurn(db.orgId, reply.request.raw, (upload) => read(call, survey, upload));
       },
     },
   ];

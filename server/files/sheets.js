@@ -78,12 +78,18 @@ export async function responseSheet({ db, organisation, query }) {
   return { name: 'responses', columns: RESPONSE_COLUMNS, page };
 }
 
+const selectTicketsForExport = (db, tickets) =>
+  tickets
+    .select(TICKET_COLUMNS.filter((column) => !['assignee', 'site', 'region'].includes(column)))
+    .select(['position', 'siteId', 'assigneeId'])
+    .select(nameOf(db, 'members', 'tickets.assigneeId').as('assigneeName'));
+
 export function ticketSheet({ db, organisation, query }) {
   const clocks = clocksOf(organisation.timeZone);
   const sitesOf = lookUpSites(db);
 
   async function page(after, wanted) {
-    const found = await findTickets(db, query, { after, wanted });
+    const found = await findTickets(db, query, { after, wanted, select: selectTicketsForExport });
     const sites = await sitesOf(found);
     const rows = found.map((row) => [
       row.id,

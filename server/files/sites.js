@@ -6,7 +6,8 @@ import { plural } from '../../domain/text.js';
 import { announceChange } from '../announcements.js';
 import { rowById, rowsWhereIn } from '../db/rows.js';
 import { invalid } from '../problems.js';
-import { addNamedSites, removeUnusedSites } from './site-rows.js';
+import { addSites } from '../sites/many-sites.js';
+import { removeUnusedSites } from './unused-sites.js';
 
 const NAMES_AT_ONCE = 200;
 
@@ -26,14 +27,14 @@ async function findSites(db, names) {
 }
 
 /** The names that no site has, each in the first of its spellings. */
-export async function unknownSites(db, names, pause = yieldToOthers) {
+export async function unknownSites(db, names) {
   const unknown = new Map();
   for (const group of inGroups(names)) {
     const sites = await findSites(db, group);
     for (const name of group.filter((_, at) => !sites[at])) {
       if (!unknown.has(nameKeyOf(name))) unknown.set(nameKeyOf(name), name);
     }
-    await pause?.();
+    await yieldToOthers();
   }
   return [...unknown.values()];
 }
@@ -51,8 +52,10 @@ async function saveList(tx, surveyId, siteIds) {
 
 /** Makes these the names of sites that the import's survey takes, and gives their ids. */
 export async function provideSites(tx, { id: importId, surveyId }, names) {
-  const created = await addNamedSites(tx, await unknownSites(tx, names, null));
+  const known = await findSites(tx, names);
+  await addSites(tx, { names: names.map((name) => ({ name })) });
   const sites = await findSites(tx, names);
+  const created = sites.filter((_, at) => !known[at]).map(({ id }) => id);
   const list = new Set(await listOf(tx, surveyId));
   const isMissing = ({ id, archived }) => list.size > 0 && !list.has(id) && !archived;
   const unlisted = new Set(sites.filter(isMissing).map(({ id }) => id));

@@ -4,7 +4,7 @@ import { rowById } from '../db/rows.js';
 import { announceErasure, eraseArrivals } from '../erasing/responses.js';
 import { getJob, startJob, stopJob, WAITING } from '../jobs/jobs.js';
 import { notFound } from '../problems.js';
-import { updateImport } from './imports.js';
+import { latestSpan, updateImport } from './imports.js';
 import { withdrawSites } from './sites.js';
 import { takeBlocks } from './staging.js';
 
@@ -37,18 +37,28 @@ async function dropBlocks(tx, { task, ...step }) {
   return { rows: blocks.length, position };
 }
 
-async function eraseSome(tx, { task, size }) {
-  const spans = of(task, tx.select('import_spans')).select(['firstSeq', 'lastSeq']);
-  const span = await spans.orderBy('firstSeq').limit(1).executeTakeFirst();
-  if (!span) return;
-  const from = Math.max(span.firstSeq, span.lastSeq - size + 1);
+/** Erases up to `most` responses from the end of the latest span. Gives how many it covered. */
+async function shortenSpans(tx, task, most) {
+  const span = await latestSpan(tx, task.importId);
+  if (!span) return 0;
+  const from = Math.max(span.firstSeq, span.lastSeq - most + 1);
   await eraseArrivals(tx, from, span.lastSeq, task);
   const shortened =
     from > span.firstSeq
       ? tx.update('import_spans').set({ lastSeq: from - 1 })
       : tx.remove('import_spans');
   await of(task, shortened).where('firstSeq', '=', span.firstSeq).execute();
-  return { done: span.lastSeq - from + 1, position: from };
+  return span.lastSeq - from + 1;
+}
+
+async function eraseSome(tx, { task, position, size }) {
+  let done = 0;
+  while (done < size) {
+    const covered = await shortenSpans(tx, task, size - done);
+    if (covered === 0) return { done };
+    done += covered;
+  }
+  return { done, position: position + done };
 }
 
 async function dropSites(tx, { task, size }) {

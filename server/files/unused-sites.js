@@ -1,8 +1,6 @@
-// Sites that come with an import, and go again if it is undone.
+// Sites are archived and never deleted, but for those that came with an import that is undone.
 import { announceChange } from '../announcements.js';
-import { nameColumns } from '../db/names.js';
 import { rowsWhereIn } from '../db/rows.js';
-import { newId } from '../ids.js';
 
 /** The tables with a foreign key to a site. A test holds this to the schema. */
 export const TABLES_AT_SITES = [
@@ -11,13 +9,6 @@ export const TABLES_AT_SITES = [
 ];
 /** The columns that hold sites' ids in JSON. */
 const LISTS_OF_SITES = { surveys: 'siteIds', members: 'scope', invites: 'scope' };
-
-/** No site may have any of these names yet. Gives the ids. */
-export async function addNamedSites(tx, names) {
-  const rows = names.map((name) => ({ id: newId('s'), ...nameColumns(name), archived: 0 }));
-  if (await tx.insert('sites', rows)) announceChange(tx, 'sites');
-  return rows.map(({ id }) => id);
-}
 
 async function listedSites(tx) {
   const ids = new Set();

@@ -1,21 +1,18 @@
 import { LRUCache } from 'lru-cache';
-import { DAY_MS, utcOffsetAt } from '../../domain/calendar.js';
-
-export const MINUTE_MS = 60_000;
+import { DAY_MS, MINUTE_MS, utcOffsetAt } from '../../domain/calendar.js';
 
 const twoDigits = (number) => String(Math.floor(number)).padStart(2, '0');
 
 /** Converts times to and from a zone's clocks, quickly enough for millions. */
 export function clocksOf(timeZone) {
-  const atStartOf = new LRUCache({
+  const offsetsOfDay = new LRUCache({
     max: 10_000,
-    memoMethod: (day) => utcOffsetAt(day * DAY_MS, timeZone),
+    memoMethod: (day) => [day, day + 1].map((edge) => utcOffsetAt(edge * DAY_MS, timeZone)),
   });
 
   function offsetAt(time) {
-    const day = Math.floor(time / DAY_MS);
-    const offset = atStartOf.memo(day);
-    return offset === atStartOf.memo(day + 1) ? offset : utcOffsetAt(time, timeZone);
+    const [atStart, atEnd] = offsetsOfDay.memo(Math.floor(time / DAY_MS));
+    return atStart === atEnd ? atStart : utcOffsetAt(time, timeZone);
   }
 
   return {
@@ -32,8 +29,10 @@ export function clocksOf(timeZone) {
      * clock change that is 0 or 2, and the offset from before the change is used.
      */
     read(shown) {
-      const offsets = new Set([offsetAt(shown - DAY_MS), offsetAt(shown + DAY_MS)]);
-      const candidates = [...offsets].map((offset) => shown - offset * MINUTE_MS);
+      const candidates = [-DAY_MS, DAY_MS].map(
+        (away) => shown - offsetAt(shown + away) * MINUTE_MS,
+      );
+      if (candidates[0] === candidates[1]) return { time: candidates[0], times: 1 };
       const real = candidates.filter((time) => time + offsetAt(time) * MINUTE_MS === shown);
       return { time: real[0] ?? candidates[0], times: real.length };
     },

@@ -2,32 +2,39 @@ import { Problem, serverFault } from '../problems.js';
 import { pause } from '../time.js';
 import { failJob, JOB_STARTED, stepJob } from './jobs.js';
 
-// A step holds its organisation's lock, and on SQLite the whole process.
-const [SHORT_STEP_MS, LONG_STEP_MS] = [21, 250];
+// A step holds its organisation's lock. On SQLite it holds the whole process, for its work and its
+// commit. On PostgreSQL it holds the process only to prepare its rows, so their number is the limit.
+const PACES = {
+  blocking: { workMs: 21, withCommitMs: 36, mostRows: 4000 },
+  beside: { workMs: 250, withCommitMs: 0, mostRows: 1500 },
+  alone: { workMs: 250, withCommitMs: 0, mostRows: 4000 },
+};
 // Long enough for the requests that waited to be answered.
 const REST_MS = 2;
-const [FEWEST_ROWS, MOST_ROWS] = [100, 4000];
+const FEWEST_ROWS = 100;
 // Covers an announcement that was lost between processes.
 const LOOK_FOR_JOBS_MS = 5000;
 const RETRY_MS = 1000;
 const WAIT_MS = 250;
 
-/** Gives a function that takes one step of the job, of as many rows as fit in `stepMs`. */
-function stepperFor({ database, jobKinds }, { orgId, id }, stepMs) {
+/** Gives a function that takes one step of the job, of as many rows as fit in either time. */
+function stepperFor({ database, jobKinds }, { orgId, id }, { workMs, withCommitMs, mostRows }) {
   let [size, stage] = [FEWEST_ROWS, 0];
 
-  async function timedStep(tx) {
+  async function timedWork(tx) {
     const started = performance.now();
-    const job = await stepJob(tx, id, jobKinds, size);
-    const room = Math.sqrt(stepMs / (performance.now() - started));
-    // A step that found few rows says nothing of what a full one would cost.
-    if (room < 1 || job?.rows === size) size = Math.round(size * room);
-    if (job?.stage !== stage) [size, stage] = [FEWEST_ROWS, job?.stage];
-    size = Math.min(Math.max(size, FEWEST_ROWS), MOST_ROWS);
-    return job;
+    return { started, job: await stepJob(tx, id, jobKinds, size), ended: performance.now() };
   }
 
-  return () => database.write(orgId, timedStep, { evenIfDeleted: true });
+  return async function step() {
+    const { job, started, ended } = await database.write(orgId, timedWork, { evenIfDeleted: true });
+    const room = Math.max(workMs / (ended - started), withCommitMs / (performance.now() - started));
+    // A step that found few rows says nothing of what a full one would cost.
+    if (room < 1 || job?.rows === size) size = Math.round(size * Math.sqrt(room));
+    if (job?.stage !== stage) [size, stage] = [FEWEST_ROWS, job?.stage];
+    size = Math.min(Math.max(size, FEWEST_ROWS), mostRows);
+    return job;
+  };
 }
 
 /** A job outlasts an outage. Any other error ends it. */
@@ -43,7 +50,7 @@ async function giveUp({ database, jobKinds, log }, { orgId, id }, err) {
 
 /** Steps every running job in turn, until the signal. */
 export async function keepRunningJobs(services, signal) {
-  const stepMs = services.database.blocksProcess ? SHORT_STEP_MS : LONG_STEP_MS;
+  const pace = services.database.blocksProcess ? PACES.blocking : PACES.beside;
   let woken = new AbortController();
   const wake = () => woken.abort();
   signal.addEventListener('abort', wake);
@@ -54,7 +61,7 @@ export async function keepRunningJobs(services, signal) {
     for (let steppers = new Map(); !signal.aborted;) {
       woken = new AbortController();
       const jobs = await services.database.lookups.runningJobs();
-      const stepperOf = (job) => steppers.get(job.id) ?? stepperFor(services, job, stepMs);
+      const stepperOf = (job) => steppers.get(job.id) ?? stepperFor(services, job, pace);
       steppers = new Map(jobs.map((job) => [job.id, stepperOf(job)]));
       let isBusy = false;
       for (const job of jobs) {
@@ -77,7 +84,7 @@ export async function finishJobs(services, kind, showProgress) {
   const total = jobs.reduce((sum, job) => sum + job.total, 0);
   let finished = 0;
   for (const job of jobs) {
-    const step = stepperFor(services, job, LONG_STEP_MS);
+    const step = stepperFor(services, job, PACES.alone);
     for (let now = job; now?.state === 'running'; now = await step()) {
       showProgress(finished + now.done, total);
     }

@@ -133,6 +133,13 @@ const FORMS = {
       '102,25 Jun 2025 17:39,0 - Not at all,',
     ].join('\r'),
   },
+  'pandas, whose times have no header': {
+    file: lines(
+      ',score,comment,comment',
+      '2025-03-04 08:15:00+00:00,9.0,"Good, thanks",',
+      '2025-06-25 15:39:00+00:00,0.0,,',
+    ),
+  },
   'a file edited on two systems': {
     file: 'Comment,Score,Date\r\n"Good, thanks",9,"2025-03-04 09:15"\r\n  \n,0,2025-06-25 17:39',
   },

@@ -70,7 +70,7 @@ export async function checkFile(plan, now) {
       if (read.needsOrder && !needsDateOrder) {
         needsDateOrder = true;
         const question = `No row shows whether the day or the month comes first in ${quoted(read.written)}`;
-        report(row.line, `${question}. Set dateOrder to dmy or mdy`, 'dateOrder');
+        report(row.line, `${question}. Choose the order (dateOrder)`, 'dateOrder');
       }
     }
   }

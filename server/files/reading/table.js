@@ -43,16 +43,18 @@ function datedColumn(rows) {
   return counts.indexOf(Math.max(1, ...counts));
 }
 
-/** Of the rows above the first answer that name the dates' column, the first that names the most. */
+/** Of the rows above the first answer, the first that names the most columns, above all the dates'. */
 function findHeader(rows) {
   const dated = datedColumn(rows);
-  let [header, most] = [null, 1];
+  let [header, best] = [null, 0];
   for (const row of rows) {
     const { cells } = row;
     const isAnswer = dated < 0 ? cells.some(isNumber) : isDate(cells[dated]);
     if (header && isAnswer && cells.some(parseScore)) return { header, hasAnswers: true };
-    const names = dated < 0 || isLabel(cells[dated]) ? cells.filter(isLabel).length : 0;
-    if (names > most) [header, most] = [row, names];
+    const names = cells.filter(isLabel).length + (cells[dated] === '');
+    if (names < 2 || isDate(cells[dated])) continue;
+    const merit = names + (isLabel(cells[dated]) ? MAX_COLUMNS : 0);
+    if (merit > best) [header, best] = [row, merit];
   }
   return { header };
 }

@@ -1,4 +1,5 @@
-import { clocksOf, MINUTE_MS } from '../zones.js';
+import { MINUTE_MS } from '../../../domain/calendar.js';
+import { clocksOf } from '../zones.js';
 import { parseDate } from './date-spellings.js';
 
 const FIRST_PART = { dmy: 'day', mdy: 'month', ymd: 'year' };
