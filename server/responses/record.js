@@ -2,7 +2,7 @@
 import { fold } from '../../domain/keywords.js';
 import { newRisingId } from '../ids.js';
 import { countResponses } from '../kpis/counts.js';
-import { indexCompletedRuns } from './terms.js';
+import { indexCompletedRuns, waitingForIndex } from './terms.js';
 
 /** `answers` is `[question, answer]` pairs. The result has the shape that `selectResponses` gives. */
 export function newResponse(tx, survey, site, { score, comment, answers, answeredAt }) {
@@ -36,17 +36,35 @@ export const searchColumns = ({ comment, answers }) => ({
   answersText: fold(Object.values(JSON.parse(answers)).join('\n')) || null,
 });
 
-const toRow = ({ surveyName, kind, siteName, regionId, ticketId, ...stored }) => ({
-  ...stored,
-  hasComment: Number(stored.comment !== null),
-  ...searchColumns(stored),
-});
+// Spelt out, because leaving fields out with a rest pattern is slow.
+function toRow(response) {
+  const { searchText, answersText } = searchColumns(response);
+  return {
+    id: response.id,
+    seq: response.seq,
+    surveyId: response.surveyId,
+    siteId: response.siteId,
+    score: response.score,
+    comment: response.comment,
+    hasComment: Number(response.comment !== null),
+    answers: response.answers,
+    questions: response.questions,
+    anonymous: response.anonymous,
+    answeredAt: response.answeredAt,
+    lateByMs: response.lateByMs,
+    searchText,
+    answersText,
+  };
+}
 
 /** Stores what `newResponse` gave in this write, whenever each was answered. */
 export async function recordResponses(tx, responses) {
-  await tx.insert('responses', responses.map(toRow));
+  // The only read comes first, so that PostgreSQL stores each part while the next is worked out.
+  const waiting = await waitingForIndex(tx, responses.length);
+  const rows = responses.map(toRow);
+  await tx.insert('responses', rows);
   await countResponses(tx, responses, 1);
-  await indexCompletedRuns(tx, responses.length);
+  await indexCompletedRuns(tx, [...waiting, ...rows]);
 }
 
 /** Takes `{ responseId, ticketId }`s, for responses that have no ticket yet. */

@@ -43,20 +43,28 @@ export const indexResponses = (tx, rows) =>
 
 const endOfRuns = (seq) => seq - (seq % RUN);
 
-/** Indexes the runs that the organisation's latest `count` responses have completed. */
-export async function indexCompletedRuns(tx, count) {
+/** The earlier rows of a run that the organisation's latest `count` responses complete. */
+export async function waitingForIndex(tx, count) {
   const { lastResponseSeq } = tx.organisation;
-  const [after, through] = [lastResponseSeq - count, lastResponseSeq].map(endOfRuns);
-  if (after === through) return;
-  const rows = await tx
+  const lastEarlier = lastResponseSeq - count;
+  if (endOfRuns(lastEarlier) === endOfRuns(lastResponseSeq)) return [];
+  return tx
     .select('responses')
     .select(['seq', 'surveyId', 'siteId', 'score', 'hasComment', 'answeredAt'])
     .select(['searchText', 'answersText'])
-    .where('seq', '>', after)
-    .where('seq', '<=', through)
+    .where('seq', '>', endOfRuns(lastEarlier))
+    .where('seq', '<=', lastEarlier)
     .orderBy('seq')
     .execute();
-  await indexResponses(tx, rows);
+}
+
+/** Indexes those of the rows whose run is complete. */
+export function indexCompletedRuns(tx, rows) {
+  const through = endOfRuns(tx.organisation.lastResponseSeq);
+  return indexResponses(
+    tx,
+    rows.filter(({ seq }) => seq <= through),
+  );
 }
 
 export const unindexedSeqs = ({ lastResponseSeq }) =>
