@@ -28,7 +28,7 @@ async function exchange(url, options, timeoutMs, send = fetch) {
     const reply = await send(url, { ...options, signal: controller.signal });
     const body = reply.status === 204 ? null : await reply.json();
     if (!reply.ok && !body.message) return NO_ANSWER;
-    return { status: reply.status, headers: reply.headers, body };
+    return { status: reply.status, body };
   } catch {
     return NO_ANSWER;
   } finally {
@@ -36,7 +36,7 @@ async function exchange(url, options, timeoutMs, send = fetch) {
   }
 }
 
-async function answerTo(method, path, { query, body, serverUrl, transfer }) {
+async function request(method, path, { query, body, serverUrl, transfer }) {
   const session = useSession.getState();
   const headers = {
     ...(session.token && { authorization: `Bearer ${session.token}` }),
@@ -57,21 +57,14 @@ async function answerTo(method, path, { query, body, serverUrl, transfer }) {
   setOnline(!error?.isOutage);
   if (error?.status === 401 && session.token) await expireSession();
   if (error) throw error;
-  return answer;
+  return answer.body;
 }
-
-const request = async (...call) => (await answerTo(...call)).body;
 
 /** Tags a path so that its ids, which can come from a link, stay one segment each. */
 export const path = (parts, ...ids) => String.raw(parts, ...ids.map(encodeURIComponent));
 
 export const http = {
   get: (route, query) => request('GET', route, { query }),
-  /** Adds `servedAt`, by the server's clock. It is NaN if the reply does not say. */
-  async getDated(route, query) {
-    const { body, headers } = await answerTo('GET', route, { query });
-    return { ...body, servedAt: Date.parse(headers.get('date')) };
-  },
   post: (route, body, serverUrl) => request('POST', route, { body, serverUrl }),
   put: (route, body) => request('PUT', route, { body }),
   patch: (route, body) => request('PATCH', route, { body }),
