@@ -1,11 +1,12 @@
 import { memo } from 'react';
 import { View } from 'react-native';
+import { dayAt } from '@domain/calendar';
 import { authorOf, describeEvent, PLATFORM_NAMES } from '@domain/ticket-events';
 import { STATUS_LABELS } from '@domain/tickets';
 import { Button, Icon, Text, useConfirm } from '@/components/ui';
 import { discardUnsent, retryUnsent } from '@/hooks/use-queue';
 import { classes } from '@/theme';
-import { formatTime } from '@/utils/dates';
+import { formatDateTime, formatTime } from '@/utils/dates';
 
 const BUBBLES = {
   theirs: { box: 'self-start rounded-bl-md border-line bg-card', ink: 'ink', quiet: 'quiet' },
@@ -61,8 +62,14 @@ export function DatePill({ label }) {
   );
 }
 
+/** A chat reply can arrive days after it was written, under a later day's pill. */
+function whenWritten({ at, writtenAt = at }, timeZone) {
+  const isSameDay = dayAt(writtenAt, timeZone) === dayAt(at, timeZone);
+  return (isSameDay ? formatTime : formatDateTime)(writtenAt, timeZone);
+}
+
 export const EventEntry = memo(function EventEntry({ event, isMine, timeZone }) {
-  const time = formatTime(event.at, timeZone);
+  const time = whenWritten(event, timeZone);
   const platform = PLATFORM_NAMES[event.source];
   if (event.kind === 'comment') {
     return (
@@ -71,7 +78,7 @@ export const EventEntry = memo(function EventEntry({ event, isMine, timeZone }) 
         author={!isMine && authorOf(event)}
         text={event.text}
         icon={platform && 'forum-outline'}
-        note={platform ? `via ${platform} · ${time}` : time}
+        note={platform ? `${event.edited ? 'Edited in' : 'via'} ${platform} · ${time}` : time}
       />
     );
   }
@@ -79,7 +86,7 @@ export const EventEntry = memo(function EventEntry({ event, isMine, timeZone }) 
     <View className="flex-row gap-2 px-1 py-0.5">
       <Icon name={ACTION_ICONS[event.kind]} size={16} />
       <Text variant="detail" tone="quiet" className="min-w-0 flex-1">
-        {describeEvent(event)}
+        {platform ? `${describeEvent(event)} via ${platform}` : describeEvent(event)}
       </Text>
       <Text variant="detail" tone="quiet">
         {time}
