@@ -119,7 +119,6 @@ test('a ticket that leaves and returns while the app is closed notifies again', 
   const ticket = await addTicket(manager, { title: 'Mop the lobby', assigneeId: staff.userId });
   await notificationsOn(page, 1);
   await page.reload();
-  await page.waitForFunction((id) => localStorage['news/seen'].includes(id), ticket.id);
 
   await page.goto(`${server.url}/health`);
   for (const assigneeId of [manager.userId, staff.userId]) {

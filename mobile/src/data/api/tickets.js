@@ -3,7 +3,6 @@ import { http, path } from '@/data/api/http';
 
 export const ticketsApi = {
   ...collection('tickets'),
-  listDated: (query) => http.getDated('/tickets', query),
   events: ({ id, ...query }) => http.get(path`/tickets/${id}/events`, query),
   answers: ({ id, ...query }) => http.get(path`/tickets/${id}/responses`, query),
   take: (id) => http.post(path`/tickets/${id}/take`),
