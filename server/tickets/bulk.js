@@ -11,43 +11,43 @@ import { findViewer } from '../sites/scopes.js';
 import { applyChanges } from './apply.js';
 import { announceBulkEnd, MOST_TOLD_SINGLY, tellingOnlyAssignees } from './bulk-news.js';
 import { findTickets } from './list.js';
+import { numbersAfter, packNumbers } from './number-set.js';
 import { selectTickets, toTicket } from './queries.js';
 
 const CHOSEN_AT_ONCE = 2000;
 
-const select = (_db, tickets) => tickets.select(['number', 'position']);
+const select = (_db, tickets) => tickets.select(['number', 'position', 'siteId']);
 
-async function allMatching(db, filter) {
+async function allMatching(db, filter, throughNumber) {
   const found = [];
   for (let rows; !rows || rows.length === CHOSEN_AT_ONCE; await yieldToOthers()) {
     const after = found.at(-1)?.position;
     rows = await findTickets(db, filter, { after, wanted: CHOSEN_AT_ONCE, select });
     found.push(...rows);
   }
-  return found;
+  return found.filter(({ number }) => number <= throughNumber);
 }
 
-const allNamed = (db, ids) => rowsAt(db.select('tickets').select(['id', 'number']), 'id', ids);
+const allNamed = (db, ids) => rowsAt(select(db, db.select('tickets').select('id')), 'id', ids);
 
-/** The numbers of the tickets that a request is for, oldest first. */
-export async function chooseForBulk(db, { ids, filter }) {
-  const found = await (ids ? allNamed(db, ids) : allMatching(db, filter));
-  return [...new Set(found.map(({ number }) => number))].sort((a, b) => a - b);
+const distinct = (rows, column) => [...new Set(rows.map((row) => row[column]))];
+
+/** The job's task: which tickets the request is for, and what to do with them. */
+export async function describeBulk(db, { ids, filter, change, throughNumber = Infinity }) {
+  const found = await (ids ? allNamed(db, ids) : allMatching(db, filter, throughNumber));
+  const numbers = packNumbers(distinct(found, 'number').sort((a, b) => a - b));
+  return { numbers, siteIds: distinct(found, 'siteId'), filter, change, userId: db.viewer.userId };
 }
 
-/**
- * The job's task for the `chosen` numbers. Its refusals are apart from the choosing, so that a repeated
- * request is still answered once the change has taken a ticket out of the caller's sight.
- */
-export async function describeBulk(db, chosen, { ids, filter, change, throughNumber = Infinity }) {
-  if (chosen.length < new Set(ids).size) throw unknownId('ids', 'Ticket');
+/** Not asked of a repeated request, whose own change may have taken a ticket out of sight. */
+export async function requireKnownIds(db, { ids, change }, { numbers }) {
+  if (numbers.count < new Set(ids).size) throw unknownId('ids', 'Ticket');
   await referencedName(db, 'assigneeId', change.assigneeId);
-  const numbers = chosen.filter((number) => number <= throughNumber);
-  return { numbers, filter, change, userId: db.viewer.userId };
 }
 
-export function startBulkChange(tx, task) {
-  const job = { kind: 'bulk', total: task.numbers.length, startedBy: task.userId };
+export async function startBulkChange(tx, request, task) {
+  await requireKnownIds(tx, request, task);
+  const job = { kind: 'bulk', total: task.numbers.count, startedBy: task.userId };
   return startJob(tx, { ...job, task, outcome: { skipped: 0 } });
 }
 
@@ -69,18 +69,18 @@ async function changeSome(tx, { task, position, size, outcome }) {
   if ('assigneeId' in change) {
     changes.assigneeName = await referencedName(tx, 'assigneeId', change.assigneeId);
   }
-  const [start, end] = [position ?? 0, (position ?? 0) + size];
-  const some = numbers.slice(start, end);
+  const some = numbersAfter(numbers, position ?? 0, size);
+  const hasMore = some.at(-1) < numbers.last;
   const inSight = await selectTickets(tx.as(viewer)).where('number', 'in', some).execute();
   const tickets = inSight.filter((row) => canChange(row, task, viewer));
 
-  const isLarge = numbers.length > MOST_TOLD_SINGLY;
+  const isLarge = numbers.count > MOST_TOLD_SINGLY;
   const author = { userId, inBulk: true };
   await applyChanges(isLarge ? tellingOnlyAssignees(tx) : tx, tickets, changes, author);
-  if (isLarge && end >= numbers.length) announceBulkEnd(tx);
+  if (isLarge && !hasMore) announceBulkEnd(tx, task.siteIds);
   return {
     done: some.length,
-    position: end < numbers.length ? end : null,
+    position: hasMore ? some.at(-1) : null,
     outcome: { skipped: outcome.skipped + some.length - tickets.length },
   };
 }

@@ -8,7 +8,7 @@ import {
 import { count, pageOf } from '../http/replies.js';
 import { getJob } from '../jobs/jobs.js';
 import { dryRun, job } from '../jobs/replies.js';
-import { chooseForBulk, describeBulk, startBulkChange } from './bulk.js';
+import { describeBulk, requireKnownIds, startBulkChange } from './bulk.js';
 import { addComment, changeTicket, takeTicket } from './change.js';
 import { listTickets } from './list.js';
 import { listNews, newsQuery, newsReply } from './news.js';
@@ -77,12 +77,11 @@ export const ticketRoutes = [
     body: bulkInput,
     reply: { 202: job, 200: dryRun.extend({ throughNumber: count }).or(job) },
     handler: async ({ db, writeOnce, body, reply }) => {
-      const chosen = await chooseForBulk(db, body);
-      const start = async (tx) => startBulkChange(tx, await describeBulk(tx, chosen, body));
-      if (!body.dryRun) return writeOnce(start, getJob);
-      const { numbers } = await describeBulk(db, chosen, body);
+      const task = await describeBulk(db, body);
+      if (!body.dryRun) return writeOnce((tx) => startBulkChange(tx, body, task), getJob);
+      await requireKnownIds(db, body, task);
       reply.code(200);
-      return { total: numbers.length, throughNumber: numbers.at(-1) ?? 0 };
+      return { total: task.numbers.count, throughNumber: task.numbers.last };
     },
   },
   {

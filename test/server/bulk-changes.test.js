@@ -1,11 +1,14 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import * as fc from 'fast-check';
 import { MOST_TOLD_SINGLY } from '../../server/tickets/bulk-news.js';
-import { chooseForBulk, describeBulk, startBulkChange } from '../../server/tickets/bulk.js';
+import { describeBulk, startBulkChange } from '../../server/tickets/bulk.js';
+import { numbersAfter, packNumbers } from '../../server/tickets/number-set.js';
 import { openMany, times } from '../support/bulk.js';
 import { createNorthernTeam } from '../support/casework.js';
 import { eventually } from '../support/eventually.js';
 import {
+  addSite,
   addTicket,
   createTeam,
   finished,
@@ -14,6 +17,7 @@ import {
   timelineOf,
 } from '../support/fixtures.js';
 import { expectRefusal, expectStatus } from '../support/http.js';
+import { seeded } from '../support/seeded.js';
 import { startTestServer } from '../support/server.js';
 
 const server = await startTestServer({ after });
@@ -48,9 +52,9 @@ async function oneOfEachStatus(admin) {
 async function startAfter(member, body, meanwhile) {
   const orgId = member.organisation.id;
   const db = server.database.read(orgId).as(member.member);
-  const task = await describeBulk(db, await chooseForBulk(db, body), body);
+  const task = await describeBulk(db, body);
   await meanwhile();
-  return server.database.write(orgId, (tx) => startBulkChange(tx, task));
+  return server.database.write(orgId, (tx) => startBulkChange(tx, body, task));
 }
 
 test('closing walks each ticket through the statuses between, in the manager’s name', async () => {
@@ -211,10 +215,11 @@ test('a long job outlasts a restart, changes each ticket once and leaves later o
   assert.equal(events.length, 4100);
 });
 
-test('of a large change only assignees hear each ticket, and all are told to fetch again', async () => {
+test('of a large change only assignees hear each ticket, and others at its sites are told to fetch again', async () => {
   const { admin, manager, staff, colleague, lobby } = await createNorthernTeam(server);
   const free = await openSome(admin, MOST_TOLD_SINGLY, { siteId: lobby.id });
   const held = await addTicket(admin, { siteId: lobby.id, assigneeId: colleague.userId });
+  const outsider = await (await admin.invite('staff')).listen();
   const sockets = await Promise.all([manager, colleague, staff].map((member) => member.listen()));
   await changeMany(admin, { filter: {}, change: { assigneeId: staff.userId } });
   for (const socket of sockets) {
@@ -228,4 +233,16 @@ test('of a large change only assignees hear each ticket, and all are told to fet
     sockets.map((socket) => socket.heard('event:new').length),
     [0, 0, free.length + 1],
   );
+  await addSite(admin, 'Annex');
+  assert.deepEqual(await outsider.waitFor('records:changed'), { kinds: ['sites'] });
+});
+
+test('a packed set of numbers gives back any run of them', () => {
+  const sets = fc.uniqueArray(fc.integer({ min: 1, max: 80 }), { maxLength: 60, size: 'max' });
+  const runs = fc.property(sets, fc.nat(81), fc.nat(20), (set, after, wanted) => {
+    const numbers = set.toSorted((a, b) => a - b);
+    const expected = numbers.filter((number) => number > after).slice(0, wanted);
+    assert.deepEqual(numbersAfter(packNumbers(numbers), after, wanted), expected);
+  });
+  fc.assert(runs, seeded(300));
 });
