@@ -9,14 +9,14 @@ import { useDebounced } from '@/hooks/use-debounced';
 import { idsOf, useTicketFilter } from '@/stores/filters';
 import { useMember } from '@/stores/session';
 
-/** A link to a segment, as in a notification, shows all of it. */
+/** A link to a segment, as in a notification, shows all of it. The next change ends the link. */
 function useLinkedSegment() {
   const { segment } = useLocalSearchParams();
   const navigation = useNavigation();
   useEffect(() => {
     if (!segment) return;
     useTicketFilter.getState().replace({ segment });
-    navigation.setParams({ segment: undefined });
+    return useTicketFilter.subscribe(() => navigation.setParams({ segment: undefined }));
   }, [segment, navigation]);
 }
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { moreAnswers } from '@domain/ticket-events';
-import { PRIORITY_LABELS } from '@domain/tickets';
+import { PRIORITY_LABELS, searchableTitle } from '@domain/tickets';
 import {
   OverdueBadge,
   PRIORITY_LOOKS,
@@ -31,7 +31,7 @@ export const TicketRow = memo(function TicketRow({ ticket, timeZone, isChosen, o
   const when = resolvedAt ? `Resolved ${moment}` : moment;
   const more = responseCount > 1 && `and ${moreAnswers(responseCount - 1)}`;
   const where = listed([ticket.siteName, ticket.assigneeName ?? 'Unassigned'], ' · ');
-  const rank = `#${number} · ${PRIORITY_LABELS[priority]}`;
+  const rank = PRIORITY_LABELS[priority];
   const state = [overdue && 'Overdue', statusWords(status, pending)];
   const tile = TICKS[isChosen] ?? PRIORITY_LOOKS[priority];
   const toggle = onToggle && (() => onToggle(ticket));
@@ -39,7 +39,7 @@ export const TicketRow = memo(function TicketRow({ ticket, timeZone, isChosen, o
     <Card
       padded={false}
       className="flex-row gap-3 px-3.5 py-3"
-      aria-label={listed([rank, title, more, where, when, ...state], ', ')}
+      aria-label={listed([searchableTitle(ticket), more, where, rank, when, ...state], ', ')}
       onPress={() => router.push(ticketLink(id))}
       onLongPress={toggle}
       {...(isChosen !== undefined && {
@@ -51,7 +51,10 @@ export const TicketRow = memo(function TicketRow({ ticket, timeZone, isChosen, o
       {isChosen && <View className="absolute bottom-0 left-0 top-0 w-1 bg-accent" />}
       <IconTile name={tile.icon} tone={tile.tone} />
       <View className="flex-1 gap-0.5">
-        <Text variant="strong">{title}</Text>
+        <Text tone="quiet">
+          {`#${number} `}
+          <Text variant="strong">{title}</Text>
+        </Text>
         {more && (
           <Text variant="label" tone="accent">
             {more}
