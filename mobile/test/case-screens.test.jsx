@@ -47,7 +47,7 @@ test('a response pre-fills a ticket, and a second try after a failure is the sam
   });
   await see('Not very');
   await press('Create ticket');
-  await screen.findByDisplayValue('NPS score 3/10 at Lobby: No soap');
+  await screen.findByDisplayValue('No soap · Lobby (NPS 3/10)');
   await press('Create ticket');
   await see('Something went wrong');
   server.answer({ 'POST /tickets': aTicket() });

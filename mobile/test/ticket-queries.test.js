@@ -1,7 +1,7 @@
 import { pageOf, server, signInAs } from './support/fake-server';
 import { queryClient } from '@/data/queries/client';
 import { rowsOf } from '@/data/queries/pages';
-import { showTickets, storedTicketsQuery, ticketQuery } from '@/data/queries/tickets';
+import { goneTicket, showTickets, storedTicketsQuery, ticketQuery } from '@/data/queries/tickets';
 import { aTicket } from './support/records';
 
 /** A route whose reply is overtaken by these tickets' socket events. */
@@ -37,4 +37,16 @@ test('a slow list neither undoes a change nor brings back a ticket that has left
   server.answer({ 'GET /tickets': overtaken(stale, [changed, resolved]) });
   const list = await queryClient.fetchInfiniteQuery(storedTicketsQuery('mine'));
   expect(rowsOf(list)).toEqual([changed]);
+});
+
+test('a ticket that has gone stays gone through a slow reply or an older event, until a newer one', async () => {
+  const gone = goneTicket(at(5));
+  const shown = () => queryClient.getQueryData(['ticket', 't_1']);
+  server.answer({ 'GET /tickets': overtaken(pageOf([at(4)]), [gone]) });
+  expect(rowsOf(await queryClient.fetchInfiniteQuery(storedTicketsQuery('mine')))).toEqual([]);
+  await versionAfter(overtaken(at(4), [gone]));
+  showTickets([at(4)]);
+  expect(shown()).toEqual(gone);
+  showTickets([at(6), gone]);
+  expect(shown()).toEqual(at(6));
 });

@@ -139,7 +139,7 @@ test('an employee’s comment reaches no notification, alert or pre-filled ticke
   await button(page, /^Unread/).click();
   await page.getByText('My boss shouts').waitFor();
   await button(page, 'Create ticket').click();
-  assert.equal(await field(page, 'Title').inputValue(), 'eNPS score 1/10');
+  assert.equal(await field(page, 'Title').inputValue(), 'Guest stay (an employee’s answer)');
   await button(page, 'Create ticket').click();
   await page.getByRole('heading', { name: 'Ticket #1' }).waitFor();
   assert.doesNotMatch(JSON.stringify(await manager.all('/tickets')), /shouts/);

@@ -84,7 +84,7 @@ testAtBothSpeeds('an alert read offline stays read, and is sent later', async (t
   await network.cut();
 
   await openTab(page, 'Alerts');
-  await tap(page, /^Unread: NPS score 1/);
+  await tap(page, /^Unread: .*NPS 1\/10/);
   await see(page, 'Ticket #2');
   await tap(page, 'Back');
   await page.reload();

@@ -66,7 +66,7 @@ test('a manager makes a ticket from a response, then assigns, edits and closes i
   await openTab(page, 'Feed');
   await button(page, /No soap$/).click();
   await button(page, 'Create ticket').click();
-  assert.equal(await field(page, 'Title').inputValue(), 'NPS score 3/10 at Lobby: No soap');
+  assert.equal(await field(page, 'Title').inputValue(), 'No soap · Lobby (NPS 3/10)');
   await field(page, 'Title').fill(' ');
   await button(page, 'Create ticket').click();
   await page.getByText('Title is required').waitFor();

@@ -54,6 +54,7 @@ describe.each([
         counted.filter((id) => !ids(world.records).includes(id)),
         [],
       );
+      assert.ok(shown.length + count > 0 || matching.length === 0, 'The list looks empty');
       // A full pill says only that there are many.
       if (count === limits.waiting) return;
       const met = world.scrollThrough();

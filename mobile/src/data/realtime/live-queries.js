@@ -49,6 +49,10 @@ export function keepQueriesLive() {
     onHint('ticket:updated', onTickets),
     onHint('event:new', onEvents),
     onHint('resync', refresher([])),
+    // Until a wider scope was known here, news of its tickets was taken to be out of sight.
+    useSession.subscribe(({ member }, before) => {
+      if (member.siteIds?.length > before.member.siteIds?.length) refreshSoon('tickets');
+    }),
     followChangedRecords(refreshSoon),
     followChosenRecords(),
     retryFailedReads(),
