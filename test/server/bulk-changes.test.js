@@ -20,7 +20,7 @@ import { expectRefusal, expectStatus } from '../support/http.js';
 import { seeded } from '../support/seeded.js';
 import { startTestServer } from '../support/server.js';
 
-const server = await startTestServer({ after });
+const server = await startTestServer({ after }, { now: '2026-03-10T12:00:00Z' });
 const CLOSE = { status: 'closed' };
 
 const post = (member, body) => member.post('/tickets/bulk', body);
@@ -61,6 +61,7 @@ test('closing walks each ticket through the statuses between, in the manager’s
   const { admin, manager } = await createTeam(server);
   const tickets = await oneOfEachStatus(admin);
   const [, , wasResolved] = await readAll(admin, tickets);
+  server.clock.advance(1000);
   const job = await changeMany(manager, { ids: idsOf(tickets), change: CLOSE });
   assert.deepEqual([job.kind, job.done, job.total, job.skipped], ['bulk', 4, 4, 0]);
 
