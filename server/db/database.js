@@ -20,7 +20,7 @@ async function openEngine({ databaseUrl, dataDir }, { create, alone = create, lo
       ? openPostgres({ databaseUrl, log })
       : openSqlite({ dataDir, create, alone, log });
     if (create) await migrate(engine, progress);
-    await engine.learnSchema();
+    await engine.schemaIsReady();
     return { engine, isUpToDate: create || (await hasLatestSchema(engine)) };
   } catch (error) {
     await engine?.close();

@@ -68,7 +68,7 @@ export function openPostgres({ databaseUrl, log }) {
     blocksProcess: false,
     lockRow: (query) => query.forNoKeyUpdate(),
     changeSchema: (work) => changeSchema(options, work),
-    learnSchema: () => columns.learn(kysely),
+    schemaIsReady: () => columns.learn(kysely),
     schema: postgresSchema,
     isUnavailable,
     isMissingParent: (error) => error.code === '23503',

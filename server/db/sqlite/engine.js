@@ -24,7 +24,6 @@ export function openSqlite({ dataDir, create, alone, log }) {
   sqlite.pragma('foreign_keys = ON');
   sqlite.pragma('secure_delete = ON'); // Erased text must not stay in free pages.
   sqlite.pragma('cache_size = -32000');
-  sqlite.pragma('temp_store = MEMORY'); // Each write's savepoint keeps a journal there.
   const checkpoints = createCheckpoints(sqlite, log);
 
   const statements = new LRUCache({
@@ -63,7 +62,8 @@ export function openSqlite({ dataDir, create, alone, log }) {
     // One writer runs at a time, so there is nothing more to lock.
     lockRow: (query) => query,
     changeSchema: transaction,
-    learnSchema() {},
+    // Each write's savepoint keeps a journal there. Migrations sort whole tables, so they use the disk.
+    schemaIsReady: () => sqlite.pragma('temp_store = MEMORY'),
     schema: sqliteSchema,
     isUnavailable: (error) => /^SQLITE_(FULL|IOERR|BUSY|CANTOPEN|READONLY)/.test(error.code),
     isMissingParent: (error) => error.code === 'SQLITE_CONSTRAINT_FOREIGNKEY',
