@@ -19,13 +19,14 @@ const MOST_OPTIONS = 5 * PAGE;
 export const SIDE_BY_SIDE = 'min-w-[47%] max-w-full grow';
 
 const recordPicker = (useRecords, optionOf) =>
-  function RecordPicker({ value, onChange, surveyId, withArchived, ...props }) {
+  function RecordPicker({ value, onChange, surveyId, regionId, withArchived, ...props }) {
     const [hasOpened, setOpened] = useState(false);
     const [search, setSearch] = useState('');
     const list = useRecords(
       {
         q: useDebounced(search.trim()),
         surveyId,
+        regionId,
         archived: withArchived ? 'any' : null,
         limit: PAGE,
       },
