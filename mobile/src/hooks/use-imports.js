@@ -5,6 +5,7 @@ import { pickFile } from '@/data/files/pick-file';
 import { hint } from '@/data/realtime/hints';
 import { useJob } from '@/hooks/use-job';
 import { useCollection } from '@/hooks/use-paged-list';
+import { useSingleWrite } from '@/hooks/use-single-write';
 import { useWrite } from '@/hooks/use-write';
 
 const ASK_AGAIN_MS = 2000;
@@ -46,7 +47,7 @@ export function useImportDraft(surveyId, onStarted) {
   const send = ({ file, settings }, extra) =>
     importsApi.send(file, { surveyId, ...asQuery(settings), ...extra });
 
-  const start = useWrite(() => send(draft, { fileName: draft.file.name }), {
+  const start = useSingleWrite(() => send(draft, { fileName: draft.file.name }), {
     refreshes: ['imports'],
     onSuccess(job) {
       setDraft(null);

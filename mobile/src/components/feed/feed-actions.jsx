@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { EraseChoice } from '@/components/feed/erase-matching';
-import { ExportButton, useExport } from '@/components/files/export-button';
+import { ExportButton } from '@/components/files/export-button';
 import { IconButton, Sheet, Text } from '@/components/ui';
+import { useExport } from '@/hooks/use-export';
 import { idsOf } from '@/stores/filters';
 import { useMay } from '@/stores/session';
 import { describeChips, feedChips } from '@/utils/filter-words';
