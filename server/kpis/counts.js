@@ -24,7 +24,8 @@ export const sumsBy = (counts, ...columns) =>
     .groupBy(columns)
     .execute();
 
-const NO_SCORES = Object.fromEntries(scoresOf('nps').map((score) => [scoreColumn(score), 0]));
+const SCORE_COLUMNS = scoresOf('nps').map(scoreColumn);
+const NO_SCORES = Object.fromEntries(SCORE_COLUMNS.map((column) => [column, 0]));
 
 const FOR_FIGURES = {
   placesOf: (siteId) => (siteId === null ? [ALL_SITES] : [ALL_SITES, siteId]),
@@ -43,26 +44,21 @@ const TALLIES = {
 export const COUNT_TABLES = Object.keys(TALLIES).map(tableNamed);
 
 function tally({ periodOf, placesOf, sources, scores }, generation, dated, times) {
+  const blank = { generation, period: 0, source: '', siteId: '', count: 0, points: 0, ...scores };
   const rows = new Map();
   for (const { response, day } of dated) {
     const { kind, score, answeredAt } = response;
     const period = periodOf(day, answeredAt);
+    const points = times * pointsFor(kind, score);
     for (const siteId of placesOf(response.siteId)) {
-      for (const source of sources.map((field) => response[field])) {
+      for (const field of sources) {
+        const source = response[field];
         const key = `${period} ${source} ${siteId}`;
-        const row = rows.get(key) ?? {
-          generation,
-          period,
-          source,
-          siteId,
-          count: 0,
-          points: 0,
-          ...scores,
-        };
-        rows.set(key, row);
+        let row = rows.get(key);
+        if (!row) rows.set(key, (row = { ...blank, period, source, siteId }));
         row.count += times;
-        row.points += times * pointsFor(kind, score);
-        if (scores) row[scoreColumn(score)] += times;
+        row.points += points;
+        if (scores) row[SCORE_COLUMNS[score]] += times;
       }
     }
   }
