@@ -6,7 +6,8 @@ import fc from 'fast-check';
 import { DAY_MS, HOUR_MS, PERIODS } from '../../domain/calendar.js';
 import { pointsFor } from '../../domain/kpi.js';
 import { matchesResponseFilter } from '../../domain/responses.js';
-import { windowReader } from '../../server/rules/kpi-rule.js';
+import { ALL_SITES } from '../../server/kpis/counts.js';
+import { totalsOfWindow } from '../../server/rules/windows.js';
 import { testEnvironment } from '../support/environment.js';
 import { addRule, erase, finished, idsOf } from '../support/fixtures.js';
 import { createHistory, WORDS } from '../support/history.js';
@@ -52,9 +53,9 @@ test('feed, KPIs, trend, ranking and rule windows equal a recount, and rebuild c
   const matching = (filter) => posted.filter((row) => matchesResponseFilter(row, filter, timeZone));
 
   async function expectWindow(windowHours, siteId) {
-    const rule = { windowHours, siteId };
-    const totals = await server.database.write(admin.organisation.id, (tx) =>
-      windowReader(tx, [rule])(rule),
+    const place = siteId ?? ALL_SITES;
+    const places = await server.database.write(admin.organisation.id, (tx) =>
+      totalsOfWindow(tx, windowHours, [place], []),
     );
     const [from, to] = [windowHours * HOUR_MS - 1, 0].map((ago) =>
       new Date(server.clock.now() - ago).toISOString(),
@@ -62,7 +63,7 @@ test('feed, KPIs, trend, ranking and rule windows equal a recount, and rebuild c
     for (const { id: surveyId, kind } of surveys) {
       const rows = matching({ surveyId, siteId, from, to });
       const points = rows.reduce((sum, { score }) => sum + pointsFor(kind, score), 0);
-      assert.deepEqual(totals.get(surveyId) ?? { count: 0, points: 0 }, {
+      assert.deepEqual(places.get(place).get(surveyId) ?? { count: 0, points: 0 }, {
         count: rows.length,
         points,
       });
