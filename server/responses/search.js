@@ -51,7 +51,7 @@ export function describeSearch(db, select, filter) {
     );
   // No index has several sites' responses in order, so they are gathered site by site and sorted.
   const isScattered = siteIds?.length > 1;
-  const query = matching(atSites(), isScattered ? unindexed : undefined);
+  const query = matching(atSites());
   return {
     query,
     newest: (span, wanted) =>
