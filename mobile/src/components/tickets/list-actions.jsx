@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { ExportButton, useExport } from '@/components/files/export-button';
+import { ExportButton } from '@/components/files/export-button';
 import { Button, IconButton, Notice, Sheet, Text } from '@/components/ui';
+import { useExport } from '@/hooks/use-export';
 import { describeTicketView } from '@/utils/filter-words';
 
 /** What a manager can do with the whole list. `view` is from `useTicketView`. */
