@@ -54,6 +54,16 @@ test('its passwords, keys, requests and twin names keep working, and its text is
   assert.equal((await admin.all('/tickets', { q: "women's" })).length, 1);
 });
 
+test('its surveys each get a form, which is off until it is turned on', async (t) => {
+  const { server, admin } = await upgrade(t);
+  for (const { id, formCode, anonymous } of await admin.all('/surveys')) {
+    assert.equal(anonymous, false);
+    expectStatus(await server.get(`/f/${formCode}`), 404);
+    await admin.change(`/surveys/${id}`, { form: { enabled: true } });
+    expectStatus(await server.get(`/f/${formCode}`), 200);
+  }
+});
+
 test('what it stored of a response can be erased', async (t) => {
   const { server, admin } = await upgrade(t);
   expectStatus(await admin.delete(`/responses/${stored.receipt.id}`), 204);
