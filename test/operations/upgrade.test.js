@@ -54,6 +54,7 @@ test('its passwords, keys, requests and twin names keep working, and its text is
   assert.equal((await admin.all('/tickets', { q: "women's" })).length, 1);
 });
 
+<<<<<<< Updated upstream
 test('its surveys each get a form, which is off until it is turned on', async (t) => {
   const { server, admin } = await upgrade(t);
   for (const { id, formCode, anonymous } of await admin.all('/surveys')) {
@@ -62,6 +63,39 @@ test('its surveys each get a form, which is off until it is turned on', async (t
     await admin.change(`/surveys/${id}`, { form: { enabled: true } });
     expectStatus(await server.get(`/f/${formCode}`), 200);
   }
+=======
+test('a ticket that it alerted on and then reopened raises no second overdue alert', async (t) => {
+  const storage = await releasedStorage(t);
+  await storage.query(`
+    insert into ticket_events ("orgId", id, seq, "ticketId", kind, source, at, "from", "to")
+    select "orgId", id, -seq, "ticketId", 'status', 'app', "firedAt", 'resolved', 'open'
+    from alerts where type = 'unresolved_ticket_over'`);
+  const { server, admin } = await upgrade(t, storage);
+  const overdue = async () =>
+    (await admin.all('/alerts', { type: 'unresolved_ticket_over' })).map(
+      ({ ticketId }) => ticketId,
+    );
+  const alerted = await overdue();
+  assert.ok(alerted.length > 0);
+  server.clock.advance(2 * 3_600_000);
+  await server.sweepRules();
+  assert.deepEqual(
+    (await overdue()).filter((id) => alerted.includes(id)),
+    alerted,
+  );
+});
+
+test('once its rule groups, an answer joins a ticket that it opened', async (t) => {
+  const { server, admin } = await upgrade(t);
+  const tickets = await admin.all('/tickets');
+  const { responseId } = tickets.find((ticket) => ticket.alertId && ticket.responseId);
+  const { surveyId, siteId, score } = await admin.read(`/responses/${responseId}`);
+  await admin.change(`/alert-rules/${stored.replies['/alert-rules'][0].id}`, {
+    groupTickets: true,
+  });
+  const id = await answer(server, await admin.read(`/surveys/${surveyId}`), score, { siteId });
+  assert.equal((await admin.all('/tickets', { responseId: id }))[0].responseCount, 2);
+>>>>>>> Stashed changes
 });
 
 test('what it stored of a response can be erased', async (t) => {
