@@ -9,9 +9,14 @@ import { alertLink } from '@/utils/links';
 
 const REPEAT = { label: 'Same problem again', icon: 'repeat', tone: 'bad' };
 
+/** News of a ticket ends with its title. A row puts that first, as it names the problem. */
+const wordsOf = ({ message, ticketTitle }) =>
+  ticketTitle ? [ticketTitle, message.slice(0, -`: ${ticketTitle}`.length)] : [message];
+
 export const AlertRow = memo(function AlertRow({ alert, timeZone, onRead }) {
   const { label, icon, tone } = alert.repeat ? REPEAT : ALERT_LOOKS[alert.type];
   const isRead = useUnsentReads().includes(alert.id) || alert.read;
+  const [problem, ...news] = wordsOf(alert);
   useToday();
   const facts = [alert.siteName, label, formatMoment(alert.firedAt, timeZone)]
     .filter(Boolean)
@@ -27,9 +32,9 @@ export const AlertRow = memo(function AlertRow({ alert, timeZone, onRead }) {
       icon={icon}
       tone={isRead ? 'quiet' : tone}
       unread={!isRead}
-      title={<Text variant={isRead ? 'body' : 'strong'}>{alert.message}</Text>}
-      subtitle={facts}
-      aria-label={`${isRead ? '' : 'Unread: '}${alert.message}, ${facts}`}
+      title={<Text variant={isRead ? 'body' : 'strong'}>{problem}</Text>}
+      subtitle={[...news, facts].join('\n')}
+      aria-label={`${isRead ? '' : 'Unread: '}${[problem, ...news, facts].join(', ')}`}
       onPress={open}
     />
   );

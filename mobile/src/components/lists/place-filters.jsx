@@ -11,7 +11,7 @@ export function PlaceFilters({ draft, onChange, ...picker }) {
           label="Region"
           noneLabel="Any region"
           value={draft.region}
-          onChange={(region) => onChange({ region, ...(region && { site: null }) })}
+          onChange={(region) => onChange({ region, site: null })}
           {...picker}
         />
       )}

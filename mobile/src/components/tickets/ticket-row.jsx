@@ -32,14 +32,20 @@ export const TicketRow = memo(function TicketRow({ ticket, timeZone, isChosen, o
   const more = responseCount > 1 && `and ${moreAnswers(responseCount - 1)}`;
   const where = listed([ticket.siteName, ticket.assigneeName ?? 'Unassigned'], ' · ');
   const rank = PRIORITY_LABELS[priority];
-  const state = [overdue && 'Overdue', statusWords(status, pending)];
+  const facts = [
+    more,
+    where,
+    overdue && 'Overdue',
+    `${rank} · ${when}`,
+    statusWords(status, pending),
+  ];
   const tile = TICKS[isChosen] ?? PRIORITY_LOOKS[priority];
   const toggle = onToggle && (() => onToggle(ticket));
   return (
     <Card
       padded={false}
       className="flex-row gap-3 px-3.5 py-3"
-      aria-label={listed([searchableTitle(ticket), more, where, rank, when, ...state], ', ')}
+      aria-label={listed([searchableTitle(ticket), ...facts], ', ')}
       onPress={() => router.push(ticketLink(id))}
       onLongPress={toggle}
       {...(isChosen !== undefined && {
@@ -60,17 +66,19 @@ export const TicketRow = memo(function TicketRow({ ticket, timeZone, isChosen, o
             {more}
           </Text>
         )}
-        <Text variant="detail" tone="quiet">
-          {where}
-        </Text>
-        <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-1 pt-0.5">
-          <Text variant="label" tone={PRIORITY_LOOKS[priority].tone}>
-            {rank}
-          </Text>
-          <Text variant="detail" tone="quiet" className="mr-auto">
-            {when}
+        <View className="flex-row items-center gap-2">
+          <Text variant="detail" tone="quiet" className="flex-1">
+            {where}
           </Text>
           {overdue && <OverdueBadge />}
+        </View>
+        <View className="flex-row items-center gap-2">
+          <Text variant="detail" tone="quiet" className="flex-1">
+            <Text variant="label" tone={PRIORITY_LOOKS[priority].tone}>
+              {rank}
+            </Text>
+            {` · ${when}`}
+          </Text>
           <StatusBadge status={status} pending={pending} />
         </View>
       </View>
