@@ -11,7 +11,7 @@ const PACES = {
 };
 // Long enough for the requests that waited to be answered.
 const REST_MS = 2;
-const FEWEST_ROWS = 100;
+const [FIRST_ROWS, FEWEST_ROWS] = [100, 25];
 // Covers an announcement that was lost between processes.
 const LOOK_FOR_JOBS_MS = 5000;
 const RETRY_MS = 1000;
@@ -19,7 +19,7 @@ const WAIT_MS = 250;
 
 /** Gives a function that takes one step of the job, of as many rows as fit in either time. */
 function stepperFor({ database, jobKinds }, { orgId, id }, { workMs, withCommitMs, mostRows }) {
-  let [size, stage] = [FEWEST_ROWS, 0];
+  let [size, stage] = [FIRST_ROWS, 0];
 
   async function timedWork(tx) {
     const started = performance.now();
@@ -31,7 +31,7 @@ function stepperFor({ database, jobKinds }, { orgId, id }, { workMs, withCommitM
     const room = Math.max(workMs / (ended - started), withCommitMs / (performance.now() - started));
     // A step that found few rows says nothing of what a full one would cost.
     if (room < 1 || job?.rows === size) size = Math.round(size * Math.sqrt(room));
-    if (job?.stage !== stage) [size, stage] = [FEWEST_ROWS, job?.stage];
+    if (job?.stage !== stage) [size, stage] = [FIRST_ROWS, job?.stage];
     size = Math.min(Math.max(size, FEWEST_ROWS), mostRows);
     return job;
   };
