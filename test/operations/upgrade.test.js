@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { digest } from '../../server/digest.js';
+import { newPerson } from '../support/client.js';
 import { testEnvironment } from '../support/environment.js';
 import { eventually } from '../support/eventually.js';
 import { answer } from '../support/fixtures.js';
@@ -55,6 +57,7 @@ test('its passwords, keys, requests and twin names keep working, and its text is
 });
 
 <<<<<<< Updated upstream
+<<<<<<< Updated upstream
 test('its surveys each get a form, which is off until it is turned on', async (t) => {
   const { server, admin } = await upgrade(t);
   for (const { id, formCode, anonymous } of await admin.all('/surveys')) {
@@ -95,6 +98,27 @@ test('once its rule groups, an answer joins a ticket that it opened', async (t) 
   });
   const id = await answer(server, await admin.read(`/surveys/${surveyId}`), score, { siteId });
   assert.equal((await admin.all('/tickets', { responseId: id }))[0].responseCount, 2);
+>>>>>>> Stashed changes
+=======
+test('its unused invites work once and can be withdrawn, and its used ones stay used', async (t) => {
+  const storage = await releasedStorage(t);
+  const codes = ['AAAA2222', 'BBBB3333'];
+  for (const code of codes) {
+    await storage.query(
+      `insert into invites ("codeHash", "orgId", role, "issuedBy", "expiresAt")
+       values (?, ?, 'staff', ?, ?)`,
+      [digest(code), stored.admin.organisation.id, stored.admin.userId, stored.now + 1],
+    );
+  }
+  await storage.query('update invites set "expiresAt" = ?', [stored.now + 1]);
+  const { server, admin } = await upgrade(t, storage);
+  const join = (code) =>
+    server.post('/auth/invite', { ...newPerson('Jo'), email: `${code}@example.org`, code });
+  expectStatus(await join(codes[0]), 201);
+  const [left, ...others] = await admin.all('/invites');
+  assert.deepEqual([left.usesLeft, left.scope, others], [1, null, []]);
+  expectStatus(await admin.delete(`/invites/${left.id}`), 204);
+  for (const code of codes) expectStatus(await join(code), 422);
 >>>>>>> Stashed changes
 });
 
