@@ -53,6 +53,7 @@ test('500 pasted sites go into regions by search and by list, and one gets its p
   const { server, open } = await startApp(t);
   const { admin } = await createTeam(server);
   const page = await open({ as: admin });
+  const network = await networkOf(page);
   const branches = (town) => Array.from({ length: 250 }, (_, index) => `${town} ${index + 1}`);
   const counts = async () => (await admin.all('/regions')).map(({ siteCount }) => siteCount);
 
@@ -79,7 +80,7 @@ test('500 pasted sites go into regions by search and by list, and one gets its p
   await fill(page, { 'Region name': 'North' });
   await tap(page, 'Save region');
   await openRow(page, 'Choose sites');
-  const network = await networkOf(page, { latency: SLOW_MS });
+  network.setLatency(SLOW_MS);
   await see(page, 'Dover 1');
   await fill(page, { 'Search sites': 'leeds' });
   await tap(page, 'Tick all');
@@ -89,6 +90,7 @@ test('500 pasted sites go into regions by search and by list, and one gets its p
   await inspectLooks(page, 'region-sites');
   await tap(page, 'Back');
   await tap(page, 'Keep editing');
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
   await tap(page, 'Save sites');
   await see(page, '249 sites');
   await inspectLooks(page, 'region');

@@ -3,9 +3,10 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { after, test } from 'node:test';
 import { eventually } from '../support/eventually.js';
-import { expectStatus } from '../support/http.js';
+import { expectStatus, withQuery } from '../support/http.js';
 import { ROUTES } from '../support/route-catalogue.js';
 import { createWorld, requestFor } from '../support/route-requests.js';
+import { newFile } from '../support/routes/responses.js';
 import { PUBLIC } from '../support/routes/words.js';
 import { startTestServer } from '../support/server.js';
 
@@ -13,21 +14,24 @@ const server = await startTestServer({ after });
 const world = await createWorld(server, 'Ours');
 
 /** Sends the headers, and gives a way to send the body once the server has accepted the token. */
-async function begin(t, { token }, { method, path, fields = {} }) {
+async function begin(t, { token }, { method, path, fields = {}, isUpload }) {
   const { mock } = t.mock.method(server.database.lookups, 'sessionByTokenHash');
-  const body = JSON.stringify(fields);
+  const body = isUpload ? newFile() : JSON.stringify(fields);
   const headers = {
     authorization: `Bearer ${token}`,
-    'content-type': 'application/json',
+    'content-type': isUpload ? 'text/csv' : 'application/json',
     'content-length': Buffer.byteLength(body),
   };
-  const sending = request(server.url, { method, path, headers, agent: false });
+  const address = withQuery(path, isUpload ? fields : {});
+  const sending = request(server.url, { method, path: address, headers, agent: false });
+  const answered = once(sending, 'response');
   sending.flushHeaders();
   await eventually(() => mock.callCount() > 0);
   await mock.calls[0].result;
   mock.restore();
   return async () => {
-    const [reply] = await once(sending.end(body), 'response');
+    sending.end(body);
+    const [reply] = await answered;
     return reply.resume().statusCode;
   };
 }

@@ -11,9 +11,9 @@ function InviteLink({ address, code }) {
   return (
     <>
       <Card className="gap-3">
+        <AddressWarning address={link} />
         <QrCode label="QR code of the invite" value={link} />
         <CopyBox name="invite link" text={link} />
-        <AddressWarning address={link} />
       </Card>
       <SectionTitle>Server address, for the phone app</SectionTitle>
       <Card>

@@ -97,7 +97,7 @@ export default function RegionSitesScreen() {
       variant="secondary"
       className="flex-1"
       label={label}
-      disabled={finding.isPending || sites.items.length === 0}
+      disabled={finding.isPending}
       onPress={() =>
         finding.mutate({ ...filter, q: search }, { onSuccess: (all) => setTicked(all, ticked) })
       }
