@@ -56,8 +56,6 @@ test('its passwords, keys, requests and twin names keep working, and its text is
   assert.equal((await admin.all('/tickets', { q: "women's" })).length, 1);
 });
 
-<<<<<<< Updated upstream
-<<<<<<< Updated upstream
 test('its surveys each get a form, which is off until it is turned on', async (t) => {
   const { server, admin } = await upgrade(t);
   for (const { id, formCode, anonymous } of await admin.all('/surveys')) {
@@ -66,7 +64,8 @@ test('its surveys each get a form, which is off until it is turned on', async (t
     await admin.change(`/surveys/${id}`, { form: { enabled: true } });
     expectStatus(await server.get(`/f/${formCode}`), 200);
   }
-=======
+});
+
 test('a ticket that it alerted on and then reopened raises no second overdue alert', async (t) => {
   const storage = await releasedStorage(t);
   await storage.query(`
@@ -98,8 +97,8 @@ test('once its rule groups, an answer joins a ticket that it opened', async (t) 
   });
   const id = await answer(server, await admin.read(`/surveys/${surveyId}`), score, { siteId });
   assert.equal((await admin.all('/tickets', { responseId: id }))[0].responseCount, 2);
->>>>>>> Stashed changes
-=======
+});
+
 test('its unused invites work once and can be withdrawn, and its used ones stay used', async (t) => {
   const storage = await releasedStorage(t);
   const codes = ['AAAA2222', 'BBBB3333'];
@@ -119,7 +118,6 @@ test('its unused invites work once and can be withdrawn, and its used ones stay 
   assert.deepEqual([left.usesLeft, left.scope, others], [1, null, []]);
   expectStatus(await admin.delete(`/invites/${left.id}`), 204);
   for (const code of codes) expectStatus(await join(code), 422);
->>>>>>> Stashed changes
 });
 
 test('what it stored of a response can be erased', async (t) => {
