@@ -53,7 +53,7 @@ export async function recordEvents({ unscoped: tx }, entries, author) {
   const happenings = rows.map((event, index) => ({ event, ticket: entries[index].ticket }));
   await queueEvents(tx, happenings, author);
 
-  const events = (await withNames(tx, rows)).map(toEvent);
+  const events = (await withNames(tx, happenings)).map(toEvent);
   for (const [index, event] of events.entries()) {
     const { ticket } = entries[index];
     const staffPayload = isRewording(event) && withoutEarlierWording(event, ticket);
@@ -63,9 +63,14 @@ export async function recordEvents({ unscoped: tx }, entries, author) {
   return events;
 }
 
-async function withNames(tx, rows) {
-  if (!rows.some((row) => row.authorId || row.from || row.to)) return rows;
-  const ids = rows.map((row) => row.id);
+async function withNames(tx, happenings) {
+  // A rule's events name nobody but the assignee, so intake is spared the query.
+  const namesOthers = ({ event: { authorId, from, to }, ticket }) =>
+    authorId || from || (to && (to !== ticket.assigneeId || !ticket.assigneeName));
+  if (!happenings.some(namesOthers)) {
+    return happenings.map(({ event, ticket }) => ({ ...event, toMember: ticket.assigneeName }));
+  }
+  const ids = happenings.map(({ event }) => event.id);
   const named = await selectEvents(tx).where('id', 'in', ids).execute();
   return named.sort((a, b) => a.seq - b.seq);
 }
