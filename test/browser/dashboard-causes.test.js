@@ -75,28 +75,29 @@ testAtBothSpeeds('ticket counts move live, and each opens its list', async (t, {
   const late = await addTicket(admin, { title: 'Late', ...own });
   const page = await open({ as: admin });
   await networkOf(page, { latency });
-  await button(page, '1 open ticket').waitFor();
+  await button(page, '1 Open tickets').waitFor();
 
   server.clock.advance(3.5 * HOUR_MS);
   await addTicket(admin, { title: 'Waiting', siteId: york.id });
   await addTicket(admin, { title: 'Southern', siteId: dover.id });
-  await button(page, '2 unassigned tickets').waitFor();
+  await button(page, '2 Unassigned').waitFor();
   await server.sweepRules();
-  await button(page, '1 overdue ticket').waitFor();
+  await button(page, '1 Overdue').waitFor();
+  await assertAccessible(page);
 
   await pick(page, 'Region', 'North');
   const expectTickets = (numbers) => expectRows(listOn(page, 'Tickets'), /^(#\d+)/, numbers);
   for (const [count, numbers] of [
-    ['1 overdue ticket', ['#1']],
-    ['1 unassigned ticket', ['#2']],
-    ['2 open tickets', ['#1', '#2']],
+    ['1 Overdue', ['#1']],
+    ['1 Unassigned', ['#2']],
+    ['2 Open tickets', ['#1', '#2']],
   ]) {
     await tap(page, count);
     await expectTickets(numbers);
     await openTab(page, 'Dashboard');
   }
 
-  await tap(page, 'Ticket figures');
+  await button(page, 'Ticket figures').dblclick();
   await see(page, '2 open · 1 unassigned · 1 overdue');
   await admin.change(`/tickets/${late.id}`, { status: 'resolved' });
   await button(page, /^York 1 open · 1 unassigned 2 Opened 1 Resolved 3.5 h/).waitFor();

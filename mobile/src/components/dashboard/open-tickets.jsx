@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { DEFAULT_PERIOD } from '@domain/calendar';
-import { plural } from '@domain/text';
 import { Card, Icon, Text, Touchable } from '@/components/ui';
 import { useTicketFigures } from '@/hooks/use-kpis';
 import { idsOf, UNASSIGNED } from '@/stores/filters';
@@ -23,7 +22,6 @@ function Counts({ figures, filter, onMore }) {
       {COUNTS.map(({ field, label, tone, narrower }) => (
         <Touchable
           key={field}
-          aria-label={plural(figures[field], `${field} ticket`)}
           onPress={() => openUnresolvedTickets(filter, narrower)}
           className="flex-1 items-center justify-center border-r border-line py-2"
         >
