@@ -3,6 +3,7 @@ import { SERVER_URL } from './support/fake-server';
 import './support/system-notifications';
 import { getDocumentAsync } from 'expo-document-picker';
 import * as disk from 'expo-file-system/legacy';
+import { act } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
 import { useFeedFilter } from '@/stores/filters';
 import { openAs, press, see } from './support/screens';
@@ -26,8 +27,8 @@ const downloads = (status, type) =>
   }));
 
 test('an export goes to the share sheet, and a refusal does not', async () => {
-  useFeedFilter.getState().change({ maxScore: 0 });
   await openAs('manager', '/feed');
+  await act(async () => useFeedFilter.getState().change({ maxScore: 0 }));
   await press('More actions');
   downloads(500, 'application/json');
   disk.readAsStringAsync.mockResolvedValue('{"code":"server_fault","message":"The disk broke"}');

@@ -31,7 +31,7 @@ async function extendSpans(tx, importId, count) {
 }
 
 async function recordSome(tx, { task: { importId }, position: after, size }) {
-  const step = { position: after, size: Math.round(size / BLOCK.rows) };
+  const step = { position: after, size: Math.ceil(size / BLOCK.rows) };
   const { blocks, position } = await takeBlocks(tx, importId, step, ['content']);
   if (blocks.length === 0) return;
   const { surveyId } = await rowById(tx, 'imports', importId);

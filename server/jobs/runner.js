@@ -6,7 +6,7 @@ import { failJob, JOB_STARTED, stepJob } from './jobs.js';
 // commit. On PostgreSQL it holds the process only to prepare its rows, so their number is the limit.
 const PACES = {
   blocking: { workMs: 21, withCommitMs: 36, mostRows: 4000 },
-  beside: { workMs: 250, withCommitMs: 0, mostRows: 1500 },
+  beside: { workMs: 250, withCommitMs: 0, mostRows: 1000 },
   alone: { workMs: 250, withCommitMs: 0, mostRows: 4000 },
 };
 // Long enough for the requests that waited to be answered.

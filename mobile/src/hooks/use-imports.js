@@ -87,7 +87,7 @@ export function useImportDraft(surveyId, onStarted) {
   return {
     draft,
     settings,
-    writes: [pick, check, start],
+    writes: [start, check, pick],
     isChecking: check.isPending,
     isStarting: start.isPending,
     pick: () => pick.mutate(),

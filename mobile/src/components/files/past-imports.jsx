@@ -26,7 +26,7 @@ function ImportRow({ item, busy, onUndo }) {
     <ListRow
       icon="file-delimited-outline"
       title={name}
-      subtitle={`${plural(total, 'response')} · ${when} · ${createdByName}`}
+      subtitle={`${plural(total, 'response')} · ${createdByName}\n${when}`}
       trailing={
         <Button
           compact
