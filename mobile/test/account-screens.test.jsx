@@ -80,7 +80,7 @@ test('signing up goes on without a time zone that the server does not know', asy
 test('with notifications denied, Settings offers the system settings', async () => {
   system.permission = { granted: false, canAskAgain: false };
   await openAs('manager', '/settings');
-  await see(/arrive only while the app is running/);
+  await see('Not reached at once');
   await press('Open system settings');
   expect(Linking.openSettings).toHaveBeenCalled();
   expect(screen.queryByText('Alert rules')).toBeNull();
