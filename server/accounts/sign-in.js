@@ -72,7 +72,7 @@ export function signUp(services, call) {
  */
 function redeem(services, call, { table, label, lookUp, isSpent, findUser }, use) {
   const { database } = services;
-  const unknown = () => invalid('code', `This ${label} is unknown or has been used`);
+  const unknown = () => invalid('code', `This ${label} is unknown, used or withdrawn`);
   const codeHash = digest(call.body.code);
 
   async function enter() {
