@@ -19,6 +19,7 @@ export const toAlert = (row) => ({
   message: messageOf(row),
   responseId: row.responseId,
   ticketId: row.ticketId,
+  ticketTitle: isAboutTicket(row) ? row.ticketTitle : null,
   surveyId: row.surveyId,
   surveyName: row.surveyName,
   kind: row.kind,

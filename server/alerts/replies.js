@@ -10,6 +10,7 @@ export const alert = stored({
   message: text,
   responseId: maybeText,
   ticketId: maybeText,
+  ticketTitle: maybeText.describe('What ends the message of an overdue or repeat alert'),
   surveyId: maybeText,
   surveyName: maybeText,
   kind: kind.nullable(),
