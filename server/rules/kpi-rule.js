@@ -8,35 +8,39 @@ import { oneLine, plural, shorten } from '../../domain/text.js';
 import { addTo } from '../../domain/totals.js';
 import { tallyOf } from './window-reads.js';
 
+const NEVER_FIRED = { firedAt: null, recovered: true };
+
 /**
  * `window` maps surveys to totals that hold `arrivals` already. Each arrival is judged in turn, as if
  * it had come alone, but an anonymous group only as a whole. Gives the `falls`, and `firing` for the
  * surveys where it has changed.
  */
 export function judgeKpiRule(rule, { window, arrivals, firing: earlier = {} }, now) {
-  const [totals, firing, falls] = [new Map(window), {}, []];
-  const tally = (response, times) => addTo(totals, response.surveyId, tallyOf(response), times);
-
-  function step(surveyId) {
-    const value = kpiValue(totals.get(surveyId));
-    const before = firing[surveyId] ?? earlier[surveyId] ?? { recovered: true };
-    const { fires, firedAt, recovered } = stepKpiRule(rule, before, value, now);
-    if (recovered !== before.recovered) firing[surveyId] = { firedAt, recovered };
-    if (fires) falls.push({ surveyId, value, count: totals.get(surveyId).count });
-  }
-
-  const untouched = new Set([...totals.keys()].filter((id) => coversSurvey(rule, id)));
   const entered = arrivals.filter(
     ({ surveyId, lateByMs }) =>
       coversSurvey(rule, surveyId) && lateByMs < rule.windowHours * HOUR_MS,
   );
+  const touched = new Map(entered.map(({ surveyId }) => [surveyId, window.get(surveyId)]));
+  const tally = (response, times) => addTo(touched, response.surveyId, tallyOf(response), times);
+  const [firing, falls] = [{}, []];
+
+  function step(surveyId, totals) {
+    const value = kpiValue(totals);
+    if (value === null) return;
+    const before = firing[surveyId] ?? earlier[surveyId] ?? NEVER_FIRED;
+    const { fires, firedAt, recovered } = stepKpiRule(rule, before, value, now);
+    if (recovered !== before.recovered) firing[surveyId] = { firedAt, recovered };
+    if (fires) falls.push({ surveyId, value, count: totals.count });
+  }
+
   for (const response of entered) tally(response, -1);
   for (const response of entered) {
-    untouched.delete(response.surveyId);
     tally(response, 1);
-    if (!response.groupGoesOn) step(response.surveyId);
+    if (!response.groupGoesOn) step(response.surveyId, touched.get(response.surveyId));
   }
-  untouched.forEach(step);
+  window.forEach((totals, surveyId) => {
+    if (!touched.has(surveyId) && coversSurvey(rule, surveyId)) step(surveyId, totals);
+  });
   return { falls, firing };
 }
 
