@@ -107,10 +107,12 @@ async function markOverdue(tx, findings) {
   return new Map(tickets.map((ticket) => [ticket.id, ticket]));
 }
 
-/** Maps each response that has a ticket to one of its findings. */
+/** Maps the id of each response that has a ticket to one of its findings. */
 export const ticketedAnswers = (findings) =>
   new Map(
-    findings.filter(({ response, ticket }) => response && ticket).map((one) => [one.response, one]),
+    findings
+      .filter(({ response, ticket }) => response && ticket)
+      .map((one) => [one.response.id, one]),
   );
 
 /** Takes what `withTickets` gave. */

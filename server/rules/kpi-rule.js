@@ -38,6 +38,8 @@ export function judgeKpiRule(rule, { window, arrivals, firing: earlier = {} }, n
     tally(response, 1);
     if (!response.groupGoesOn) step(response.surveyId, touched.get(response.surveyId));
   }
+  // A batch touches many sites, so their other surveys are left to the sweep.
+  if (rule.perSite && arrivals.length > 0) return { falls, firing };
   window.forEach((totals, surveyId) => {
     if (!touched.has(surveyId) && coversSurvey(rule, surveyId)) step(surveyId, totals);
   });

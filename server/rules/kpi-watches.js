@@ -1,5 +1,5 @@
 // Running KPI rules: reading what their judge needs, and saving what it remembers.
-import { ANY, coversPlace } from '../../domain/alert-rules.js';
+import { ANY, coversPlace, ruleCovers } from '../../domain/alert-rules.js';
 import { addTo } from '../../domain/totals.js';
 import { allFinished } from '../db/all-finished.js';
 import { rowsWhereIn } from '../db/rows.js';
@@ -24,7 +24,8 @@ export const pooledWatch = (rule, arrivals = []) => ({
 
 /** Only the places that these responses are from. The sweep sees to the others. */
 export function watchesTouched(rule, responses) {
-  const covered = responses.filter((response) => coversPlace(rule, response));
+  const covers = rule.perSite ? ruleCovers : coversPlace;
+  const covered = responses.filter((response) => covers(rule, response));
   if (!rule.perSite) return [pooledWatch(rule, covered)];
   return [...groupBy(covered, ({ siteId }) => siteId)].map(([siteId, arrivals]) => ({
     rule,

@@ -20,29 +20,34 @@ export const loadRules = async (tx) =>
 export const answersPerWrite = (rules) =>
   Math.ceil(MAX_ALERTS_PER_WRITE / ofType(rules, 'single_score_below').length);
 
-async function judge(tx, rules, responses) {
-  const touched = rules.filter((rule) => responses.some((response) => coversPlace(rule, response)));
-  const scoreRules = ofType(touched, 'single_score_below');
-  const watches = ofType(touched, 'kpi_below').flatMap((rule) => watchesTouched(rule, responses));
+async function runTimedRules(tx, rules, responses) {
+  const watches = ofType(rules, 'kpi_below').flatMap((rule) => watchesTouched(rule, responses));
   const [falls, ...overdue] = await allFinished([
     runWatches(tx, watches, responses),
-    ...ofType(touched, 'unresolved_ticket_over').map((rule) => runOverdueRule(tx, rule)),
+    ...ofType(rules, 'unresolved_ticket_over').map((rule) => runOverdueRule(tx, rule)),
   ]);
-  return [
-    ...responses.flatMap((response) => judgeScoreRules(scoreRules, response)),
-    ...falls,
-    ...overdue.flatMap(({ findings }) => findings),
-  ];
+  return withTickets(tx, [...falls, ...overdue.flatMap(({ findings }) => findings)]);
+}
+
+async function runScoreRules(tx, rules, responses) {
+  const scoreRules = ofType(rules, 'single_score_below');
+  return withTickets(
+    tx,
+    responses.flatMap((response) => judgeScoreRules(scoreRules, response)),
+  );
 }
 
 /** Tells people of the responses, and runs on them the rules that `loadRules` gave. */
 export async function reactTo(tx, rules, responses) {
-  const findings = await withTickets(tx, await judge(tx, rules, responses));
+  // This comes before any read, which would wait for PostgreSQL to finish storing the responses.
+  const records = responses.map(toResponse);
+  const touched = rules.filter((rule) => responses.some((response) => coversPlace(rule, response)));
+  const runs = [runScoreRules, runTimedRules].map((run) => run(tx, touched, responses));
+  const findings = (await allFinished(runs)).flat();
   const ticketed = ticketedAnswers(findings);
-  for (const response of responses) {
-    const record = toResponse(response);
-    record.ticketId = ticketed.get(response)?.ticket.id ?? null;
-    tx.announce('response:new', record, responseAudience(response));
+  for (const record of records) {
+    record.ticketId = ticketed.get(record.id)?.ticket.id ?? null;
+    tx.announce('response:new', record, responseAudience(record));
   }
   await fileFindings(tx, findings);
 }

@@ -10,16 +10,13 @@ const REPEAT_REST_MS = 15 * 60_000;
 /** Maps each of these group keys to its newest unresolved ticket, if it has any. */
 export async function newestInGroups(tx, keys) {
   if (keys.length === 0) return new Map();
-  const newest = await tx
+  const newest = tx
     .select('tickets')
     .select((eb) => eb.fn.max('number').as('number'))
     .where('groupKey', 'in', [...new Set(keys)])
     .where('groupKey', 'is not', null)
-    .groupBy('groupKey')
-    .execute();
-  if (newest.length === 0) return new Map();
-  const numbers = newest.map(({ number }) => number);
-  const tickets = await selectTickets(tx).where('number', 'in', numbers).execute();
+    .groupBy('groupKey');
+  const tickets = await selectTickets(tx).where('number', 'in', newest).execute();
   return new Map(tickets.map((ticket) => [ticket.groupKey, ticket]));
 }
 
