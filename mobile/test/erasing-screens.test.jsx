@@ -1,5 +1,6 @@
 import { pageOf, refusal, server } from './support/fake-server';
 import './support/system-notifications';
+import { act } from 'expo-router/testing-library';
 import { useFeedFilter } from '@/stores/filters';
 import { aResponse } from './support/records';
 import { openAs, press, see } from './support/screens';
@@ -22,12 +23,12 @@ test('a response whose erasing went unanswered is erased by trying again', async
 
 test('erasing by filter sends its zero and its false, and says when the job fails', async () => {
   const job = { id: 'j_1', state: 'running', done: 0, total: 5900 };
-  useFeedFilter.getState().change({ maxScore: 0, hasComment: false });
   await openAs('admin', '/feed', {
     'GET /responses': pageOf([aResponse({ score: 0, comment: null })]),
     'POST /responses/erase': ({ body }) => (body.dryRun ? { total: 5900, throughSeq: 7000 } : job),
     'GET /jobs/j_1': { ...job, done: 1200 },
   });
+  await act(async () => useFeedFilter.getState().change({ maxScore: 0, hasComment: false }));
   await press('More actions');
   await press('Erase matching responses');
   await see('Erase 5,900 responses?');
