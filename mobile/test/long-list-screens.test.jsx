@@ -1,4 +1,5 @@
 import { pageOf, refusal, server, signInAs } from './support/fake-server';
+import './support/system-notifications';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { BackHandler } from 'react-native';
 import { aTicket } from './support/records';

@@ -39,7 +39,7 @@ test('check 4: a low score raises an alert, a notification and a linked ticket',
   await answer(server, survey, 2, { comment: 'Soap dispenser empty', siteId: site.id });
   await expectRows(alerts, UNREAD, ['Unread']);
   const [notification, ...others] = await notificationsOn(page, 1);
-  assert.match(notification.body, /2\/10 at Lobby/);
+  assert.match(notification.body, /^Soap dispenser empty · Lobby/);
   assert.deepEqual(others, []);
 
   await tapNotification(page);

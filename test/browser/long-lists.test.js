@@ -81,6 +81,7 @@ test('alerts are narrowed by place, type and whether read, and new ones follow t
   await openTab(page, 'Alerts');
   await applyFilters(page, () => pick(page, 'Type', 'Overdue ticket'));
   await expectAlerts(page, ['Lobby · Overdue ticket']);
+  await button(page, /^Unread: Toilet is blocked.*, Ticket #1 .* 4 hours, /).waitFor();
   await tap(page, 'Mark all read');
   await tap(page, 'Mark every alert read');
   await tap(page, 'Clear all');
