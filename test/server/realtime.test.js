@@ -136,7 +136,12 @@ test('staff hear of their own ticket and its alerts, and get one last update on 
   await addRule(admin, { type: 'unresolved_ticket_over', threshold: 1 });
   server.clock.advance(2 * HOUR_MS);
   await server.sweepRules();
-  assert.deepEqual(await drain(socket, staff, admin), ['ticket:updated', 'event:new', 'alert:new']);
+  assert.deepEqual(await drain(socket, staff, admin), [
+    'ticket:updated',
+    'event:new',
+    'ticket:updated',
+    'alert:new',
+  ]);
 
   const lost = await change({ assigneeId: admin.userId });
   await change({ priority: 'urgent' });
