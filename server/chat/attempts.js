@@ -18,7 +18,7 @@ import { CLOSED_MEANWHILE } from './wording.js';
 export const newMessageKey = () => newId('m', 20);
 
 const lineOf = (db, { platform, regionId }) =>
-  matching(db.select('chat_outbox'), { platform, regionId, held: 0 });
+  matching(db.select('chat_outbox'), { platform, regionId }).where('held', '=', (eb) => eb.lit(0));
 
 export const firstInLine = (db, channel) =>
   lineOf(db, channel).selectAll().orderBy('rank').orderBy('seq').limit(1).executeTakeFirst();

@@ -13,7 +13,7 @@ export function createChatLookups(kysely) {
       .whereRef('chat_outbox.orgId', '=', 'integrations.orgId')
       .whereRef('chat_outbox.platform', '=', 'integrations.platform')
       .whereRef('chat_outbox.regionId', '=', 'integrations.regionId')
-      .where('held', '=', 0)
+      .where('held', '=', eb.lit(0))
       .orderBy('rank')
       .limit(1);
 

@@ -97,9 +97,13 @@ const outbox = ({ text, compact }) => [
     ${belongsTo('eventId', 'ticket_events')},
     ${belongsTo('alertId', 'alerts')} on delete cascade
   )`,
-  `create index chat_outbox_in_line on chat_outbox ("orgId", platform, "regionId", held, rank, seq)`,
-  `create index chat_outbox_by_topic on chat_outbox ("orgId", topic, platform, "regionId", rank)`,
-  `create index chat_outbox_by_alert on chat_outbox ("orgId", "alertId")`,
+  // Plans are often made while it is empty. The conditions keep each index to its own queries.
+  `create index chat_outbox_in_line on chat_outbox ("orgId", platform, "regionId", rank, seq)
+    where held = 0`,
+  `create index chat_outbox_by_topic on chat_outbox ("orgId", topic, platform, "regionId", rank)
+    where topic is not null`,
+  `create index chat_outbox_by_alert on chat_outbox ("orgId", "alertId")
+    where "alertId" is not null`,
   `insert into chat_outbox
       ("orgId", seq, platform, "regionId", kind, topic, rank, held, "ticketId", "eventId")
     select waiting."orgId", waiting.seq, platform, '',
