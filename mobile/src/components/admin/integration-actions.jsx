@@ -84,10 +84,11 @@ export function DisconnectButton({ integration }) {
 
   return (
     <>
-      <Failure of={disconnection} />
+      <Failure of={disconnection} className="w-full" />
       <Button
         compact
         variant="danger"
+        className="grow"
         label="Disconnect"
         busy={disconnection.isPending}
         onPress={disconnect}

@@ -34,13 +34,16 @@ function SavedChannel({ integration }) {
         <AlertsSwitch integration={integration} />
       )}
       {!connectCode && !halted && <TestButton key={lastError} integration={integration} />}
-      <Button
-        compact
-        variant="secondary"
-        label="Use another channel"
-        onPress={() => setReplacing(true)}
-      />
-      <DisconnectButton integration={integration} />
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          compact
+          variant="secondary"
+          className="grow"
+          label="Use another channel"
+          onPress={() => setReplacing(true)}
+        />
+        <DisconnectButton integration={integration} />
+      </View>
     </>
   );
 }
@@ -79,7 +82,7 @@ export function IntegrationCard({ integration, serves }) {
     >
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
         <IconTile square name={ICONS[platform]} />
-        <View className="min-w-28 flex-1">
+        <View className="max-w-[70%] grow">
           <Text variant="heading" role="heading" aria-level={2}>
             {name}
           </Text>
