@@ -1,7 +1,8 @@
 import { ADMINS, EVERYONE, page, region } from './words.js';
 
-// It is named in the query, which is sent here for a GET only. test/chat/regions.test.js covers it.
-const inQuery = () => ({ regionId: undefined });
+// test/chat/ tries these fields: a query is sent here for a GET only, and these lists are empty.
+const regionInQuery = { triedElsewhere: ['regionId'] };
+const emptyList = { query: { limit: 10 }, triedElsewhere: ['cursor'] };
 
 export const chat = {
   // No chat platform is set up here, so these show who gets as far as being told so.
@@ -16,10 +17,10 @@ export const chat = {
     status: 409,
     body: () => ({ postAlerts: true, regionId: region }),
   },
-  'DELETE /integrations/:platform': { roles: ADMINS, status: 204, body: inQuery },
-  'POST /integrations/:platform/test': { roles: ADMINS, status: 409, body: inQuery },
-  'GET /me/chat-channels': { roles: EVERYONE, query: page },
-  'GET /me/chat-links': { roles: EVERYONE, query: page },
+  'DELETE /integrations/:platform': { roles: ADMINS, status: 204, ...regionInQuery },
+  'POST /integrations/:platform/test': { roles: ADMINS, status: 409, ...regionInQuery },
+  'GET /me/chat-channels': { roles: EVERYONE, ...emptyList },
+  'GET /me/chat-links': { roles: EVERYONE, ...emptyList },
   'POST /me/chat-links/:platform': { roles: EVERYONE, status: 409 },
   'DELETE /me/chat-links/:platform': { roles: EVERYONE, status: 204 },
 };
