@@ -93,7 +93,7 @@ test('a burst of changes costs one read after the one under way', async (t) => {
 
   const reads = [];
   await page.route(
-    ({ pathname }) => pathname === '/sites',
+    ({ pathname, searchParams }) => pathname === '/sites' && !searchParams.has('limit'),
     async (route) => {
       const response = await route.fetch();
       const isFirst = reads.push(() => route.fulfill({ response })) === 1;
