@@ -82,7 +82,7 @@ test('the catalogue names every field that a route takes', async () => {
     const { fields = {} } = await requestFor(name, ours);
     const taken = Object.keys((schema?.body ?? schema?.querystring)?.shape ?? {});
     assert.deepEqual(
-      taken.filter((field) => !(field in fields)),
+      taken.filter((field) => !(field in fields) && !ROUTES[name].triedElsewhere?.includes(field)),
       [],
       name,
     );
