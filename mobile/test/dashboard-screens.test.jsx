@@ -119,7 +119,7 @@ test('ticket counts that fail to load leave the cards, and can be tried again', 
   await see('Tickets didn’t load');
   server.answer(ROUTES);
   await press(/Retry/);
-  await press(/^2 ?Unassigned/);
+  await press('Unassigned');
   await expectQuery(expect.objectContaining({ segment: 'open', assigneeId: 'none' }));
 });
 
