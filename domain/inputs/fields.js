@@ -83,7 +83,7 @@ export function wholeNumber(label, min, max) {
   return z.preprocess(numberFromText, z.int({ error }).min(min, { error }).max(max, { error }));
 }
 
-const AN_INSTANT = 'a time with its offset, such as 2026-03-29T14:30:00+01:00';
+export const AN_INSTANT = 'a time with its offset, such as 2026-03-29T14:30:00+01:00';
 const isInstant = (value) => !Number.isNaN(parseInstant(value));
 
 export const instant = (label) =>

@@ -64,7 +64,8 @@ export const intakeInput = record({
   comment: atMostOne('comment', comment),
   siteId: atMostOne('siteId', id('siteId').trim()),
   answers: nullable(answers),
-  answeredAt: atMostOne('answeredAt', instant('answeredAt')),
+  // An anonymous survey ignores it, so what is not a time is refused once the key is known.
+  answeredAt: atMostOne('answeredAt', instant('answeredAt').catch(NaN)),
   requestId: atMostOne('requestId', requestId),
 });
 

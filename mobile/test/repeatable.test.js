@@ -55,3 +55,9 @@ test('a retry leaves a colleague’s change to another field, and the next creat
     { id: 2, title: 'Leak', priority: 'high' },
   ]);
 });
+
+test('two taps at once make one record', async () => {
+  const { records, save } = unreliableCollection([]);
+  await Promise.all([save({ name: 'Lobby' }), save({ name: 'Lobby' })]);
+  expect(records).toEqual([{ id: 1, name: 'Lobby' }]);
+});

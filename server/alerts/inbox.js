@@ -3,12 +3,16 @@ import { may } from '../../domain/roles.js';
 import { unindexed, unindexedNumber, withEqual } from '../db/filters.js';
 import { NUMBER, readCursor, toPage } from '../db/paging.js';
 import { mergeRows, pathTo } from '../db/paths.js';
-import { columnOf, nameOf, originOf, regionOf } from '../db/rows.js';
+import { nameOf, originOf, regionOf } from '../db/rows.js';
 import { sitesMatching } from '../sites/scopes.js';
 import { loadReadMarks } from './read-marks.js';
 import { toAlert, toStaffAlert } from './records.js';
 
 const whole = (part) => [{ part, bound: (query) => query }];
+
+// An alert stays at its site when its ticket moves to another.
+const titleIfInSight = (db) =>
+  db.select('tickets').select('title').whereRef('tickets.id', '=', 'alerts.ticketId');
 
 async function countUnread(db, { isUnread, stretches }) {
   const unreadIn = ({ part, bound }) =>
@@ -33,7 +37,7 @@ async function findAlerts(db, marks, { unread, type, cursor, limit, ...where }) 
       .$if(unread !== undefined, (alerts) => alerts.where(unread ? marks.isUnread : isRead))
       .selectAll()
       .select((eb) => isRead(eb).as('read'))
-      .select(columnOf(db, 'tickets', 'title', 'alerts.ticketId').as('ticketTitle'))
+      .select(titleIfInSight(db).as('ticketTitle'))
       .select([...originOf(db, 'alerts'), regionOf(db, 'alerts')])
       .select(nameOf(db, 'regions', 'alerts.pooledRegionId').as('pooledRegionName'))
       .orderBy(isGathered ? unindexedNumber('seq') : 'seq', 'desc')

@@ -7,7 +7,7 @@ const isAboutTicket = (row) => row.type === 'unresolved_ticket_over' || isRepeat
 
 /** A ticket's title is never stored in an alert, so rewording the ticket leaves no copy. */
 const messageOf = (row) =>
-  isAboutTicket(row) ? `${row.message}: ${row.ticketTitle}` : row.message;
+  isAboutTicket(row) && row.ticketTitle ? `${row.message}: ${row.ticketTitle}` : row.message;
 
 export const toAlert = (row) => ({
   id: row.id,

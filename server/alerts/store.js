@@ -59,20 +59,14 @@ export async function followTickets(tx, all) {
   );
   if (revisions.length === 0) return;
   const ofTicket = (column) => columnOf(tx, 'tickets', column, 'alerts.ticketId');
-  function follow(column, update, changes = { [column]: ofTicket(column) }) {
+  function follow(column, changes = { [column]: ofTicket(column) }) {
     const changed = revisions.filter(({ before, row }) => row[column] !== before[column]);
     const ids = changed.map(({ row }) => row.id);
     const tickets = changed.flatMap(({ before, row }) => [before, row]);
-    return change(tx, update.set(changes).where('ticketId', 'in', ids), tickets);
+    return change(tx, tx.update('alerts').set(changes).where('ticketId', 'in', ids), tickets);
   }
-  const alerts = tx.update('alerts');
-  await follow('assigneeId', alerts, handedTo(tx, ofTicket('assigneeId')));
-  await follow('offeredSiteId', alerts);
-  // These show the ticket's present title, so they must not stay at a site that it has left.
-  const aboutTicket = alerts
-    .where(unindexed('type'), '!=', 'kpi_below')
-    .where('responseId', 'is', null);
-  await follow('siteId', aboutTicket);
+  await follow('assigneeId', handedTo(tx, ofTicket('assigneeId')));
+  await follow('offeredSiteId');
 }
 
 /** A response's alerts lead to its first ticket. */

@@ -1,4 +1,5 @@
 import { DAY_MS } from '../../domain/calendar.js';
+import { AN_INSTANT } from '../../domain/inputs/fields.js';
 import { SURVEY_KINDS } from '../../domain/kpi.js';
 import { LIMITS } from '../../domain/limits.js';
 import { isBlank } from '../../domain/text.js';
@@ -69,6 +70,7 @@ export async function loadAdmission(tx, inputs) {
 
 /** When a record counts as answered. A device's clock may run a little ahead of ours. */
 export function admitTime(given, now) {
+  if (Number.isNaN(given)) throw invalid('answeredAt', `answeredAt must be ${AN_INSTANT}`);
   const answeredAt = given ?? now;
   const refuse = (fault) =>
     invalid(

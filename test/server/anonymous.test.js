@@ -88,7 +88,11 @@ test('each site’s five are stored together, dated at that moment, under ids th
   const receipts = [];
   for (const score of range(0, 5)) {
     if (score < 5) server.clock.advance(HOUR_MS);
-    const details = { siteId, comment: `Said ${score}`, answeredAt: '2001-01-01T00:00:00Z' };
+    const details = {
+      siteId,
+      comment: `Said ${score}`,
+      answeredAt: score % 2 ? 'noon' : '2001-01-01T00:00:00Z',
+    };
     receipts.push(await answer(server, survey, score, details));
   }
   const released = (await feed()).sort((a, b) => a.score - b.score);

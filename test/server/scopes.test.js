@@ -154,7 +154,10 @@ async function expectFigures(member, filter, responses) {
   for (const bar of distribution) {
     assert.equal(bar.count, responses.filter(({ score }) => score === bar.score).length);
   }
-  for (const [path, field] of [['/kpis/sites', 'siteId']]) {
+  for (const [path, field] of [
+    ['/kpis/sites', 'siteId'],
+    ['/kpis/regions', 'regionId'],
+  ]) {
     const ranking = await member.all(path, { ...filter, kind: 'nps' });
     const places = new Set(responses.map((response) => response[field]).filter(Boolean));
     assert.deepEqual(
@@ -237,4 +240,19 @@ test('mark all read covers what the member saw then, however their scope changes
     }
     assert.ok(read.size > 0);
   }
+});
+
+test('an overdue alert stays at its site, without the title of a ticket that has left', async () => {
+  const owner = await server.signUp();
+  const [here, there] = [await addSite(owner, 'Here'), await addSite(owner, 'There')];
+  const manager = await owner.invite('manager');
+  await owner.change(`/members/${manager.userId}`, { scope: { siteIds: [here.id] } });
+  await addRule(owner, { type: 'unresolved_ticket_over', threshold: 1 });
+  const { id } = await addTicket(owner, { title: 'Leak', siteId: here.id });
+  server.clock.advance(2 * HOUR_MS);
+  await server.sweepRules();
+  const messages = async () => (await manager.all('/alerts')).map(({ message }) => message);
+  assert.deepEqual(await messages(), ['Ticket #1 at Here is unresolved after 1 hour: Leak']);
+  await owner.change(`/tickets/${id}`, { siteId: there.id, title: 'Secret' });
+  assert.deepEqual(await messages(), ['Ticket #1 at Here is unresolved after 1 hour']);
 });

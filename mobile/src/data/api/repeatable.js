@@ -39,7 +39,7 @@ function creatingOnce(save) {
     return save({ id: record.id, ...Object.fromEntries(corrections) });
   }
 
-  return async (input) => {
+  async function attempt(input) {
     if (unanswered.length === 0) requestId = newRequestId();
     try {
       const record = await create(input);
@@ -49,7 +49,11 @@ function creatingOnce(save) {
       if (!error.isRefusal) unanswered.push(input);
       throw error;
     }
-  };
+  }
+
+  // A second tap gets the outcome of the first.
+  let underWay = null;
+  return (input) => (underWay ??= attempt(input).finally(() => (underWay = null)));
 }
 
 /** Wraps a collection's `save`, for one form. */
