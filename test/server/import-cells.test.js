@@ -28,9 +28,19 @@ const SPELLINGS = {
     ...['Wed, 04 Jun 2025 15:39:18 GMT', 'Wednesday, June 4th, 2025 5:39:18 PM'],
     ...['Wed Jun 04 2025 17:39:18 GMT+0200 (Central European Summer Time)'],
     ...['4. Juni 2025 17:39:18', '4 de junio de 2025, 17:39:18', '4 juin 2025 à 17:39:18'],
+    ...['WIB', 'WITA', 'ChST', 'est', '(CEST)'].map((zone) => `2025-06-04 17:39:18 ${zone}`),
+    ...[
+      'Wed Jun 04 15:39:18 UTC 2025',
+      'Wed Jun  4 17:39:18 2025',
+      'Wed Jun 04 15:39:18 +0000 2025',
+    ],
+    ...['2025-06-04t15:39:18z', '2025-06-04 15:39:18 (UTC)', '2025-06-04 15:39:18 gmt'],
+    ...['2025-06-04T16:39:18+01:00[Europe/London]', '17:39:18 04/06/2025', '2025-Jun-04 17:39:18'],
     ...['45812.735625', '45812,735625', '1749051558', '1749051558000'],
   ],
   '2025-06-03T22:00:00Z': ['2025-06-04', '20250604', '4/6/2025', 'Jun 4, 2025', '45812'],
+  '2025-06-04T13:00:00Z': ['June 4, 2025 3pm', '2025-06-04 3 PM', '4 June 2025 at 3 p.m. est'],
+  '2024-03-04T23:00:00Z': ['2024-Mar-05', '2024 March 5'],
   '2025-06-04T10:05:00Z': ['2025-06-04 12:05 PM', '04/06/2025 12h05'],
   '2025-06-04T15:39:18.120Z': ['2025-06-04T15:39:18.12Z', '2025-06-04 17:39:18,120999'],
   '1999-12-30T23:00:00Z': ['31/12/99'],
@@ -56,6 +66,7 @@ test('what is not a past date is refused, and never rolled over', () => {
       '1/1/68',
     ],
     ...['2025-06-04 24:10', '2025-06-04 13:10 PM', '2025-06-04 10:60', '2025-06-04 5:39 nachm.'],
+    ...['2025-06-04 3', '2025-06-04 13pm', '2025-06-04 9:30 night', '2025-06-04 5:39 CH'],
     ...['2025-06-04 17:39 Tokyo', '2025-06-04T17:39+25:00', '2026-03-10T12:00:01Z', '1.74905E+12'],
   ];
   for (const cell of cells) assert.deepEqual(Object.keys(read(cell)), ['fault'], cell);
@@ -83,6 +94,10 @@ test('the order of day and month comes only from dates that show it', async () =
   assert.equal(await orderOf('03/04/2025', '25/06/2025'), 'dmy');
   assert.equal(await orderOf('03/04/25', '25/06/25'), 'dmy');
   assert.equal(await orderOf('3/4/25', '6/25/25'), 'mdy');
+  assert.equal(await orderOf('31/12/23', '31/01/24'), 'dmy');
+  assert.equal(await orderOf('15/12/23', '15/01/24'), 'dmy');
+  assert.equal(await orderOf('25/03/98', '25/03/99'), 'dmy');
+  assert.equal(await orderOf('24/12/20', '25/01/20'), null);
   assert.equal(await orderOf('25/03/14', '25/03/15'), null);
   assert.equal(read('25/03/14 12:00Z', 'ymd').time, Date.parse('2025-03-14T12:00Z'));
   assert.deepEqual(read('03/04/2025', null), { needsOrder: true });

@@ -22,7 +22,8 @@ export async function dialectsOf({ chunks }, encoding) {
   }));
 }
 
-const lineBreaksIn = (cell) => cell.match(/\r\n?|\n/g)?.length ?? 0;
+const lineBreaksIn = (cell) =>
+  cell.includes('\n') || cell.includes('\r') ? cell.match(/\r\n?|\n/g).length : 0;
 
 /** The file's rows that are not empty, a few hundred at a time. */
 export async function* batchesOf({ chunks }, { encoding, delimiter, newline }) {

@@ -18,43 +18,64 @@ const WEEKDAY = String.raw`(?:[\p{L}-]+\.?,? )?`;
 const NAME = String.raw`(?<name>\p{L}{3,})\.?`;
 const DAY = String.raw`(?<day>\d\d?)(?:st|nd|rd|th|er|\.)?`;
 const YEAR = String.raw`(?<year>\d{4}|\d\d(?!:))`;
-const DATES = [
+const DAYS = [
   String.raw`(?<year>\d{4})[-/.年년] ?(?<month>\d\d?)[-/.月월] ?(?<day>\d\d?)[.日일]?`,
   String.raw`${WEEKDAY}(?<first>\d\d?)[-/.] ?(?<second>\d\d?)[-/.] ?${YEAR}(?:\.| г\.)?`,
   String.raw`(?<year>\d{4})(?<month>\d\d)(?<day>\d\d)`,
   String.raw`${WEEKDAY}${DAY}(?: de |[-/ ])?${NAME}(?: de |,? |[-/])?${YEAR}`,
   String.raw`${WEEKDAY}${NAME}[- ]${DAY}(?:,? |-)${YEAR}`,
-].map(
-  (date) => new RegExp(`^${date}(?:(?:T|,? (?:(?:at|um|à|klo|kl\\.?|-) )?)(?<rest>.+))?$`, 'u'),
-);
+  String.raw`(?<year>\d{4})[-/ ]?${NAME}[-/ ]?${DAY}`,
+];
+const DATES = [
+  ...DAYS.map((day) => String.raw`${day}(?:(?:[Tt]|,? (?:(?:at|um|à|klo|kl\.?|-) )?)(?<rest>.+))?`),
+  // Unix's and Java's: Tue Mar 05 14:30:00 UTC 2024.
+  String.raw`${WEEKDAY}${NAME} ${DAY} (?<rest>\d\d?:.+) (?<year>\d{4})`,
+  ...DAYS.map((day) => String.raw`(?<rest>\d\d?:[\d:]+(?: ?[AaPp][Mm])?),? (?=\d)${day}`),
+].map((date) => new RegExp(`^${date}$`, 'u'));
 
+// Not just any letters, as an unknown word may mean "afternoon".
+const ABBREVIATION =
+  '(?!night|nacht|nuit|nat)[A-Z]{1,4}T|WIB|WITA|[MOW]ES?Z|MS[KD]|H[AN][ACEPR]|UTC';
 const CLOCK = new RegExp(
   [
-    String.raw`^(?:(?<halfBefore>上午|下午|午前|午後|오전|오후) ?)?`,
-    String.raw`(?<hour>\d\d?)[:.h]?(?<minute>[0-5]\d)`,
-    String.raw`(?:[:.]?(?<second>[0-5]\d)(?:[.,](?<fraction>\d+))?)?`,
-    String.raw`(?: ?(?<halfAfter>[AaPp])\.? ?[Mm]\.?)?`,
-    String.raw` ?(?<utc>Z|UTC|GMT)?(?: ?(?<sign>[-+−])(?<hours>[01]?\d)(?::?(?<minutes>[0-5]\d))?)?`,
-    // An abbreviation stands for several zones, so it is passed over.
-    String.raw`(?: ?(?:[A-Z]{1,4}T|MES?Z|MSK|UTC)|(?<=\d{4}) \([\p{L} ]+\))?$`,
+    String.raw`^(上午|下午|午前|午後|오전|오후)? ?`,
+    String.raw`(\d\d?)(?:[:.h]?([0-5]\d)(?:[:.]?([0-5]\d)(?:[.,](\d+))?)?)?`,
+    String.raw`(?: ?([AP])\.? ?M\b\.?)?`,
+    String.raw` ?(Z|UTC|GMT|\((?:UTC|GMT)\))?(?: ?([-+−])([01]?\d)(?::?([0-5]\d))?)?`,
+    // An abbreviation stands for several zones, so it is passed over, as is a name after an offset.
+    String.raw`(?: ?\(?(?:${ABBREVIATION})\)?|(?<=[-+]\d\d:?\d\d) ?[([][\p{L} /_-]+[)\]])?$`,
   ].join(''),
-  'u',
+  'iu',
 );
 const AFTERNOON = ['P', 'p', '下午', '午後', '오후'];
+const UNTIDY = /[^ -~]|^ | $| {2}/;
 const LONGEST = 100;
 // Spreadsheets count days from the end of 1899.
 const SERIAL_OF_1970 = 25_569;
 
 function parseClock(text) {
-  const found = CLOCK.exec(text)?.groups;
+  const found = CLOCK.exec(text);
   if (!found) return null;
-  const { hour, minute, second = 0, fraction = '', utc, sign, hours = 0, minutes = 0 } = found;
-  const half = found.halfBefore ?? found.halfAfter;
-  if (hour > (half ? 12 : 23)) return null;
+  // The groups have no names, which would cost an object for every row.
+  const [
+    ,
+    before,
+    hour,
+    minute,
+    second = 0,
+    fraction,
+    half = before,
+    utc,
+    sign,
+    hours = 0,
+    minutes = 0,
+  ] = found;
+  if (!(minute || half) || hour > (half ? 12 : 23)) return null;
   const hourOfDay = half ? (hour % 12) + (AFTERNOON.includes(half) ? 12 : 0) : hour;
+  const seconds = hourOfDay * 3600 + (minute ?? 0) * 60 + Number(second);
   const ahead = (sign === '+' ? 1 : -1) * (hours * 60 + Number(minutes));
   return {
-    clock: Date.UTC(1970, 0, 1, hourOfDay, minute, second, fraction.padEnd(3, '0').slice(0, 3)),
+    clock: seconds * 1000 + (fraction ? Number(fraction.padEnd(3, '0').slice(0, 3)) : 0),
     offset: utc || sign ? ahead : undefined,
   };
 }
@@ -77,7 +98,7 @@ function parseNumber(text) {
  */
 export function parseDate(cell) {
   if (cell.length > LONGEST) return null;
-  const text = oneLine(cell.normalize('NFKC'));
+  const text = UNTIDY.test(cell) ? oneLine(cell.normalize('NFKC')) : cell;
   for (const date of DATES) {
     const found = date.exec(text)?.groups;
     if (!found) continue;

@@ -18,6 +18,7 @@ export const hasNoScore = (cell) => NO_SCORE.test(cell);
 
 /** The number that a cell gives as a score, with the `scale` if it names one. Null if it gives none. */
 export function parseScore(cell) {
+  if (/^\d\d?$/.test(cell)) return { value: Number(cell) };
   if (cell.length > LONGEST) return null;
   const text = cell.normalize('NFKC').trim();
   for (const spelling of SPELLINGS) {

@@ -17,9 +17,14 @@ const DOUBTS = {
   standIn: 'is what some tools write when they have kept no date',
 };
 
+function spanOf(times) {
+  const sorted = Float64Array.from(times).sort();
+  return sorted.at(-1) - sorted[0];
+}
+
 /** The order of day and month that the dates in these batches of cells show, or null. */
 export async function findDateOrder(batches) {
-  const [firsts, lasts] = [new Set(), new Set()];
+  const [yearFirst, yearLast] = [new Set(), new Set()];
   let order = null;
   let mayLeadWithYear = true;
   for await (const cells of batches) {
@@ -27,14 +32,15 @@ export async function findDateOrder(batches) {
       const { first, second, year } = (!/^\d{4}/.test(cell) && parseDate(cell)) || {};
       if (!first) continue;
       if (first > 12 !== second > 12) order ??= first > 12 ? 'dmy' : 'mdy';
-      mayLeadWithYear &&= first.length === 2 && year.length === 2 && second <= 12;
+      mayLeadWithYear &&= first.length === 2 && year.length === 2 && second <= 12 && year <= 31;
       if (order && !mayLeadWithYear) return order;
-      firsts.add(first);
-      lasts.add(year);
+      if (!mayLeadWithYear) continue;
+      yearFirst.add(Date.UTC(first, second - 1, year));
+      yearLast.add(Date.UTC(year, second - 1, first));
     }
   }
-  // In 25/03/14, 25/03/15 and 25/03/16 it is hardly the year that changes.
-  return lasts.size > firsts.size ? null : order;
+  // 25/03/14 and 25/03/15 are more likely a day apart than a year.
+  return spanOf(yearFirst) < spanOf(yearLast) ? null : order;
 }
 
 function inOrder({ year, month, day, first, second }, dateOrder) {
@@ -47,9 +53,10 @@ function inOrder({ year, month, day, first, second }, dateOrder) {
 function startOf([written, month, day]) {
   const century = written > LAST_SHORT_YEAR ? 1900 : 2000;
   const year = Number(written) + (written.length > 2 ? 0 : century);
-  const date = new Date(Date.UTC(year, month - 1, day));
-  const exists = date.getUTCMonth() === month - 1 && date.getUTCDate() === Number(day);
-  return exists && year > 1000 && year < 3000 ? date.getTime() : NaN;
+  const start = Date.UTC(year, month - 1, Number(day));
+  const exists =
+    month >= 1 && month <= 12 && day >= 1 && (day <= 28 || start < Date.UTC(year, month));
+  return exists && year > 1000 && year < 3000 ? start : NaN;
 }
 
 function doubtOf({ counts, year }, shown, times) {
