@@ -92,11 +92,11 @@ test('a workbook, bad rows and an unclear encoding each say what to do', async (
   assert.ok(await button(page, 'Import').isDisabled());
   await inspect(page, 'import-problems');
 
-  const chinese = iconv.encode(lines('Date,Score,Comment', '2025-01-01,9,没有纸'), 'GB18030');
-  await chooseFile(page, 'chinese.csv', chinese, 'Change');
+  const mac = iconv.encode(lines('Date,Score,Comment', '2025-01-01,9,The men’s room'), 'macintosh');
+  await chooseFile(page, 'mac.csv', mac, 'Change');
   await see(page, 'Which script is the file in?');
-  await pick(page, 'Encoding', 'Chinese, simplified');
-  await see(page, '没有纸');
+  await pick(page, 'Encoding', 'Western, Mac');
+  await see(page, 'The men’s room');
   await tap(page, 'Import 1 response');
   await see(page, 'Imported 1 response.');
 });

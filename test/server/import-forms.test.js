@@ -171,10 +171,81 @@ test('which is the month is asked, unless some row shows it', async () => {
   expectRefusal(bothWays, 422, /Line 5.*with the day first/);
 });
 
+const [HEADER, ANSWER] = ['Date,Score,Comment', '2024-03-05,9,ok'];
+
+test('a bad first row is a problem, and one with no score is counted', async () => {
+  const bad = [
+    ...['yesterday,nine,cold', 'TBC,Excellent,cold', ',ten,wet', ',five stars,', ',nine?,'],
+    ...[',Very likely,Please improve parking', 'no date,Very satisfied,No comment'],
+  ];
+  for (const row of bad) {
+    expectRefusal(
+      await upload(admin, anySurvey, lines(HEADER, row, ANSWER), COLUMNS),
+      422,
+      /Line 2/,
+    );
+  }
+  for (const rows of [[',,cold'], ['yesterday,N/A,'], [',Response,Response', ',,cold']]) {
+    const { total, skipped } = await preview(admin, anySurvey, lines(HEADER, ...rows, ANSWER));
+    assert.deepEqual([total, skipped], [1, 1], rows.join());
+  }
+});
+
+test('titles above the header and wording below it are passed over', async () => {
+  for (const rows of [
+    ['Guest survey, 1 Jan 2024 - 31 Mar 2024, all sites', HEADER],
+    ['Survey data, Harbour Hotel, spring, all sites, all guests', HEADER],
+    ['Guest survey,Spring,All sites', HEADER],
+    [HEADER, 'Datum,Bewertung,Kommentar', 'Data,Ocena,Komentarz'],
+    [HEADER, ',How likely are you to recommend us?,Why?'],
+    [HEADER, 'Time of visit,The staff were friendly,'],
+    [HEADER, ',Breakfast,Open-Ended Response'],
+  ]) {
+    const { columns, total, skipped, problems } = await preview(
+      admin,
+      anySurvey,
+      lines(...rows, ANSWER),
+    );
+    assert.deepEqual([columns.join(), total, skipped, problems], [HEADER, 1, 0, []], rows.join());
+  }
+});
+
+test('a few words show a file’s encoding, alone, repeated or after many plain rows', async () => {
+  const comments = {
+    'windows-1252': ['The Coke® wasn’t cold', '½', '20 m²', '£5 is a lot', 'José', 'Non è pulito'],
+    'windows-1250': ['kitűnő', 'Nagyon jó, köszönöm, kitűnő', 'Dziękuję, bardzo dobrze'],
+    'windows-1251': ['Да', 'Очень грязный туалет, нет мыла'],
+    'windows-1254': ['Çok güzel, teşekkürler', 'Oda temiz değildi'],
+    macintosh: ['Café très froid'],
+    Shift_JIS: ['トイレが汚い', 'ゴミ'],
+    GB18030: ['二楼厕所没有纸', '没有纸'],
+    Big5: ['廁所很髒'],
+    'UTF-16BE': ['Café'],
+  };
+  for (const [encoding, texts] of Object.entries(comments)) {
+    for (const text of texts) {
+      for (const above of [
+        [],
+        Array(500).fill(ANSWER),
+        Array(2000).fill(`2024-03-06,9,"${text}"`),
+      ]) {
+        const file = saved(encoding, HEADER, ...above, `2024-03-06,9,"${text}"`);
+        const { mapping, problems } = await preview(admin, anySurvey, file);
+        assert.deepEqual([text, mapping.encoding, problems], [text, encoding, []]);
+      }
+    }
+  }
+});
+
+test('a stray byte in UTF-8 is refused by its line', async () => {
+  const row = '2024-03-05,9,Café';
+  const file = Buffer.concat([saved('UTF-8', HEADER, row, row), saved('windows-1252', row)]);
+  expectRefusal(await upload(admin, anySurvey, file, COLUMNS), 422, /Line 4.*not in the encoding/);
+});
+
 test('an encoding that is unclear is asked for, however late it shows', async () => {
   for (const [encoding, comment] of [
-    ['GB18030', '二楼厕所没有纸'],
-    ['windows-1251', 'Да'],
+    ['windows-1256', 'خدمة ممتازة'],
     ['macintosh', 'The men’s room'],
   ]) {
     const file = saved(encoding, `${longFile(1000)}2026-01-01,9,,${comment}`);

@@ -1,22 +1,21 @@
 // Guesses which column holds what, from its header's words and its first values.
-import { fold } from '../../../domain/keywords.js';
 import { isBlank } from '../../../domain/text.js';
 import { parseDate } from './date-spellings.js';
+import {
+  asWords,
+  BOOKKEEPING,
+  COMMENT,
+  ENDING,
+  isProse,
+  REASON,
+  RECOMMENDING,
+  SATISFACTION,
+  SCORE,
+  SITE,
+  TIME,
+} from './headings.js';
 import { hasNoScore, parseScore, readScore } from './scores.js';
 import { isDate, isNumber } from './table.js';
-
-const RECOMMENDING = /\be?nps\b|recomm|recomend|empfehl|consigl|aanbevel|likely|推奨|勧め|推荐/;
-const SATISFACTION = /\bcsat\b|satisf|zufrieden|soddisf|tevreden|満足|满意/;
-const SCORE =
-  /score|\brat(e|ing)\b|\bstars\b|\bnot[ae]\b|bewertung|punt|\bvoto|оценка|評価|点数|评分|점수/;
-const BOOKKEEPING = /\bid\b|^#|^no\b|page|duration|progress|status|finished|nps group|\bseed\b/;
-const ENDING = /answered|submit|complet|\bend\b|timestamp|lastdata/;
-const TIME = /dat[aeu]|time|\bwhen\b|created|zeit|fecha|дата|日|时间/;
-const COMMENT =
-  /comment|[ck]om+ent|feedback|remark|anmerkung|opmerking|коммент|コメント|感想|评论|의견/;
-const REASON = /\bwhy\b|reason|improve|suggest|anything else|tell us|warum|pourquoi|理由/;
-const SITE =
-  /\b(site|location|store|branch|shop|venue|outlet|office|standort|filiale|lieu|magasin|sede|sucursal|tienda|loja|vestiging)\b|филиал|店舗|拠点|门店|지점/;
 
 const shareOf = (values, test) =>
   values.filter((value) => test(value)).length / (values.length || 1);
@@ -43,14 +42,10 @@ const FITS = {
       : 0,
   comment({ words, values }) {
     if (values.length > 0 && shareOf(values, isWords) < 0.5) return 0;
-    const isProse = (cell) => cell.split(' ', 4).length > 3;
     const prose = (shareOf(values, isProse) * new Set(values).size) / (values.length || 1);
     return 4 * COMMENT.test(words) + 2 * REASON.test(words) + 1.5 * prose;
   },
 };
-
-/** Headers such as submitDate and submit_date become words. */
-const asWords = (text) => fold(text.replace(/(?<=[a-z])(?=[A-Z])|_/g, ' ')).trim();
 
 function profilesOf({ columns, firstRows }) {
   // Where the header has only codes, the questions are in the rows above the first dated one.

@@ -6,6 +6,7 @@ import { invalid } from '../../problems.js';
 import { isOwnExport } from '../own-format.js';
 import { findEncoding } from './encoding.js';
 import { guessColumns } from './guesses.js';
+import { isHeading } from './headings.js';
 import { quoted } from './rows.js';
 import { parseScore } from './scores.js';
 import { isDate, isNumber, openTable } from './table.js';
@@ -48,17 +49,15 @@ function chooseColumns(table, kind, query, isOwn) {
   return { chosen, otherColumns, keptColumns: otherColumns.filter(isKept) };
 }
 
-/** The rows right under the header that have nothing of an answer: no time, score or id. */
+/** The rows right under the header, down to the last that is plainly a header too. */
 function furtherHeadersOf({ columns, firstRows }, { score, answeredAt }) {
-  const cellOf = (cells, name) => cells[columns.indexOf(name)] ?? '';
-  const isAnswer = ({ cells, fault }) =>
-    fault ||
-    cells.some(isDate) ||
-    isNumber(cells[0]) ||
-    parseScore(cellOf(cells, score)) ||
-    /^\s*\d/.test(cellOf(cells, answeredAt));
-  const count = firstRows.findIndex(isAnswer);
-  return count > 0 && count <= MOST_FURTHER_HEADERS ? firstRows.slice(0, count) : [];
+  let count = 0;
+  for (const [index, { cells, fault }] of firstRows.slice(0, MOST_FURTHER_HEADERS).entries()) {
+    const [time, given] = [answeredAt, score].map((name) => cells[columns.indexOf(name)] ?? '');
+    if (fault || cells.some(isDate) || isNumber(cells[0]) || parseScore(given)) break;
+    if (isHeading(cells, time, given)) count = index + 1;
+  }
+  return firstRows.slice(0, count);
 }
 
 /** Typeform heads its times "Submit Date (UTC)", and Qualtrics names their zone in a third row. */

@@ -3,6 +3,7 @@ import { isBlank } from '../../../domain/text.js';
 import { invalid } from '../../problems.js';
 import { batchesOf, dialectsOf } from './csv.js';
 import { parseDate } from './date-spellings.js';
+import { namesTime } from './headings.js';
 import { parseScore } from './scores.js';
 
 // How much of the file is looked at to find the header and to guess the columns.
@@ -16,7 +17,8 @@ export function isDate(cell = '') {
 export const isNumber = (cell) => /^\s*[-+]?\d[\d.,]*(e[-+]?\d+)?\s*$/i.test(cell);
 const isLabel = (cell = '') => !isBlank(cell) && !isNumber(cell) && !isDate(cell);
 
-export const withPlainBreaks = (text) => text.replace(/\r\n?/g, '\n');
+export const withPlainBreaks = (text) =>
+  text.includes('\r') ? text.replace(/\r\n?/g, '\n') : text;
 
 async function firstRowsOf(batches) {
   const rows = [];
@@ -43,17 +45,34 @@ function datedColumn(rows) {
   return counts.indexOf(Math.max(1, ...counts));
 }
 
-/** Of the rows above the first answer, the first that names the most columns, above all the dates'. */
+/** How like the header a row is, or 0. Each sign outweighs all those after it. */
+function meritOf(cells, dated, width) {
+  const overDates = cells[dated] ?? '';
+  const names = cells.filter(isLabel).length + (cells[dated] === '');
+  if (names < 2 || isDate(overDates)) return 0;
+  const isCode = /^[a-z]+\d\w*$/i.test(overDates);
+  const isSentence = cells.slice(1).every((cell) => /^( |$)/.test(cell));
+  const signs = [
+    isLabel(overDates),
+    Math.min(names, width),
+    isCode || namesTime(overDates),
+    !isSentence,
+  ];
+  return signs.reduce((merit, sign) => merit * MAX_COLUMNS + Number(sign), 1);
+}
+
+/** Of the rows above the first answer, the first that is most like a header. */
 function findHeader(rows) {
   const dated = datedColumn(rows);
+  const isAnswer = ({ cells }) =>
+    (dated < 0 ? cells.some(isNumber) : isDate(cells[dated])) && cells.some(parseScore);
+  // A title gains nothing by having more commas than the answers.
+  const width =
+    Math.max(0, ...rows.filter(isAnswer).map(({ cells }) => cells.length)) || MAX_COLUMNS;
   let [header, best] = [null, 0];
   for (const row of rows) {
-    const { cells } = row;
-    const isAnswer = dated < 0 ? cells.some(isNumber) : isDate(cells[dated]);
-    if (header && isAnswer && cells.some(parseScore)) return { header, hasAnswers: true };
-    const names = cells.filter(isLabel).length + (cells[dated] === '');
-    if (names < 2 || isDate(cells[dated])) continue;
-    const merit = names + (isLabel(cells[dated]) ? MAX_COLUMNS : 0);
+    if (header && isAnswer(row)) return { header, hasAnswers: true };
+    const merit = meritOf(row.cells, dated, width);
     if (merit > best) [header, best] = [row, merit];
   }
   return { header };
