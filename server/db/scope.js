@@ -74,6 +74,7 @@ export function writeScope(engine, trx, organisation, now) {
     async insert(table, rows, onConflict) {
       if (rows.length === 0) return 0;
       const own = rows.map((row) => ({ ...row, orgId }));
+      tx.afterCommit(() => engine.noteWritten(table, rows.length));
       return engine.insertRows(trx, table, own, onConflict);
     },
 

@@ -34,7 +34,8 @@ async function drain(socket, member, admin) {
   return socket.events
     .splice(0)
     .filter(({ payload }) => payload?.title !== 'Marker' && payload?.ticketId !== marker.id)
-    .map(({ name }) => name);
+    .map(({ name }) => name)
+    .filter((name) => name !== 'ticket:news'); // It has tests of its own.
 }
 
 test('a socket needs a good token, as auth or as a bearer header', async () => {

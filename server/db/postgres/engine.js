@@ -12,6 +12,7 @@ import {
 import { whileLeader } from './leader.js';
 import { linkProcesses } from './link.js';
 import { postgresSchema } from './schema.js';
+import { measuringNewTables } from './statistics.js';
 import { postgresTerms } from './terms.js';
 import { pipelinedTransactions, sendInTransaction } from './transaction.js';
 
@@ -62,6 +63,7 @@ export function openPostgres({ databaseUrl, log }) {
   return {
     kysely,
     insertRows,
+    noteWritten: measuringNewTables(kysely, log),
     terms,
     location: `PostgreSQL database ${database} at ${host}:${port}`,
     transaction: pipelinedTransactions(pool, (one) => kyselyOn(one, [columns])),

@@ -55,6 +55,7 @@ export function openSqlite({ dataDir, create, alone, log }) {
   return {
     kysely,
     insertRows,
+    noteWritten() {},
     terms: sqliteTerms,
     location: file,
     transaction,
