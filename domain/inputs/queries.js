@@ -7,6 +7,7 @@ import {
   choice,
   dayOrInstant,
   id,
+  instant,
   optional,
   optionalText,
   record,
@@ -66,3 +67,5 @@ export const alertQuery = pageQuery.extend({
   siteId,
   regionId,
 });
+
+export const newsQuery = record({ since: optional(instant('since')) });

@@ -13,13 +13,16 @@ import { openSqlite } from './sqlite/engine.js';
 const JOB_RETRY_MS = 1000;
 const ANSWER_LIMIT_MS = 4000;
 
-async function openEngine({ databaseUrl, dataDir }, { create, alone = create, log, progress }) {
+async function openEngine(
+  { databaseUrl, dataDir },
+  { create, alone = create, log, progress, clock },
+) {
   let engine;
   try {
     engine = databaseUrl
       ? openPostgres({ databaseUrl, log })
       : openSqlite({ dataDir, create, alone, log });
-    if (create) await migrate(engine, progress);
+    if (create) await migrate(engine, progress, clock);
     await engine.schemaIsReady();
     return { engine, isUpToDate: create || (await hasLatestSchema(engine)) };
   } catch (error) {

@@ -11,7 +11,7 @@ import { chatReach } from './migrations/008-chat-reach.js';
 import { imports } from './migrations/009-imports.js';
 import { figures } from './migrations/010-figures.js';
 
-/** Each gives SQL statements for an engine's `schema` words. A released one never changes. */
+/** Each gives SQL for an engine's `schema` words and the time. A released one never changes. */
 const MIGRATIONS = [
   core,
   chat,
@@ -34,12 +34,12 @@ async function appliedCount(kysely, location) {
 }
 
 /** All or nothing, and safe for several processes to run at once. */
-export const migrate = (engine, progress) =>
+export const migrate = (engine, progress, clock = Date.now) =>
   engine.changeSchema(async (trx) => {
     await sql`create table if not exists migrations (number integer primary key)`.execute(trx);
     const applied = await appliedCount(trx, engine.location);
     const statements = MIGRATIONS.slice(applied).flatMap((migration, index) => [
-      ...migration(engine.schema),
+      ...migration(engine.schema, Math.floor(clock())),
       `insert into migrations (number) values (${applied + index + 1})`,
     ]);
     const show = (done) => applied > 0 && progress?.('Upgrading tables', done, statements.length);
