@@ -24,7 +24,10 @@ const points = [100, null, -100, 20].map((value, day) => ({
 
 const ROUTES = {
   'GET /surveys': pageOf([{ id: 'v_1', name: 'Guest stay', kind: 'nps' }]),
-  'GET /sites': pageOf([{ id: 's_1', name: 'Lobby' }]),
+  'GET /sites': pageOf([
+    { id: 's_1', name: 'Lobby' },
+    { id: 's_2', name: 'Spa' },
+  ]),
   'GET /kpis': figures(),
   'GET /kpis/trend': {
     points,

@@ -3,6 +3,7 @@ import './support/system-notifications';
 import { screen } from 'expo-router/testing-library';
 import { updateAccount } from '@/data/session';
 import { readCached, saveCached } from '@/data/storage/cache';
+import { AT } from './support/records';
 import { openAs, PATIENCE, press, see, type } from './support/screens';
 
 test.each([
@@ -26,7 +27,7 @@ test('an invite’s link opens Join with the code filled in', async () => {
 
 test('an admin’s invite drops the number that was typed for another role', async () => {
   await openAs('admin', '/settings/members/invite', {
-    'POST /invites': ({ body }) => ({ ...body, code: 'K7M2P9QX', expiresAt: server.now }),
+    'POST /invites': ({ body }) => ({ ...body, code: 'K7M2P9QX', expiresAt: AT }),
   });
   await type({ 'Number of people': '20' });
   await press(/^Admin/, 'radio');

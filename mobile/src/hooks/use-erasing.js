@@ -1,3 +1,4 @@
+import { unlessAlreadyGone } from '@/data/api/api-error';
 import { responsesApi } from '@/data/api/responses';
 import { compact } from '@/data/queries/client';
 import { hint } from '@/data/realtime/hints';
@@ -6,11 +7,6 @@ import { useWrite } from '@/hooks/use-write';
 
 // What the server tells every device, in case this one's socket is down.
 const showErased = () => hint('records:changed', { kinds: ['responses', 'alerts'] });
-
-// Not found is what a second try hears when the first one's reply was lost.
-function unlessAlreadyGone(error) {
-  if (error.code !== 'not_found') throw error;
-}
 
 export const useEraseResponse = () =>
   useWrite((id) => responsesApi.erase(id).catch(unlessAlreadyGone), { onSuccess: showErased });

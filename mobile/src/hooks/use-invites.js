@@ -1,3 +1,4 @@
+import { unlessAlreadyGone } from '@/data/api/api-error';
 import { invitesApi } from '@/data/api/invites';
 import { editRows } from '@/data/queries/pages';
 import { useCollection } from '@/hooks/use-paged-list';
@@ -7,14 +8,8 @@ export const useInvites = () => useCollection('invites', invitesApi);
 
 export const useInvite = () => useWrite(invitesApi.create, { refreshes: ['invites'] });
 
-/** One that has ended meanwhile is as good as withdrawn. */
-const withdraw = (id) =>
-  invitesApi.withdraw(id).catch((error) => {
-    if (error.code !== 'not_found') throw error;
-  });
-
 export const useWithdrawInvite = () =>
-  useWrite(withdraw, {
+  useWrite((id) => invitesApi.withdraw(id).catch(unlessAlreadyGone), {
     refreshes: ['invites'],
     onSuccess: (result, id) =>
       editRows(['invites', 'list'], (rows) => rows.filter((row) => row.id !== id)),

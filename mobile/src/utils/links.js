@@ -1,5 +1,6 @@
 import { DEFAULT_PERIOD, PERIODS } from '@domain/calendar';
 import { KINDS } from '@domain/kpi';
+import { namedIn } from '@/utils/named-in';
 
 export const ticketLink = (id) => ({ pathname: '/ticket/[id]', params: { id } });
 
@@ -16,12 +17,6 @@ function figureLink(pathname, { kind, period, ...records }) {
   }
   return { pathname, params };
 }
-
-/** The `{ id, name }` of the survey, region or site that an address or a record names, or null. */
-export const namedIn = (fields, which) =>
-  fields[`${which}Id`]
-    ? { id: fields[`${which}Id`], name: fields[`${which}Name`] ?? `One ${which}` }
-    : null;
 
 /** Reads a figure's address back, as `{ kind, period, survey, region, site }`. */
 export function figureFilterOf(params) {

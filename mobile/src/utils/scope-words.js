@@ -7,7 +7,7 @@ const NO_SITES = 'No sites';
 export const SCOPE_CHOICES = {
   manager: {
     without: { label: 'Every site', hint: 'All scores, answers, tickets and alerts' },
-    with: { label: 'Only some sites', hint: 'Those sites, and tickets assigned to them' },
+    with: { label: 'Only some sites', hint: 'Those sites, and their own tickets elsewhere' },
   },
   staff: {
     without: { label: 'No sites of their own', hint: 'They wait to be given a ticket' },

@@ -4,8 +4,7 @@ import { plural } from '@domain/text';
 import { AlertsSwitch, DisconnectButton, TestButton } from '@/components/admin/integration-actions';
 import { ChannelForm } from '@/components/admin/integration-form';
 import { Badge, Button, Card, CopyBox, IconTile, Notice, Text } from '@/components/ui';
-
-const ICONS = { chatA: 'forum-outline', chatB: 'matrix' };
+import { PLATFORM_ICONS } from '@/data/constants/platforms';
 
 function stateOf({ available, connected, connectCode, halted, lastError }) {
   if (!available) return { label: 'Not set up', tone: 'quiet' };
@@ -81,7 +80,7 @@ export function IntegrationCard({ integration, serves }) {
       className="gap-3"
     >
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
-        <IconTile square name={ICONS[platform]} />
+        <IconTile square name={PLATFORM_ICONS[platform]} />
         <View className="max-w-[70%] grow">
           <Text variant="heading" role="heading" aria-level={2}>
             {name}

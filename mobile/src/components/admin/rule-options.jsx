@@ -1,6 +1,6 @@
 import { ANY } from '@domain/alert-rules';
-import { PRIORITY_OPTIONS } from '@/components/tickets/ticket-badges';
-import { CardGroup, Field, FormControl, SegmentedControl, SwitchRow } from '@/components/ui';
+import { PriorityField } from '@/components/tickets/priority-field';
+import { CardGroup, FormControl, SwitchRow } from '@/components/ui';
 
 const Option = (props) => <FormControl as={SwitchRow} {...props} />;
 
@@ -32,16 +32,7 @@ export function RuleOptions({ draft: { type, siteId, autoTicket } }) {
           />
         )}
       </CardGroup>
-      {autoTicket && (
-        <Field label="Priority">
-          <FormControl
-            name="priority"
-            as={SegmentedControl}
-            label="Priority"
-            options={PRIORITY_OPTIONS}
-          />
-        </Field>
-      )}
+      {autoTicket && <PriorityField />}
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { ruleForSurvey } from '@domain/ready-rules';
 import { Button, Failure, Notice } from '@/components/ui';
 import { useIsUnwatched, useSaveAlertRule } from '@/hooks/use-alert-rules';
@@ -10,14 +9,7 @@ export function SurveyRuleOffer({ survey }) {
   const save = useSaveAlertRule();
   const rule = ruleForSurvey(survey);
   const effect = `${describeRule({ ...rule, surveyKind: survey.kind })}${rule.autoTicket ? ', and open a ticket' : ''}`;
-
-  // A second tap can come before the button shows that it is busy.
-  const isTapped = useRef(false);
-  function add() {
-    if (isTapped.current) return;
-    isTapped.current = true;
-    save.mutate(rule, { onError: () => (isTapped.current = false) });
-  }
+  const add = () => save.mutate(rule);
 
   if (save.isSuccess) return <Notice tone="good">{`Rule added: “${effect}”.`}</Notice>;
   if (!isUnwatched) return null;

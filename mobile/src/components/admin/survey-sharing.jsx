@@ -15,7 +15,7 @@ function LinkButton({ link, ...props }) {
 
 function Links({ survey, address }) {
   const [site, setSite] = useState(null);
-  const hasSites = useSites({ surveyId: survey.id }).items.length > 0;
+  const sites = useSites({ surveyId: survey.id }).items;
   const posterKey = usePosterKey(survey).data?.key;
   const form = `${address}/f/${survey.formCode}`;
   const atSite = site ? `?site=${site.id}` : '';
@@ -23,7 +23,7 @@ function Links({ survey, address }) {
     <Card className="gap-3">
       <QrCode label="QR code of the form" value={form + atSite} />
       <AddressWarning address={address} />
-      {hasSites && (
+      {sites.length > 0 && (
         <SitePicker
           label="Form for"
           noneLabel={survey.siteIds.length > 0 ? 'Any of its sites' : 'No site'}
@@ -40,7 +40,7 @@ function Links({ survey, address }) {
           label="Open as kiosk"
           link={`${form}${atSite}${site ? '&' : '?'}kiosk=1`}
         />
-        {hasSites && (
+        {sites.length > 1 && (
           <LinkButton
             icon="printer-outline"
             label="Print posters for all sites"

@@ -24,6 +24,9 @@ function IntakeKey({ survey }) {
 
   return (
     <Card className="gap-2">
+      <Text variant="detail" tone="quiet">
+        You need this only to send answers from a form or tool of your own.
+      </Text>
       <CopyBox name="key" text={survey.intakeKey} />
       <Failure of={rotation} />
       <Button

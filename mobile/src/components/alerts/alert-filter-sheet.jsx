@@ -12,7 +12,7 @@ export function AlertFilterSheet(sheet) {
     <FilterSheet {...sheet} filter={filter} blank={NO_ALERT_FILTER} onApply={change}>
       {(draft, set) => (
         <>
-          <PlaceFilters draft={draft} onChange={set} />
+          <PlaceFilters filter={draft} onChange={set} />
           <Picker
             label="Type"
             noneLabel="Any type"

@@ -6,6 +6,7 @@ import { useUnsentReads } from '@/hooks/use-queue';
 import { useToday } from '@/stores/today';
 import { formatMoment } from '@/utils/dates';
 import { alertLink } from '@/utils/links';
+import { siteUnlessIn } from '@/utils/site-words';
 
 const REPEAT = { label: 'Same problem again', icon: 'repeat', tone: 'bad' };
 
@@ -18,7 +19,11 @@ export const AlertRow = memo(function AlertRow({ alert, timeZone, onRead }) {
   const isRead = useUnsentReads().includes(alert.id) || alert.read;
   const [problem, ...news] = wordsOf(alert);
   useToday();
-  const facts = [alert.siteName, label, formatMoment(alert.firedAt, timeZone)]
+  const facts = [
+    siteUnlessIn(problem, alert.siteName),
+    label,
+    formatMoment(alert.firedAt, timeZone),
+  ]
     .filter(Boolean)
     .join(' · ');
 
@@ -35,6 +40,7 @@ export const AlertRow = memo(function AlertRow({ alert, timeZone, onRead }) {
       title={<Text variant={isRead ? 'body' : 'strong'}>{problem}</Text>}
       subtitle={[...news, facts].join('\n')}
       aria-label={`${isRead ? '' : 'Unread: '}${[problem, ...news, facts].join(', ')}`}
+      trailing={null}
       onPress={open}
     />
   );

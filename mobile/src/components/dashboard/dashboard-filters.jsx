@@ -1,19 +1,18 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import {
-  RegionPicker,
-  SIDE_BY_SIDE,
-  SitePicker,
-  SurveyPicker,
-} from '@/components/pickers/record-pickers';
-import { useHasRegions } from '@/hooks/use-regions';
+import { PlaceFilters, useOffersRegions } from '@/components/lists/place-filters';
+import { SIDE_BY_SIDE, SurveyPicker } from '@/components/pickers/record-pickers';
 import { useDashboardFilter } from '@/stores/filters';
+import { useMember } from '@/stores/session';
+import { nameAll } from '@/utils/site-words';
 
 export const DashboardFilters = memo(function DashboardFilters() {
   const { filter, change } = useDashboardFilter();
-  // Offline, a region that is chosen may be the only sign of any.
-  const showsRegions = useHasRegions() || filter.region !== null;
-  const look = { chip: true, className: showsRegions ? 'max-w-full grow' : SIDE_BY_SIDE };
+  const member = useMember();
+  const look = {
+    chip: true,
+    className: useOffersRegions(filter) ? 'max-w-full grow' : SIDE_BY_SIDE,
+  };
   return (
     <View className="-my-1.5 flex-row flex-wrap gap-x-2">
       <SurveyPicker
@@ -24,23 +23,11 @@ export const DashboardFilters = memo(function DashboardFilters() {
         value={filter.survey}
         onChange={(survey) => change({ survey })}
       />
-      {showsRegions && (
-        <RegionPicker
-          {...look}
-          label="Region"
-          noneLabel="All regions"
-          value={filter.region}
-          onChange={(region) => change({ region, site: null })}
-        />
-      )}
-      <SitePicker
+      <PlaceFilters
         {...look}
-        withArchived
-        label="Site"
-        noneLabel="All sites"
-        regionId={filter.region?.id}
-        value={filter.site}
-        onChange={(site) => change({ site })}
+        filter={filter}
+        onChange={change}
+        nameNone={(place) => nameAll(place, member)}
       />
     </View>
   );

@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { Badge, HeroCard, Spinner, Text } from '@/components/ui';
+import { useMember } from '@/stores/session';
+import { nameAll } from '@/utils/site-words';
 import { PeriodPicker } from './period-picker';
 
 function Awaited({ query, children }) {
@@ -14,6 +16,7 @@ function Awaited({ query, children }) {
  */
 export function FigureHero({ filter, surveyName, query, children }) {
   const { region, site, period } = filter;
+  const member = useMember();
   return (
     <HeroCard className="gap-3">
       <View className="flex-row flex-wrap gap-1.5">
@@ -23,7 +26,7 @@ export function FigureHero({ filter, surveyName, query, children }) {
         <Badge
           tone="white"
           icon="map-marker-outline"
-          label={(site ?? region)?.name ?? 'All sites'}
+          label={(site ?? region)?.name ?? nameAll('site', member)}
         />
       </View>
       <View className="min-h-[60px] items-start justify-center px-1">

@@ -66,7 +66,7 @@ export function FeedFilterSheet({ visible, onClose }) {
             </Field>
             <View className="flex-row flex-wrap gap-3">
               <SurveyPicker withArchived label="Survey" {...RECORD_PICKER} {...bind('survey')} />
-              <PlaceFilters draft={draft} onChange={set} {...RECORD_PICKER} />
+              <PlaceFilters filter={draft} onChange={set} {...RECORD_PICKER} />
             </View>
             <View className="flex-row gap-3">
               <Picker

@@ -59,7 +59,7 @@ function ZonePicker({ value, onChange }) {
   return (
     <Picker
       label="Time zone"
-      hint="For times that have no offset."
+      hint="Used where the file’s times don’t give one."
       className={SIDE_BY_SIDE}
       value={value}
       valueLabel={zoneLabel(value)}

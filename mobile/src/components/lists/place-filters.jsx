@@ -1,29 +1,41 @@
 import { RegionPicker, SitePicker } from '@/components/pickers/record-pickers';
-import { useHasRegions } from '@/hooks/use-regions';
+import { useSpansRegions } from '@/hooks/use-regions';
+import { useHasNoSites } from '@/hooks/use-sites';
 
-/** A filter sheet's region and site. Another region takes off the site, which may not be in it. */
-export function PlaceFilters({ draft, onChange, ...picker }) {
-  const hasRegions = useHasRegions();
+/** Offline, a region that is chosen may be the only sign of any. */
+export const useOffersRegions = ({ region }) => useSpansRegions() || Boolean(region);
+
+/** A filter's region and site. Another region takes off the site, which may not be in it. */
+export function PlaceFilters({
+  filter,
+  onChange,
+  nameNone = (place) => `Any ${place}`,
+  ...picker
+}) {
+  const offersRegions = useOffersRegions(filter);
+  const offersSites = !useHasNoSites() || Boolean(filter.site);
   return (
     <>
-      {(hasRegions || draft.region) && (
+      {offersRegions && (
         <RegionPicker
           label="Region"
-          noneLabel="Any region"
-          value={draft.region}
+          noneLabel={nameNone('region')}
+          value={filter.region}
           onChange={(region) => onChange({ region, site: null })}
           {...picker}
         />
       )}
-      <SitePicker
-        withArchived
-        label="Site"
-        noneLabel="Any site"
-        regionId={draft.region?.id}
-        value={draft.site}
-        onChange={(site) => onChange({ site })}
-        {...picker}
-      />
+      {offersSites && (
+        <SitePicker
+          withArchived
+          label="Site"
+          noneLabel={nameNone('site')}
+          regionId={filter.region?.id}
+          value={filter.site}
+          onChange={(site) => onChange({ site })}
+          {...picker}
+        />
+      )}
     </>
   );
 }

@@ -11,6 +11,7 @@ import {
   Text,
   useConfirm,
 } from '@/components/ui';
+import { PLATFORM_ICONS } from '@/data/constants/platforms';
 import { useLinkCode, useOwnChat, useUnlink } from '@/hooks/use-chat-links';
 import { useTimeZone } from '@/stores/session';
 import { formatTime } from '@/utils/dates';
@@ -99,7 +100,7 @@ export function ChatLinkCard({ platform, link, channels }) {
   return (
     <Card role="group" aria-label={PLATFORM_NAMES[platform]} className="gap-3">
       <View className="flex-row items-center gap-3">
-        <IconTile name="forum-outline" tone={link ? 'good' : 'accent'} />
+        <IconTile square name={PLATFORM_ICONS[platform]} tone={link ? 'good' : 'accent'} />
         <View className="flex-1 gap-0.5">
           <Text variant="heading">{PLATFORM_NAMES[platform]}</Text>
           <Text variant="detail" tone="quiet" role="status">

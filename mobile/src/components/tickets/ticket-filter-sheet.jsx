@@ -22,7 +22,7 @@ export function TicketFilterSheet({ segment, visible, onClose }) {
     >
       {(draft, set) => (
         <>
-          <PlaceFilters draft={draft} onChange={set} />
+          <PlaceFilters filter={draft} onChange={set} />
           <Picker
             label="Priority"
             noneLabel="Any priority"

@@ -1,18 +1,10 @@
 import * as z from 'zod';
 import { ticketInput } from '@domain/inputs/tickets';
 import { MemberPicker, SitePicker } from '@/components/pickers/record-pickers';
-import { PRIORITY_OPTIONS } from '@/components/tickets/ticket-badges';
-import {
-  Field,
-  Form,
-  FormControl,
-  FormField,
-  Notice,
-  SegmentedControl,
-  SubmitButton,
-  useSchemaForm,
-} from '@/components/ui';
+import { PriorityField } from '@/components/tickets/priority-field';
+import { Form, FormControl, FormField, Notice, SubmitButton, useSchemaForm } from '@/components/ui';
 import { useMember } from '@/stores/session';
+import { namedIn } from '@/utils/named-in';
 
 // The pickers hold `{ id, name }`. They keep the server's field names so that its errors find them.
 const chosenId = z
@@ -23,8 +15,6 @@ const ticketForm = ticketInput.extend({ siteId: chosenId, assigneeId: chosenId }
 const placedForm = ticketForm.extend({
   siteId: chosenId.refine(Boolean, 'Choose one of your sites'),
 });
-
-export const chosen = (id, name) => (id ? { id, name } : null);
 
 function TheirWording({ name, wording }) {
   if (wording === undefined) return null;
@@ -43,8 +33,8 @@ export function TicketForm({ ticket, theirs = {}, action, onSubmit }) {
     title: ticket.title ?? '',
     description: ticket.description ?? '',
     priority: ticket.priority ?? 'medium',
-    assigneeId: chosen(ticket.assigneeId, ticket.assigneeName),
-    siteId: chosen(ticket.siteId, ticket.siteName),
+    assigneeId: namedIn(ticket, 'assignee'),
+    siteId: namedIn(ticket, 'site'),
   });
 
   return (
@@ -56,14 +46,7 @@ export function TicketForm({ ticket, theirs = {}, action, onSubmit }) {
       <TheirWording name="title" wording={theirs.title} />
       <FormField name="description" label="Description" placeholder="Optional" multiline />
       <TheirWording name="description" wording={theirs.description} />
-      <Field label="Priority">
-        <FormControl
-          name="priority"
-          as={SegmentedControl}
-          label="Priority"
-          options={PRIORITY_OPTIONS}
-        />
-      </Field>
+      <PriorityField />
       <FormControl
         name="assigneeId"
         as={MemberPicker}

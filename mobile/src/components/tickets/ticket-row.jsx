@@ -14,6 +14,7 @@ import { usePendingStatus } from '@/hooks/use-queue';
 import { useToday } from '@/stores/today';
 import { formatMoment } from '@/utils/dates';
 import { ticketLink } from '@/utils/links';
+import { siteUnlessIn } from '@/utils/site-words';
 
 const TICKS = {
   true: { icon: 'checkbox-marked', tone: 'accent' },
@@ -30,7 +31,8 @@ export const TicketRow = memo(function TicketRow({ ticket, timeZone, isChosen, o
   const moment = formatMoment(resolvedAt ?? ticket.createdAt, timeZone);
   const when = resolvedAt ? `Resolved ${moment}` : moment;
   const more = responseCount > 1 && `and ${moreAnswers(responseCount - 1)}`;
-  const where = listed([ticket.siteName, ticket.assigneeName ?? 'Unassigned'], ' · ');
+  const site = siteUnlessIn(title, ticket.siteName);
+  const where = listed([site, ticket.assigneeName ?? 'Unassigned'], ' · ');
   const rank = PRIORITY_LABELS[priority];
   const facts = [
     more,

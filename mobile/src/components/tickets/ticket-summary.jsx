@@ -8,13 +8,14 @@ import {
   PriorityBadge,
   StatusBadge,
 } from '@/components/tickets/ticket-badges';
-import { chosen } from '@/components/tickets/ticket-form';
 import { Badge, Card, Failure, Picker, Text } from '@/components/ui';
 import { usePendingStatus } from '@/hooks/use-queue';
 import { useSaveTicket } from '@/hooks/use-tickets';
 import { useMay } from '@/stores/session';
+import { namedIn } from '@/utils/named-in';
 
-function ManagerControls({ ticket: { id, priority, assigneeId, assigneeName } }) {
+function ManagerControls({ ticket }) {
+  const { id, priority } = ticket;
   const save = useSaveTicket();
   return (
     <>
@@ -33,7 +34,7 @@ function ManagerControls({ ticket: { id, priority, assigneeId, assigneeName } })
           icon="account-outline"
           noneLabel="Unassigned"
           className="max-w-full"
-          value={chosen(assigneeId, assigneeName)}
+          value={namedIn(ticket, 'assignee')}
           onChange={(member) => save.mutate({ id, assigneeId: member?.id ?? null })}
         />
       </View>

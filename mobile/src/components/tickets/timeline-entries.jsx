@@ -4,6 +4,7 @@ import { dayAt } from '@domain/calendar';
 import { authorOf, describeEvent, PLATFORM_NAMES } from '@domain/ticket-events';
 import { STATUS_LABELS } from '@domain/tickets';
 import { Button, Icon, Text, useConfirm } from '@/components/ui';
+import { PLATFORM_ICONS } from '@/data/constants/platforms';
 import { discardUnsent, retryUnsent } from '@/hooks/use-queue';
 import { classes } from '@/theme';
 import { formatDateTime, formatTime } from '@/utils/dates';
@@ -77,7 +78,7 @@ export const EventEntry = memo(function EventEntry({ event, isMine, timeZone }) 
         look={isMine ? 'mine' : 'theirs'}
         author={!isMine && authorOf(event)}
         text={event.text}
-        icon={platform && 'forum-outline'}
+        icon={PLATFORM_ICONS[event.source]}
         note={platform ? `${event.edited ? 'Edited in' : 'via'} ${platform} · ${time}` : time}
       />
     );

@@ -17,3 +17,8 @@ export class ApiError extends Error {
     return this.status >= 400 && this.status < 500 && ![401, 408, 429].includes(this.status);
   }
 }
+
+/** Catches a deletion's "not found", which a second try hears when the first one's reply was lost. */
+export function unlessAlreadyGone(error) {
+  if (error.code !== 'not_found') throw error;
+}

@@ -1,16 +1,11 @@
-import { LIMITS } from '@domain/limits';
+import { readAll } from '@/data/api/collection';
 import { http, path } from '@/data/api/http';
 
 const routeOf = ({ platform, regionId }, rest = '') =>
   path`/integrations/${platform}` + rest + (regionId ? path`?regionId=${regionId}` : '');
 
-async function listFrom(cursor) {
-  const { items, nextCursor } = await http.get('/integrations', { cursor, limit: LIMITS.page });
-  return nextCursor ? [...items, ...(await listFrom(nextCursor))] : items;
-}
-
 export const integrationsApi = {
-  list: () => listFrom(),
+  list: () => readAll('/integrations'),
   connect: ({ channelRef, ...channel }) => http.put(routeOf(channel), { channelRef }),
   change: ({ postAlerts, ...channel }) => http.patch(routeOf(channel), { postAlerts }),
   disconnect: (channel) => http.delete(routeOf(channel)),

@@ -28,7 +28,8 @@ export default function IntegrationsScreen() {
     <Screen title="Integrations">
       <Text tone="quiet" className="px-1">
         Each ticket gets a thread in your channel, and replies there appear in its timeline. Members
-        who link their account under Notifications are mentioned, and can reply !take or !done.
+        who link their account, under “With the app closed” in Settings, are mentioned and can reply
+        !take or !done.
       </Text>
       <Loaded query={useIntegrations()} rows={2}>
         {(integrations) =>

@@ -27,8 +27,8 @@ function Outcomes({ rule: { type, autoTicket, groupTickets, assign } }) {
         icon={opens ? 'clipboard-check-outline' : 'bell-outline'}
         label={opens ? 'Opens a ticket' : 'Alert only'}
       />
-      {opens && groupTickets && <Badge icon="layers-outline" label="Groups" />}
-      {opens && assign && <Badge icon="account-arrow-right-outline" label="Assigns" />}
+      {opens && groupTickets && <Badge icon="layers-outline" label="Groups repeats" />}
+      {opens && assign && <Badge icon="account-arrow-right-outline" label="Assigns it" />}
     </View>
   );
 }

@@ -17,6 +17,7 @@ import {
 } from '@/components/ui';
 import { useHasRegions } from '@/hooks/use-regions';
 import { useSaveSite, useSite } from '@/hooks/use-sites';
+import { namedIn } from '@/utils/named-in';
 
 // The pickers hold `{ id, name }` under the server's names for them, by which their errors find them.
 const schema = preprocess(
@@ -28,13 +29,11 @@ const schema = preprocess(
   siteInput,
 );
 
-const chosen = (id, name) => (id ? { id, name } : null);
-
 function SiteForm({ site }) {
   const form = useSchemaForm(schema, {
     name: site?.name ?? '',
-    regionId: chosen(site?.regionId, site?.regionName),
-    assigneeId: chosen(site?.assigneeId, site?.assigneeName),
+    regionId: namedIn(site, 'region'),
+    assigneeId: namedIn(site, 'assignee'),
   });
   const hasRegions = useHasRegions();
   const save = useSaveSite();

@@ -42,7 +42,7 @@ function WordingForm({ survey }) {
         icon="translate"
         options={LANGUAGE_OPTIONS}
         valueLabel={wording.language}
-        hint="Buttons and messages come in this language. So does each text below that you leave as it came, or empty."
+        hint="For the form’s buttons and messages, and for each text below that you haven’t reworded."
       />
       <FormField name="question" label="Question" multiline />
       {!survey.anonymous && (

@@ -24,7 +24,7 @@ function NoSurveys() {
       title="No surveys yet"
       message={
         mayCreate
-          ? 'Create one and connect it to your form. Your scores appear here as the answers arrive.'
+          ? 'Create one and share its form by link or QR code. Your scores appear here as the answers arrive.'
           : 'Your scores appear here once an admin has created a survey.'
       }
       action={

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 import { FigureHero } from '@/components/dashboard/figure-hero';
-import { PagedList } from '@/components/lists/paged-list';
-import { ListRow, Notice, Screen, SectionTitle, Text } from '@/components/ui';
+import { PlaceComparison } from '@/components/dashboard/place-comparison';
+import { ListRow, Screen, Text } from '@/components/ui';
 import { useSiteTicketFigures, useTicketFigures } from '@/hooks/use-kpis';
 import { idsOf } from '@/stores/filters';
 import { formatMinutes } from '@/utils/dates';
@@ -62,27 +62,22 @@ export default function TicketFiguresScreen() {
   const total = useTicketFigures(idsOf({ period, region, site }));
   const sites = useSiteTicketFigures(idsOf({ period, region }));
 
-  const header = (
-    <View className="gap-3 pb-3">
-      <FigureHero filter={filter} query={total}>
-        {(figures) => <PeriodFigures figures={figures} look="hero" />}
-      </FigureHero>
-      <Text variant="detail" tone="quiet" className="px-1">
-        Half of the resolved tickets took the median time or less, from when they were opened.
-      </Text>
-      <SectionTitle>{`${describeSites(filter)}, most open first`}</SectionTitle>
-    </View>
-  );
-
   return (
     <Screen title="Ticket figures" scroll={false}>
-      <PagedList
+      <PlaceComparison
         list={sites}
         label="Sites"
-        header={header}
+        title={`${describeSites(filter)}, most open first`}
         renderRow={renderSite}
-        empty={<Notice tone="quiet">There are no sites to compare.</Notice>}
-      />
+        emptyMessage="There are no sites to compare."
+      >
+        <FigureHero filter={filter} query={total}>
+          {(figures) => <PeriodFigures figures={figures} look="hero" />}
+        </FigureHero>
+        <Text variant="detail" tone="quiet" className="px-1">
+          Half of the resolved tickets took the median time or less, from when they were opened.
+        </Text>
+      </PlaceComparison>
     </Screen>
   );
 }

@@ -1,18 +1,18 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { SURVEY_KINDS } from '@domain/kpi';
-import { PagedList } from '@/components/lists/paged-list';
+import { PlaceComparison } from '@/components/dashboard/place-comparison';
 import { RankingRow } from '@/components/trend/ranking-row';
 import { TrendCharts } from '@/components/trend/trend-charts';
 import { TrendHero } from '@/components/trend/trend-hero';
-import { Notice, Screen, SectionTitle, SegmentedControl } from '@/components/ui';
+import { Screen, SegmentedControl } from '@/components/ui';
 import { useRanking } from '@/hooks/use-kpis';
-import { useHasRegions } from '@/hooks/use-regions';
+import { useSpansRegions } from '@/hooks/use-regions';
 import { idsOf } from '@/stores/filters';
 import { useMember } from '@/stores/session';
 import { describeSites } from '@/utils/kpi-words';
-import { figureFilterOf, namedIn, trendLink } from '@/utils/links';
+import { figureFilterOf, trendLink } from '@/utils/links';
+import { namedIn } from '@/utils/named-in';
 
 const REGIONS = {
   value: 'region',
@@ -23,7 +23,7 @@ const SITES = { value: 'site', label: 'Sites', empty: 'No response in this perio
 
 export default function TrendScreen() {
   const filter = figureFilterOf(useLocalSearchParams());
-  const spansRegions = useHasRegions() && !filter.region && !filter.site;
+  const spansRegions = useSpansRegions() && !filter.region && !filter.site;
   // A scope is seldom more than one region.
   const [chosen, choose] = useState(useMember().scope ? SITES.value : REGIONS.value);
   const places = spansRegions && chosen === REGIONS.value ? REGIONS : SITES;
@@ -43,31 +43,23 @@ export default function TrendScreen() {
     );
   }
 
-  const header = (
-    <View className="gap-3 pb-3">
-      <TrendHero filter={filter} />
-      <TrendCharts filter={filter} />
-      <SectionTitle>{`${places === SITES ? describeSites(filter) : 'Regions'}, lowest first`}</SectionTitle>
-      {spansRegions && (
-        <SegmentedControl
-          label="Compare"
-          options={[REGIONS, SITES]}
-          value={chosen}
-          onChange={choose}
-        />
-      )}
-    </View>
+  const controls = spansRegions && (
+    <SegmentedControl label="Compare" options={[REGIONS, SITES]} value={chosen} onChange={choose} />
   );
 
   return (
     <Screen title={`${SURVEY_KINDS[filter.kind].label} trend`} scroll={false}>
-      <PagedList
+      <PlaceComparison
         list={ranking}
         label={places.label}
-        header={header}
+        title={`${places === SITES ? describeSites(filter) : 'Regions'}, lowest first`}
+        controls={controls}
         renderRow={renderRow}
-        empty={<Notice tone="quiet">{places.empty}</Notice>}
-      />
+        emptyMessage={places.empty}
+      >
+        <TrendHero filter={filter} />
+        <TrendCharts filter={filter} />
+      </PlaceComparison>
     </Screen>
   );
 }

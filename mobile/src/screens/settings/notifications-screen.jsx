@@ -9,6 +9,11 @@ import { useNotificationPermission } from '@/hooks/use-notification-permission';
 import { useMay, useMember } from '@/stores/session';
 import { describeReach } from '@/utils/reach-words';
 
+const WHY_CHAT =
+  'If your team uses Mattermost or Matrix, its app can tell you of tickets and alerts at once.';
+const HOW_MENTIONS_WORK =
+  'A linked account is mentioned in the posts about its tickets and alerts, and your chat app notifies you as it is set to. An alert mentions at most 10 people, those nearest its site.';
+
 function ByChat({ links, channels }) {
   const { tone, verdict, advice } = describeReach(useMember(), { links, channels });
   const isAdmin = useMay('administer');
@@ -27,8 +32,7 @@ function ByChat({ links, channels }) {
       />
       <SectionTitle>By chat</SectionTitle>
       <Text variant="detail" tone="quiet" className="px-1">
-        A linked account is mentioned in the posts about its tickets and alerts, and your chat app
-        notifies you as it is set to. An alert mentions at most 10 people, those nearest its site.
+        {cards.length > 0 ? HOW_MENTIONS_WORK : WHY_CHAT}
       </Text>
       {cards.map((card) => (
         <ChatLinkCard key={card.platform} {...card} />

@@ -25,7 +25,7 @@ const ADMIN_LINKS = [
     to: 'surveys',
     icon: 'clipboard-text-outline',
     title: 'Surveys',
-    subtitle: 'Intake keys for your forms',
+    subtitle: 'Forms, QR posters and imports',
   },
   {
     to: 'sites',

@@ -1,0 +1,1 @@
+export const PLATFORM_ICONS = { chatA: 'forum-outline', chatB: 'matrix' };
