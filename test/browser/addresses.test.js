@@ -1,4 +1,5 @@
 // Loads every address afresh, as a link or a reload does, as each role and signed out.
+import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addRule, addSite, addSurvey, addTicket, answer, createTeam } from '../support/fixtures.js';
 import { startApp } from './support/app.js';
@@ -27,11 +28,14 @@ async function addressesOf(server, { admin, staff }) {
       settings: 'Settings',
       'settings/profile': 'Profile',
       'settings/password': 'Password',
+      'settings/notifications': 'Notifications',
+      [`ticket/answers?id=${ticket.id}`]: '0 answers',
       'settings/delete-data': 'Delete my data',
     },
     'admin manager': {
       dashboard: 'Dashboard',
       'trend?kind=csat': 'CSAT trend',
+      'ticket-figures': 'Ticket figures',
       feed: 'Feed',
       [`response/${responseId}`]: 'Response',
       'ticket/new': 'New ticket',
@@ -43,10 +47,12 @@ async function addressesOf(server, { admin, staff }) {
       'settings/sites': 'Sites',
       'settings/sites/new': 'New site',
       [`settings/sites/${site.id}`]: 'Site',
+      'settings/regions': 'Regions',
       'settings/surveys': 'Surveys',
       'settings/surveys/new': 'Create survey',
       [`settings/surveys/${survey.id}`]: 'Survey',
       [`settings/surveys/edit?id=${survey.id}`]: 'Edit survey',
+      [`settings/import?surveyId=${survey.id}`]: 'Import',
       'settings/rules': 'Alert rules',
       'settings/rules/new': 'New alert rule',
       [`settings/rules/${rule.id}`]: 'Alert rule',
@@ -69,8 +75,11 @@ for (const [role, home] of Object.entries(HOMES)) {
         const name = roles.split(' ').includes(role) ? heading : home;
         await page
           .getByRole('heading', { level: 1, name, exact: true })
-          .describe(`"${name}" at ${address}`)
-          .waitFor();
+          .waitFor()
+          .catch(async () => {
+            const shown = await page.locator('body').innerText();
+            assert.fail(`${address} should open "${name}", but ${page.url()} shows "${shown}"`);
+          });
       }
     }
   });

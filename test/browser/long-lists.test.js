@@ -11,8 +11,8 @@ import { applyFilters, expectRows, listOn } from './support/lists.js';
 import { storageOf } from './support/network.js';
 import { expectTickets } from './support/tickets.js';
 
-const expectAlerts = (page, facts) =>
-  expectRows(listOn(page, 'Alerts'), /, (\w+ · [\w ]+) · /, facts);
+const expectOneAlert = (page, site, type) =>
+  expectRows(listOn(page, 'Alerts'), new RegExp(` ${site} .*, ([\\w ]+) · `), [type]);
 const chip = (page, label) => button(page, `Remove filter: ${label}`);
 
 /** #1 is overdue in the Lobby with 30 answers, #2 is on the Pier, Sam has #3, and #4 is resolved. */
@@ -80,7 +80,7 @@ test('alerts are narrowed by place, type and whether read, and new ones follow t
   const page = await open({ as: admin });
   await openTab(page, 'Alerts');
   await applyFilters(page, () => pick(page, 'Type', 'Overdue ticket'));
-  await expectAlerts(page, ['Lobby · Overdue ticket']);
+  await expectOneAlert(page, 'Lobby', 'Overdue ticket');
   await button(page, /^Unread: Toilet is blocked.*, Ticket #1 .* 4 hours, /).waitFor();
   await tap(page, 'Mark all read');
   await tap(page, 'Mark every alert read');
@@ -91,7 +91,7 @@ test('alerts are narrowed by place, type and whether read, and new ones follow t
   await applyFilters(page, () => pick(page, 'Region', 'North'));
   for (const siteId of [null, spa.id]) await answer(server, survey, 1, { siteId });
   await see(page, '2 unread');
-  await expectAlerts(page, ['Spa · Low score']);
+  await expectOneAlert(page, 'Spa', 'Low score');
   await tap(page, /^Unread: /);
   await tap(page, 'Back');
   await see(page, 'No alerts match');

@@ -76,6 +76,8 @@ test('a café owner gets from sign-up to an answer, an alert and a ticket with n
   await openTab(page, 'Dashboard');
   await see(page, 'Harbour Café');
   assert.equal(await text(page, 'First steps').count(), 0);
+  await button(page, 'Survey: All surveys').waitFor();
+  await button(page, /^Site: /).waitFor({ state: 'hidden' });
 });
 
 test('a stored survey’s form is turned on, worded, shared for a site and replaced', async (t) => {

@@ -2,15 +2,16 @@ import assert from 'node:assert/strict';
 import path from 'node:path';
 import axe from 'axe-core';
 
-/** Fails on any serious or critical accessibility violation in what the page now shows. */
-export async function assertAccessible(page) {
-  await page.evaluate(axe.source);
+/** The serious and critical accessibility violations in what the page now shows. */
+export async function seriousViolations(page) {
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);
   const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
-  const serious = violations
+  return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
-  assert.deepEqual(serious, []);
 }
+
+export const assertAccessible = async (page) => assert.deepEqual(await seriousViolations(page), []);
 
 /** Saves NAME.png in the folder that SCREENSHOTS names. Without that setting it saves nothing. */
 export async function screenshot(page, name) {
