@@ -111,6 +111,8 @@ const STEPS = [
   },
 ];
 
+let renamings = 0;
+
 /** Everyone hears that regions changed, and so has heard all that came before. */
 async function untilAllHaveHeard() {
   const counts = () =>
@@ -121,7 +123,7 @@ async function untilAllHaveHeard() {
   for (let round = 0; round < 2; round += 1) {
     const before = counts();
     await eventually(async () => {
-      await admin.change(`/regions/${regions[0].id}`, {});
+      await admin.change(`/regions/${regions[0].id}`, { name: `Renamed ${(renamings += 1)}` });
       return counts().every((count, index) => count > before[index]);
     });
   }
