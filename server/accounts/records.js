@@ -1,5 +1,5 @@
 import { utcOffsetAt } from '../../domain/calendar.js';
-import { sitesInScope } from '../sites/scopes.js';
+import { asViewer } from '../sites/scopes.js';
 import { isoTime } from '../time.js';
 
 export const toMember = (row) => ({
@@ -13,11 +13,7 @@ export const toMember = (row) => ({
   joinedAt: isoTime(row.joinedAt),
 });
 
-/** The member with all that decides what they see. */
-export async function viewerOf(db, row) {
-  const member = toMember(row);
-  return member.scope ? { ...member, siteIds: await sitesInScope(db, member.scope) } : member;
-}
+export const viewerOf = (db, row) => asViewer(db, toMember(row));
 
 export const toOrganisation = (row, now) => ({
   id: row.id,

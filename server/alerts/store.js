@@ -2,7 +2,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { ticketFacts } from '../../domain/sight.js';
 import { announceChange, ticketAudience } from '../announcements.js';
-import { unindexed } from '../db/filters.js';
 import { columnOf } from '../db/rows.js';
 import { newRisingId } from '../ids.js';
 import { queueAlerts } from '../outbox/queue.js';

@@ -1,10 +1,12 @@
 // A channel sends one post at a time. The attempt is stored first, with a key that travels in the
 // post, so that its outcome can be found after a crash or a lost answer.
+import { removeWhere, rowWith } from '../db/by-values.js';
+import { withEqual } from '../db/filters.js';
 import { countRows, rowById } from '../db/rows.js';
 import { newId } from '../ids.js';
 import { addEntries, moveTopics, RANK } from '../outbox/entries.js';
 import { beginHold, countedBy } from './holds.js';
-import { getIntegration, matching, removeWhere, rowWith, updateIntegration } from './queries.js';
+import { getIntegration, updateIntegration } from './queries.js';
 import {
   endThread,
   findMessage,
@@ -18,7 +20,7 @@ import { CLOSED_MEANWHILE } from './wording.js';
 export const newMessageKey = () => newId('m', 20);
 
 const lineOf = (db, { platform, regionId }) =>
-  matching(db.select('chat_outbox'), { platform, regionId }).where('held', '=', (eb) => eb.lit(0));
+  withEqual(db.select('chat_outbox'), { platform, regionId }).where('held', '=', (eb) => eb.lit(0));
 
 export const firstInLine = (db, channel) =>
   lineOf(db, channel).selectAll().orderBy('rank').orderBy('seq').limit(1).executeTakeFirst();

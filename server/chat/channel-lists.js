@@ -1,11 +1,13 @@
 // An organisation's channels, as its admins see them and as each member does.
 import { PLATFORM_NAMES, PLATFORMS } from '../../domain/ticket-events.js';
+import { rowWith } from '../db/by-values.js';
+import { withEqual } from '../db/filters.js';
 import { readCursor, TEXT, toPage } from '../db/paging.js';
 import { columnOf, nameOf } from '../db/rows.js';
 import { channelFor, NO_REGION, regionsOfSites } from '../outbox/routing.js';
 import { countWaiting } from './attempts.js';
 import { ifAnswered } from './bots.js';
-import { errorOf, matching, rowWith } from './queries.js';
+import { errorOf } from './queries.js';
 
 const CODE_EXPIRED = 'The code expired before it was posted. Save the channel again for a new one';
 
@@ -71,7 +73,7 @@ export function createChannelLists({ settings, clock }, bots) {
   }
 
   async function getIntegration(db, which) {
-    return describe(db, (await matching(selectChannels(db), which).executeTakeFirst()) ?? which);
+    return describe(db, (await withEqual(selectChannels(db), which).executeTakeFirst()) ?? which);
   }
 
   async function listIntegrations(db, page) {

@@ -1,11 +1,12 @@
 // Writes the post for an attempt, from the records as they are now.
 import { toAlert, toStaffAlert } from '../alerts/records.js';
+import { unindexedNumber } from '../db/filters.js';
 import { columnOf, countRows, originOf } from '../db/rows.js';
 import { isTold, nearestFirst, reachableMembers, sitesOfAlert } from '../outbox/reach.js';
 import { regionsOfSites } from '../outbox/routing.js';
 import { getTicketRow } from '../tickets/queries.js';
 import { getEvent, withoutEarlierWording } from '../tickets/timeline.js';
-import { countedBy, seqOfEntry } from './holds.js';
+import { countedBy } from './holds.js';
 import {
   alertPost,
   botSays,
@@ -59,7 +60,7 @@ async function aboutMoreAlerts(db, platform, attempt) {
   const count = await countRows(counted);
   const latest = await counted
     .select('alertId')
-    .orderBy(seqOfEntry, 'desc')
+    .orderBy(unindexedNumber('seq'), 'desc')
     .limit(1)
     .executeTakeFirst();
   const write = (alert) => ({ screen: 'alerts', message: moreAlertsPost(toAlert(alert), count) });

@@ -1,16 +1,14 @@
 // After an alert with no ticket is posted, those of the same rule and site wait out a minute.
+import { removeWhere, rowWith, updateWhere } from '../db/by-values.js';
+import { unindexedNumber, withEqual } from '../db/filters.js';
 import { overwriting } from '../db/rows.js';
 import { wakeSender } from '../outbox/entries.js';
-import { matching, removeWhere, rowWith, updateWhere } from './queries.js';
 
 const HOLD_MS = 60_000;
 
-/** The sum keeps the planner on the topic's index. */
-export const seqOfEntry = (eb) => eb('seq', '+', eb.lit(0));
-
 /** Narrows a query of the outbox to the alerts that an attempt's post counts. */
 export const countedBy = (query, platform, { topic, throughSeq }) =>
-  matching(query, { platform, topic }).where(seqOfEntry, '<=', throughSeq);
+  withEqual(query, { platform, topic }).where(unindexedNumber('seq'), '<=', throughSeq);
 
 export async function beginHold(tx, platform, topic) {
   const hold = { platform, topic, endsAt: tx.now + HOLD_MS };

@@ -1,12 +1,14 @@
 import { HOUR_MS } from '../../domain/calendar.js';
 import { announceChange } from '../announcements.js';
+import { removeWhere, rowWith } from '../db/by-values.js';
+import { withEqual } from '../db/filters.js';
 import { referencedName } from '../db/references.js';
 import { newCode } from '../ids.js';
 import { fieldProblem, invalid, Problem } from '../problems.js';
 import { newMessageKey } from './attempts.js';
 import { createBots, requireSetUp } from './bots.js';
 import { PlatformError, UnusableChannel } from './platform-api.js';
-import { getIntegration, matching, removeWhere, rowWith, updateIntegration } from './queries.js';
+import { getIntegration, updateIntegration } from './queries.js';
 import { testMessage } from './wording.js';
 
 export const CHANNEL_TAKEN = 'Another organisation is connected to that channel';
@@ -21,7 +23,7 @@ function asProblem(error) {
 }
 
 const dropWaiting = (tx, which, column) =>
-  matching(tx.remove('chat_outbox'), which).where(column, 'is not', null).execute();
+  withEqual(tx.remove('chat_outbox'), which).where(column, 'is not', null).execute();
 
 async function refuseSecondUse(tx, { platform, regionId }, channelId) {
   const other = await rowWith(tx, 'integrations', { platform, channelId });

@@ -1,10 +1,10 @@
 // A member's account on a chat platform. Posting a code there shows that it is theirs.
+import { removeWhere, rowWith } from '../db/by-values.js';
 import { keysetPage, TEXT } from '../db/paging.js';
 import { rowsWhereIn } from '../db/rows.js';
 import { digest } from '../digest.js';
 import { newCode } from '../ids.js';
 import { isoTime } from '../time.js';
-import { removeWhere, rowWith } from './queries.js';
 
 const CODE_LIFE_MS = 600_000;
 const CODE_LIKE = /(?<![A-Z\d])[A-Z\d]{8}(?![A-Z\d])/g;

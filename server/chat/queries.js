@@ -1,15 +1,6 @@
 import { announceChange } from '../announcements.js';
+import { rowWith, updateWhere } from '../db/by-values.js';
 import { wakeSender } from '../outbox/entries.js';
-
-export const matching = (query, values) => query.where((eb) => eb.and(values));
-
-export const rowWith = (db, table, values) =>
-  matching(db.select(table).selectAll(), values).limit(1).executeTakeFirst();
-
-export const updateWhere = (tx, table, values, changes) =>
-  matching(tx.update(table).set(changes), values).execute();
-
-export const removeWhere = (tx, table, values) => matching(tx.remove(table), values).execute();
 
 export const getIntegration = (db, { platform, regionId }) =>
   rowWith(db, 'integrations', { platform, regionId });

@@ -1,8 +1,8 @@
 // Each ticket has one thread on a platform at a time, and every message in it is remembered.
+import { removeWhere, rowWith, updateWhere } from '../db/by-values.js';
 import { regionOf } from '../db/rows.js';
 import { addEntries, RANK } from '../outbox/entries.js';
 import { channelFor, collectingChannels } from '../outbox/routing.js';
-import { removeWhere, rowWith, updateWhere } from './queries.js';
 
 export const findThread = (db, platform, ticketId) =>
   rowWith(db, 'chat_threads', { platform, ticketId });

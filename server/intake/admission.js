@@ -4,13 +4,12 @@ import { SURVEY_KINDS } from '../../domain/kpi.js';
 import { LIMITS } from '../../domain/limits.js';
 import { isBlank } from '../../domain/text.js';
 import { rowsWhereIn } from '../db/rows.js';
+import { distinct } from '../distinct.js';
 import { invalid } from '../problems.js';
 import { formOf } from '../surveys/form-settings.js';
 import { isoTime } from '../time.js';
 
 export const unknownKey = () => invalid('intakeKey', 'intakeKey is not the key of any survey');
-
-const distinct = (values) => [...new Set(values.filter(Boolean))];
 
 const SURVEY_COLUMNS = ['id', 'name', 'kind', 'archived', 'anonymous', 'siteIds', 'form'];
 

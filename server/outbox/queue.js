@@ -1,11 +1,10 @@
 // What ticket events and alerts put in the outbox, in the write that makes them.
 import { whoIsToldOf } from '../../domain/sight.js';
 import { rowsWhereIn } from '../db/rows.js';
+import { distinct } from '../distinct.js';
 import { addEntries, RANK } from './entries.js';
 import { isTold, reachableMembers, sitesOfAlert } from './reach.js';
 import { collectingChannels, regionsOfSites, shareOut } from './routing.js';
-
-const distinct = (values) => [...new Set(values.filter(Boolean))];
 
 function rankOfEvent({ event, ticket }, mentions) {
   const turnsUrgent = ['created', 'priority'].includes(event.kind);

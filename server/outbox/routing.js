@@ -1,5 +1,6 @@
 // Which channel takes what.
 import { rowsWhereIn } from '../db/rows.js';
+import { distinct } from '../distinct.js';
 
 /** The `regionId` of an organisation's own channel. */
 export const NO_REGION = '';
@@ -17,7 +18,7 @@ export const collectingChannels = async (tx) =>
 /** A map from each of these sites to its region. */
 export async function regionsOfSites(db, siteIds) {
   const sites = db.unscoped.select('sites').select(['id', 'regionId']);
-  const rows = await rowsWhereIn(sites, 'id', [...new Set(siteIds.filter(Boolean))]);
+  const rows = await rowsWhereIn(sites, 'id', distinct(siteIds));
   return new Map(rows.map(({ id, regionId }) => [id, regionId]));
 }
 

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { RULE_TYPES } from '../../domain/alert-rules.js';
 import { PRIORITIES } from '../../domain/tickets.js';
-import { count, flag, kind, maybeText, pageOf, stored, text, time } from '../http/replies.js';
+import { count, flag, kind, maybeText, stored, text } from '../http/replies.js';
 
 export const rule = stored({
   type: z.enum(RULE_TYPES),
@@ -21,13 +21,3 @@ export const rule = stored({
   priority: z.enum(PRIORITIES),
   enabled: flag,
 });
-
-export const ticketAnswers = pageOf(
-  z.strictObject({
-    id: text,
-    score: count,
-    comment: maybeText,
-    reasons: text.optional(),
-    answeredAt: time,
-  }),
-).extend({ kind: kind.nullable() });

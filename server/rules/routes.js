@@ -1,8 +1,7 @@
 import { ruleChanges, ruleInput } from '../../domain/inputs/alert-rules.js';
 import { pageQuery } from '../../domain/inputs/queries.js';
 import { nothing, pageOf } from '../http/replies.js';
-import { listTicketAnswers } from '../tickets/answers.js';
-import { rule, ticketAnswers } from './replies.js';
+import { rule } from './replies.js';
 import { createRule, deleteRule, getRule, listRules, updateRule } from './rules.js';
 
 export const ruleRoutes = [
@@ -44,13 +43,5 @@ export const ruleRoutes = [
     access: 'administer',
     reply: nothing,
     handler: ({ write, params }) => write((tx) => deleteRule(tx, params.id)),
-  },
-  {
-    route: 'GET /tickets/:id/responses',
-    summary: "The customers' answers that opened or joined a ticket, newest first",
-    access: 'work',
-    query: pageQuery,
-    reply: { 200: ticketAnswers },
-    handler: ({ db, params, query }) => listTicketAnswers(db, params.id, query),
   },
 ];

@@ -2,6 +2,7 @@
 import { may } from '../../domain/roles.js';
 import { rowById, rowsWhereIn } from '../db/rows.js';
 import { inBoth } from '../db/sight.js';
+import { distinct } from '../distinct.js';
 import { invalid, unknownId } from '../problems.js';
 
 const idsWhere = async (db, table, column, values) =>
@@ -9,15 +10,17 @@ const idsWhere = async (db, table, column, values) =>
 
 const sitesIn = (db, regionIds) => idsWhere(db, 'sites', 'regionId', regionIds);
 
-export const sitesInScope = async (db, { regionIds, siteIds }) =>
-  [...new Set([...siteIds, ...(await sitesIn(db, regionIds))])].sort();
+/** The member with all that decides what they see. */
+export async function asViewer(db, member) {
+  if (!member.scope) return member;
+  const { regionIds, siteIds } = member.scope;
+  return { ...member, siteIds: distinct([...siteIds, ...(await sitesIn(db, regionIds))]).sort() };
+}
 
-/** What decides this member's sight, for work done in their name. Null if they have left. */
+/** For work done in a member's name. Null if they have left. */
 export async function findViewer(db, userId) {
   const row = await rowById(db, 'members', userId);
-  if (!row) return null;
-  const siteIds = row.scope ? await sitesInScope(db, JSON.parse(row.scope)) : undefined;
-  return { userId, role: row.role, siteIds };
+  return row ? asViewer(db, { userId, role: row.role, scope: JSON.parse(row.scope) }) : null;
 }
 
 export const sitesMatching = async (db, { siteId, regionId }) =>

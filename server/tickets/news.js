@@ -1,29 +1,13 @@
 // What a member is notified of on their own tickets: as it happens, and afterwards on request.
-import * as z from 'zod';
-import { instant, optional, record } from '../../domain/inputs/fields.js';
 import { LIMITS } from '../../domain/limits.js';
 import { whoIsToldOf } from '../../domain/sight.js';
 import { columnOf } from '../db/rows.js';
-import { time } from '../http/replies.js';
 import { isoTime } from '../time.js';
-import * as replies from './replies.js';
 import { selectEvents, toEvent } from './timeline.js';
 
 /** An event is dated before it commits, and perhaps by another machine's clock. */
 const OVERLAP_MS = 60_000;
 const MOST_EVENTS = 5 * LIMITS.page;
-
-export const newsQuery = record({ since: optional(instant('since')) });
-
-export const newsReply = z.strictObject({
-  items: z.array(
-    z.strictObject({
-      ticket: replies.ticket.pick({ id: true, number: true, title: true }),
-      event: replies.event,
-    }),
-  ),
-  nextSince: time,
-});
 
 const toNews = (event, { number, title }) => ({
   ticket: { id: event.ticketId, number, title },

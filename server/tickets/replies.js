@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { EVENT_KINDS, PLATFORMS } from '../../domain/ticket-events.js';
 import { PRIORITIES, STATUSES } from '../../domain/tickets.js';
-import { count, flag, maybeText, stored, text, time } from '../http/replies.js';
+import { count, flag, kind, maybeText, pageOf, stored, text, time } from '../http/replies.js';
 
 export const ticket = stored({
   number: count,
@@ -42,3 +42,20 @@ export const event = z.strictObject({
   writtenAt: time,
   at: time,
 });
+
+export const news = z.strictObject({
+  items: z.array(
+    z.strictObject({ ticket: ticket.pick({ id: true, number: true, title: true }), event }),
+  ),
+  nextSince: time,
+});
+
+export const ticketAnswers = pageOf(
+  z.strictObject({
+    id: text,
+    score: count,
+    comment: maybeText,
+    reasons: text.optional(),
+    answeredAt: time,
+  }),
+).extend({ kind: kind.nullable() });

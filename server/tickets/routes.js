@@ -1,4 +1,4 @@
-import { pageQuery, ticketQuery } from '../../domain/inputs/queries.js';
+import { newsQuery, pageQuery, ticketQuery } from '../../domain/inputs/queries.js';
 import {
   bulkInput,
   commentInput,
@@ -8,13 +8,14 @@ import {
 import { count, pageOf } from '../http/replies.js';
 import { getJob } from '../jobs/jobs.js';
 import { dryRun, job } from '../jobs/replies.js';
+import { listTicketAnswers } from './answers.js';
 import { describeBulk, requireKnownIds, startBulkChange } from './bulk.js';
 import { addComment, changeTicket, takeTicket } from './change.js';
 import { listTickets } from './list.js';
-import { listNews, newsQuery, newsReply } from './news.js';
+import { listNews } from './news.js';
 import { createTicket } from './open.js';
 import { getTicket } from './queries.js';
-import { event, ticket } from './replies.js';
+import { event, news, ticket, ticketAnswers } from './replies.js';
 import { getEvent, listEvents } from './timeline.js';
 
 /** @returns {Author} */
@@ -43,7 +44,7 @@ export const ticketRoutes = [
     summary: "Assignments, comments and reopenings by others on the caller's tickets, newest first",
     access: 'work',
     query: newsQuery,
-    reply: { 200: newsReply },
+    reply: { 200: news },
     handler: ({ db, now, query }) => listNews(db, now, query.since),
   },
   {
@@ -91,6 +92,14 @@ export const ticketRoutes = [
     query: pageQuery,
     reply: { 200: pageOf(event) },
     handler: ({ db, params, query }) => listEvents(db, params.id, query),
+  },
+  {
+    route: 'GET /tickets/:id/responses',
+    summary: "The customers' answers that opened or joined a ticket, newest first",
+    access: 'work',
+    query: pageQuery,
+    reply: { 200: ticketAnswers },
+    handler: ({ db, params, query }) => listTicketAnswers(db, params.id, query),
   },
   {
     route: 'POST /tickets/:id/comments',

@@ -28,7 +28,6 @@ export const rules = {
     id: 'rule',
     fresh: async ({ admin }) => (await addRule(admin)).id,
   },
-  'GET /tickets/:id/responses': { roles: EVERYONE, id: 'ticket', query: page },
   'GET /alerts': {
     roles: EVERYONE,
     query: { ...page, unread: undefined, type: undefined, siteId: site, regionId: region },

@@ -68,6 +68,7 @@ export const tickets = {
     }),
   },
   'GET /tickets/:id/events': { roles: EVERYONE, id: 'ticket', query: page },
+  'GET /tickets/:id/responses': { roles: EVERYONE, id: 'ticket', query: page },
   'POST /tickets/:id/comments': {
     roles: EVERYONE,
     status: 201,

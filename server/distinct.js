@@ -1,0 +1,2 @@
+/** Each value once, without those that are unset. */
+export const distinct = (values) => [...new Set(values.filter(Boolean))];
