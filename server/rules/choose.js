@@ -10,6 +10,17 @@ export const isGrouping = (finding) => wantsTicket(finding) && finding.rule.grou
 export const groupOf = ({ rule, about }) => groupKeyOf(rule.id, about);
 
 /**
+ * The most urgent rule decides, so that a milder one's ticket never swallows its answers. Among
+ * equals it is one that groups, or later answers would have no ticket to join, and then the one that
+ * asks for more or is kept for worse scores.
+ */
+const leaderFirst = ({ rule: a }, { rule: b }) =>
+  PRIORITIES.indexOf(a.priority) - PRIORITIES.indexOf(b.priority) ||
+  b.groupTickets - a.groupTickets ||
+  b.assign - a.assign ||
+  a.threshold - b.threshold;
+
+/**
  * Gives each finding its `ticket`, if it has one, and says whether it `opens` or `joins` that.
  * `groups` maps keys to unresolved tickets, and `newTicket(finding, { priority, assign })` makes one.
  */
@@ -19,18 +30,14 @@ export function chooseTickets(findings, { groups: stored, newTicket }) {
   function chooseFor(related) {
     const wanting = related.filter(wantsTicket);
     if (wanting.length === 0) return related;
-    const grouping = wanting.filter(isGrouping);
-    const joined = grouping.map((finding) => groups.get(groupOf(finding))).find(Boolean);
+    const [leader] = wanting.sort(leaderFirst);
+    const joined = isGrouping(leader) && groups.get(groupOf(leader));
     if (joined) return related.map((finding) => ({ ...finding, ticket: joined, joins: true }));
 
-    // The ticket is a grouping rule's if it can be, or later answers would have none to join.
-    const opener = grouping[0] ?? wanting[0];
-    const ticket = newTicket(opener, {
-      priority: PRIORITIES.find((level) => wanting.some(({ rule }) => rule.priority === level)),
-      assign: wanting.some(({ rule }) => rule.assign),
-    });
-    groups.set(groupOf(opener), ticket);
-    return related.map((finding) => ({ ...finding, ticket, opens: finding === opener }));
+    const assign = wanting.some(({ rule }) => rule.assign);
+    const ticket = newTicket(leader, { priority: leader.rule.priority, assign });
+    groups.set(groupOf(leader), ticket);
+    return related.map((finding) => ({ ...finding, ticket, opens: finding === leader }));
   }
 
   // A response gets one ticket at most, whatever the rules.

@@ -33,10 +33,22 @@ async function peopleOfSites(tx, findings) {
   return new Map(sites.map(({ id, ...person }) => [id, person]));
 }
 
+/** A figure with no site is placed by its region, and its rule may have covered another before. */
+const poolOf = ({ response, about }) =>
+  response || about.siteId ? undefined : (about.pooledRegionId ?? null);
+
+async function storedGroups(tx, findings) {
+  const pools = [...groupBy(findings.filter(isGrouping), poolOf)];
+  const found = await allFinished(
+    pools.map(([pool, own]) => newestInGroups(tx, own.map(groupOf), pool)),
+  );
+  return new Map(found.flatMap((groups) => [...groups]));
+}
+
 /** The findings as `chooseTickets` gives them. Nothing is stored yet. */
 export async function withTickets(tx, findings) {
   const [groups, personAt] = await allFinished([
-    newestInGroups(tx, findings.filter(isGrouping).map(groupOf)),
+    storedGroups(tx, findings),
     peopleOfSites(tx, findings),
   ]);
   function ticketFor({ rule, draft, about }, { priority, assign }) {

@@ -3,18 +3,25 @@ import { linkToTickets } from '../responses/record.js';
 import { applyEach } from './apply.js';
 import { NONE_UNREPORTED } from './columns.js';
 import { BY_RULE } from './events.js';
-import { selectTickets } from './queries.js';
+import { ofOpeningAlert, selectTickets } from './queries.js';
 
 const REPEAT_REST_MS = 15 * 60_000;
 
-/** Maps each of these group keys to its newest unresolved ticket, if it has any. */
-export async function newestInGroups(tx, keys) {
+/**
+ * Maps each of these group keys to its newest unresolved ticket, if it has any. `pooledRegionId`, which
+ * may be null, narrows them to those that were opened for a figure of that region.
+ */
+export async function newestInGroups(tx, keys, pooledRegionId) {
   if (keys.length === 0) return new Map();
+  const pooledOver = ofOpeningAlert(tx, 'pooledRegionId');
   const newest = tx
     .select('tickets')
     .select((eb) => eb.fn.max('number').as('number'))
     .where('groupKey', 'in', [...new Set(keys)])
     .where('groupKey', 'is not', null)
+    .$if(pooledRegionId !== undefined, (query) =>
+      query.where(pooledOver, pooledRegionId ? '=' : 'is', pooledRegionId),
+    )
     .groupBy('groupKey');
   const tickets = await selectTickets(tx).where('number', 'in', newest).execute();
   return new Map(tickets.map((ticket) => [ticket.groupKey, ticket]));

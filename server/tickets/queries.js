@@ -27,10 +27,10 @@ export const toTicket = (row) => ({
   version: row.version,
 });
 
-const openingAlertOf = (db) =>
+export const ofOpeningAlert = (db, column) =>
   db.unscoped
     .select('alerts')
-    .select('alerts.id')
+    .select(`alerts.${column}`)
     .whereRef('ticketId', '=', 'tickets.id')
     .where('openedTicket', '=', 1);
 
@@ -42,7 +42,7 @@ export const selectTickets = (db, tickets = db.select('tickets')) =>
       nameOf(db, 'members', 'tickets.assigneeId').as('assigneeName'),
       nameOf(db, 'sites', 'tickets.siteId').as('siteName'),
       regionOf(db, 'tickets'),
-      openingAlertOf(db).as('alertId'),
+      ofOpeningAlert(db, 'id').as('alertId'),
     ]);
 
 /** A ticket that the viewer may not see is no different from one that does not exist. */

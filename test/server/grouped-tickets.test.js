@@ -3,7 +3,15 @@ import { after, test } from 'node:test';
 import { HOUR_MS } from '../../domain/calendar.js';
 import { storeMany } from '../support/bulk.js';
 import { eventually } from '../support/eventually.js';
-import { addRule, addSite, addSurvey, answerAll, repeat, timelineOf } from '../support/fixtures.js';
+import {
+  addRegion,
+  addRule,
+  addSite,
+  addSurvey,
+  answerAll,
+  repeat,
+  timelineOf,
+} from '../support/fixtures.js';
 import { startTestServer } from '../support/server.js';
 import { createWashroom } from '../support/washroom.js';
 
@@ -130,10 +138,10 @@ test('those left over on a resolved ticket are never reported, even if it is reo
   assert.deepEqual(await repeatsOf(admin, ticket), [1, 1]);
 });
 
-test('rules that meet on one answer share a grouped ticket, and one that does not group still alerts', async () => {
+test('equal rules that meet on one answer share a grouped ticket, and one that does not group still alerts', async () => {
   const plain = { groupTickets: false, priority: 'urgent' };
   const { admin, cleaner, rule, complain, tickets, alerts } = await createWashroom(server, plain);
-  await addRule(admin, { autoTicket: true, groupTickets: true, priority: 'low' });
+  await addRule(admin, { autoTicket: true, groupTickets: true, priority: 'urgent' });
   const ids = await complain(3);
   const [ticket, ...others] = await tickets();
   assert.deepEqual(others, []);
@@ -150,6 +158,47 @@ test('rules that meet on one answer share a grouped ticket, and one that does no
     ids,
   );
   assert.equal(raised.length, 5);
+});
+
+for (const [name, grave] of Object.entries({
+  'more urgent': { priority: 'urgent', assign: true },
+  'as urgent and assigns': { priority: 'low', assign: true },
+  'only stricter': { priority: 'low', assign: false },
+})) {
+  test(`a mild rule's ticket does not swallow the answers of a rule that is ${name}`, async () => {
+    const mild = { threshold: 4, priority: 'low', assign: false };
+    const { admin, cleaner, site, survey, complain, tickets, alerts } = await createWashroom(
+      server,
+      mild,
+    );
+    const rule = await addRule(admin, {
+      threshold: 2,
+      autoTicket: true,
+      groupTickets: true,
+      ...grave,
+    });
+    await answerAll(server, survey, [3, 3], { siteId: site.id });
+    await complain(30);
+    const [first, second] = (await tickets()).sort((a, b) => a.number - b.number);
+    assert.deepEqual(countsOf([first, second]), [2, 30]);
+    assert.deepEqual(
+      [second.priority, second.assigneeId],
+      [grave.priority, grave.assign ? cleaner.userId : null],
+    );
+    // Both rules tell of the answer that opened it, and one repeat of the other 29.
+    const raised = (await alerts()).filter(({ ticketId }) => ticketId === second.id);
+    assert.deepEqual(
+      raised.map(({ ruleId }) => ruleId === rule.id),
+      [false, true, true],
+    );
+  });
+}
+
+test('an urgent rule that does not group opens its own tickets beside a mild group', async () => {
+  const { admin, site, survey, tickets } = await createWashroom(server, { threshold: 4 });
+  await addRule(admin, { threshold: 2, autoTicket: true, priority: 'urgent' });
+  await answerAll(server, survey, [3, 3, 1, 1, 3], { siteId: site.id });
+  assert.deepEqual(countsOf(await tickets()), [1, 1, 3]);
 });
 
 test('once grouping is switched on, answers join the newest of the rule’s earlier tickets', async () => {
@@ -173,5 +222,26 @@ test('a KPI that falls again joins the unresolved ticket, and keeps its alert', 
   assert.deepEqual(
     (await alerts()).map((alert) => [alert.ticketId, alert.message]),
     repeat([ticket.id, message], 2),
+  );
+});
+
+test("a region's fall joins only a ticket that was opened for that region", async () => {
+  const kpi = { type: 'kpi_below', threshold: 60 };
+  const { admin, region, rule, survey, complain, tickets, alerts } = await createWashroom(
+    server,
+    kpi,
+  );
+  const south = await addRegion(admin, 'Far south');
+  const pier = await addSite(admin, 'Pier', { regionId: south.id });
+  await complain(5);
+  await answerAll(server, survey, repeat(1, 5), { siteId: pier.id });
+  for (const regionId of [region.id, south.id, 'any', region.id]) {
+    await admin.change(`/alert-rules/${rule.id}`, { regionId });
+    await server.sweepRules();
+  }
+  const [ofAll, ofFirst, ofSouth] = (await tickets()).map(({ id }) => id);
+  assert.deepEqual(
+    (await alerts()).map(({ ticketId }) => ticketId),
+    [ofAll, ofFirst, ofSouth, ofAll, ofFirst],
   );
 });
