@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { DAY_MS } from '../../domain/calendar.js';
 import { digest } from '../../server/digest.js';
 import { newPerson } from '../support/client.js';
 import { testEnvironment } from '../support/environment.js';
@@ -11,10 +12,10 @@ import { startTestServer } from '../support/server.js';
 import { readEverything } from './upgrade/reads.js';
 import { releasedStorage, stored } from './upgrade/released.js';
 
-async function upgrade(t, storage) {
+async function upgrade(t, storage, now = stored.now) {
   const server = await startTestServer(t, {
     storage: storage ?? (await releasedStorage(t)),
-    now: stored.now,
+    now,
   });
   return { server, admin: server.as(stored.admin), staff: server.as(stored.staff) };
 }
@@ -66,25 +67,35 @@ test('its surveys each get a form, which is off until it is turned on', async (t
   }
 });
 
-test('a ticket that it alerted on and then reopened raises no second overdue alert', async (t) => {
+/** Upgrades, a month on, with each overdue ticket reopened this long after its alert. */
+async function upgradeWithReopening(t, afterMs) {
   const storage = await releasedStorage(t);
+  const type = 'unresolved_ticket_over';
   await storage.query(`
     insert into ticket_events ("orgId", id, seq, "ticketId", kind, source, at, "from", "to")
-    select "orgId", id, -seq, "ticketId", 'status', 'app', "firedAt", 'resolved', 'open'
-    from alerts where type = 'unresolved_ticket_over'`);
-  const { server, admin } = await upgrade(t, storage);
-  const overdue = async () =>
-    (await admin.all('/alerts', { type: 'unresolved_ticket_over' })).map(
-      ({ ticketId }) => ticketId,
-    );
-  const alerted = await overdue();
-  assert.ok(alerted.length > 0);
-  server.clock.advance(2 * 3_600_000);
-  await server.sweepRules();
-  assert.deepEqual(
-    (await overdue()).filter((id) => alerted.includes(id)),
-    alerted,
-  );
+    select "orgId", id, -seq, "ticketId", 'status', 'app', "firedAt" + ${afterMs}, 'resolved', 'open'
+    from alerts where type = '${type}'`);
+  const { server, admin } = await upgrade(t, storage, stored.now + 30 * DAY_MS);
+  const [{ id }] = await storage.query(`select tickets.id from tickets
+    join alerts on "ticketId" = tickets.id and type = '${type}' where done = 0 order by seq`);
+  return async function sweepAfter(days) {
+    server.clock.advance(days * DAY_MS);
+    await server.sweepRules();
+    const alerts = (await admin.all('/alerts', { type })).filter(({ ticketId }) => ticketId === id);
+    return { overdue: (await admin.read(`/tickets/${id}`)).overdue, alerts: alerts.length };
+  };
+}
+
+test('a ticket reopened after its alert is not overdue, and alerts once more in time', async (t) => {
+  const sweepAfter = await upgradeWithReopening(t, 1);
+  assert.deepEqual(await sweepAfter(0), { overdue: false, alerts: 1 });
+  assert.deepEqual(await sweepAfter(10), { overdue: true, alerts: 2 });
+  assert.deepEqual(await sweepAfter(10), { overdue: true, alerts: 2 });
+});
+
+test('a ticket reopened before its alert stays overdue, and raises no second one', async (t) => {
+  const sweepAfter = await upgradeWithReopening(t, -1);
+  assert.deepEqual(await sweepAfter(10), { overdue: true, alerts: 1 });
 });
 
 test('once its rule groups, an answer joins a ticket that it opened', async (t) => {

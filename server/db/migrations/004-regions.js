@@ -25,9 +25,13 @@ const tickets = ({ text }) => [
   `alter table tickets add column overdue smallint not null default 0`,
   `update tickets set "responseCount" = 1 where "responseId" is not null`,
   `update tickets set "offeredSiteId" = "siteId" where done = 0 and "assigneeId" is null`,
+  // An alert from before the ticket was reopened does not count.
   `update tickets set overdue = 1 where done = 0 and exists (
     select 1 from alerts where alerts."orgId" = tickets."orgId" and "ticketId" = tickets.id
-      and type = 'unresolved_ticket_over')`,
+      and type = 'unresolved_ticket_over' and not exists (
+        select 1 from ticket_events events
+        where events."orgId" = alerts."orgId" and events."ticketId" = alerts."ticketId"
+          and kind = 'status' and "to" = 'open' and at >= "firedAt"))`,
   `create index tickets_on_offer on tickets ("orgId", "offeredSiteId", done, position)
     where "offeredSiteId" is not null`,
   `create index tickets_unassigned on tickets ("orgId", done, position) where "assigneeId" is null`,

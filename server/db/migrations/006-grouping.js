@@ -43,17 +43,23 @@ const groups = ({ text }) => [
     on response_tickets ("orgId", "ticketId", "responseAt", "responseSeq")`,
 ];
 
-const ages = () => [
+const ages = (now) => [
   `alter table tickets add column "unresolvedSince" bigint`,
-  // A ticket that has had its overdue alert keeps its age, or upgrading would raise another.
-  `update tickets set "unresolvedSince" = coalesce((
+  // Upgrading must raise no alert. So an overdue ticket keeps its age, and one that was reopened
+  // after its alert, which may be long ago, starts a new age now.
+  `update tickets set "unresolvedSince" = case
+    when overdue = 1 then "createdAt"
+    when exists (
+      select 1 from alerts where alerts."orgId" = tickets."orgId" and "ticketId" = tickets.id
+        and type = 'unresolved_ticket_over') then ${now}
+    else coalesce((
       select max(at) from ticket_events
       where ticket_events."orgId" = tickets."orgId" and "ticketId" = tickets.id
-        and kind = 'status' and "to" = 'open' and overdue = 0
-    ), "createdAt") where done = 0`,
+        and kind = 'status' and "to" = 'open'
+    ), "createdAt") end where done = 0`,
   `drop index tickets_by_age`,
   `create index tickets_by_age on tickets ("orgId", "unresolvedSince", number)
     where "unresolvedSince" is not null`,
 ];
 
-export const grouping = (schema) => [rules, groups, ages].flatMap((part) => part(schema));
+export const grouping = (schema, now) => [...rules(schema), ...groups(schema), ...ages(now)];
