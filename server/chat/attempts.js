@@ -8,10 +8,10 @@ import { addEntries, moveTopics, RANK } from '../outbox/entries.js';
 import { beginHold, countedBy } from './holds.js';
 import { getIntegration, updateIntegration } from './queries.js';
 import {
-  endThread,
   findMessage,
   findThread,
   homeOf,
+  moveThread,
   rememberMessage,
   startThread,
 } from './threads.js';
@@ -42,7 +42,10 @@ async function place(tx, channel, entry) {
   const { kind, platform, topic, ticketId, remoteId } = entry;
   if (!ticketId) return { thread: remoteId ? { rootId: topic, latestId: remoteId } : undefined };
   const home = await homeOf(tx, platform, ticketId);
-  if (!home) return void (await removeWhere(tx, 'chat_outbox', { platform, topic }));
+  if (!home) {
+    await removeWhere(tx, 'chat_outbox', { platform, topic });
+    return moveThread(tx, platform, ticketId, home);
+  }
   if (home.regionId !== channel.regionId) return moveTopics(tx, home, [topic]);
   const thread = await findThread(tx, platform, ticketId);
   if (thread?.channelId !== channel.channelId) return {};
@@ -118,5 +121,4 @@ export async function finishAttempt(tx, which, key, remoteId) {
   if (kind === 'more_alerts')
     await countedBy(tx.remove('chat_outbox'), platform, attempt).execute();
   if (!rootId) await beginHold(tx, platform, topic);
-  if (kind === 'moved') await endThread(tx, platform, rootId);
 }

@@ -7,6 +7,7 @@ import { columnOf, nameOf } from '../db/rows.js';
 import { channelFor, NO_REGION, regionsOfSites } from '../outbox/routing.js';
 import { countWaiting } from './attempts.js';
 import { ifAnswered } from './bots.js';
+import { countHandedOver } from './handover.js';
 import { errorOf } from './queries.js';
 
 const CODE_EXPIRED = 'The code expired before it was posted. Save the channel again for a new one';
@@ -58,6 +59,8 @@ export function createChannelLists({ settings, clock }, bots) {
   async function describe(db, row) {
     const { platform, connectCode, codeExpiresAt } = row;
     const isExpired = connectCode && codeExpiresAt <= clock();
+    const pending = await countWaiting(db, row);
+    const handedOver = pending && (await countHandedOver(db, row));
     return {
       ...basicsOf(row),
       name: PLATFORM_NAMES[platform],
@@ -66,7 +69,9 @@ export function createChannelLists({ settings, clock }, bots) {
       botName: bots.has(platform) ? await botNameOn(platform) : null,
       connected: Boolean(row.connected),
       connectCode: (!isExpired && connectCode) || null,
-      pending: await countWaiting(db, row),
+      pending,
+      // More can be queued between the two counts.
+      disconnectDrops: Math.max(0, pending - handedOver),
       halted: Boolean(row.haltReason),
       lastError: isExpired ? CODE_EXPIRED : errorOf(row),
     };

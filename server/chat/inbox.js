@@ -61,7 +61,8 @@ export function openInbox({ database, clock }, bot, saved) {
       return { kind: 'reaction' };
     }
     if (!parent) return null;
-    if ((await findMessage(tx, platform, parent.rootId))?.ended)
+    const root = await findMessage(tx, platform, parent.rootId);
+    if (root?.ended || (await moveIfAstray(tx, integration, parent.ticketId)))
       return { kind: 'answer', text: NOT_ADDED };
 
     const userId = await memberWithAccount(tx, platform, accountId);
@@ -71,7 +72,6 @@ export function openInbox({ database, clock }, bot, saved) {
       source: platform,
       writtenAt: message.writtenAt > 0 ? Math.min(message.writtenAt, tx.now) : null,
     };
-    await moveIfAstray(tx, integration, parent.ticketId);
     return takeReply(tx, parent.ticketId, message, author);
   }
 

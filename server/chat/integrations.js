@@ -7,6 +7,7 @@ import { newCode } from '../ids.js';
 import { fieldProblem, invalid, Problem } from '../problems.js';
 import { newMessageKey } from './attempts.js';
 import { createBots, requireSetUp } from './bots.js';
+import { handOver } from './handover.js';
 import { PlatformError, UnusableChannel } from './platform-api.js';
 import { getIntegration, updateIntegration } from './queries.js';
 import { testMessage } from './wording.js';
@@ -90,6 +91,7 @@ export function createIntegrations(services, bots = createBots(services.settings
   async function disconnect({ write }, which) {
     const before = await write(async (tx) => {
       const channel = await getIntegration(tx, which);
+      await handOver(tx, which);
       await removeWhere(tx, 'integrations', which);
       announceChange(tx, 'integrations');
       return channel;

@@ -20,6 +20,7 @@ export const integration = channel.extend({
   connected: flag,
   connectCode: maybeText,
   pending: count,
+  disconnectDrops: count,
   halted: flag,
   lastError: maybeText,
 });

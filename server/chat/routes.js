@@ -46,7 +46,7 @@ function adminRoutes(integrations, lists) {
     },
     {
       route: 'DELETE /integrations/:platform',
-      summary: 'Disconnect the channel, dropping any messages that wait for it',
+      summary: 'Disconnect the channel, dropping the waiting messages that no other can take',
       reply: nothing,
       handler: onChannel(inQuery, integrations.disconnect),
     },

@@ -3,6 +3,7 @@ import { removeWhere, rowWith, updateWhere } from '../db/by-values.js';
 import { regionOf } from '../db/rows.js';
 import { addEntries, RANK } from '../outbox/entries.js';
 import { channelFor, collectingChannels } from '../outbox/routing.js';
+import { endStrayThreads, endThread } from '../outbox/thread-ends.js';
 
 export const findThread = (db, platform, ticketId) =>
   rowWith(db, 'chat_threads', { platform, ticketId });
@@ -29,32 +30,27 @@ export async function homeOf(tx, platform, ticketId) {
   return channelFor(await collectingChannels(tx), platform, regionId);
 }
 
-async function sayMoved(tx, { platform, channelId, rootId, latestId }) {
-  const channel = await rowWith(tx, 'integrations', { platform, channelId, connected: 1 });
-  const entry = { kind: 'moved', topic: rootId, rank: RANK.usual, remoteId: latestId };
-  if (channel) await addEntries(tx, channel, [entry]);
+/** Ends the ticket's thread unless that is in `home`, and sees that it has one there. */
+export async function moveThread(tx, platform, ticketId, home) {
+  await endStrayThreads(tx, platform, new Map([[ticketId, home]]));
+  const opening = { kind: 'opening', topic: ticketId, rank: RANK.usual, ticketId };
+  if (home) await addEntries(tx, home, [opening]);
 }
 
-/** Notes a thread that has just been opened, and has the one that it replaces say so. */
-export async function startThread(tx, { platform, channelId }, ticketId, rootId) {
-  const thread = { platform, ticketId, channelId, rootId, latestId: rootId };
-  const other = await findThread(tx, platform, ticketId);
-  if (other) {
-    // The ticket may have moved on while this opening was on its way.
-    if ((await homeOf(tx, platform, ticketId))?.channelId === other.channelId)
-      return sayMoved(tx, thread);
-    await sayMoved(tx, other);
-    await forgetThread(tx, platform, ticketId, other.rootId);
-  }
-  await tx.insert('chat_threads', [thread]);
-}
-
-/** Starts a ticket's thread anew if it no longer belongs in this channel. */
+/** Moves a ticket's thread if it no longer belongs in this channel, and says whether that was so. */
 export async function moveIfAstray(tx, { platform, channelId }, ticketId) {
   const home = await homeOf(tx, platform, ticketId);
-  if (!home || home.channelId === channelId) return;
-  await addEntries(tx, home, [{ kind: 'opening', topic: ticketId, rank: RANK.usual, ticketId }]);
+  const isAstray = home?.channelId !== channelId;
+  if (isAstray) await moveThread(tx, platform, ticketId, home);
+  return isAstray;
 }
 
-export const endThread = (tx, platform, rootId) =>
-  updateWhere(tx, 'chat_messages', { platform, remoteId: rootId }, { ended: 1 });
+/** Notes a thread that has just been opened, and ends the one that it replaces. */
+export async function startThread(tx, { platform, channelId }, ticketId, rootId) {
+  const thread = { platform, ticketId, channelId, rootId, latestId: rootId };
+  // The ticket may have moved on while this opening was on its way.
+  if (await moveIfAstray(tx, thread, ticketId)) return endThread(tx, thread);
+  const other = await findThread(tx, platform, ticketId);
+  if (other) await endThread(tx, other);
+  await tx.insert('chat_threads', [thread]);
+}

@@ -37,10 +37,9 @@ export const moreAlertsPost = (latest, count) =>
 
 export const botSays = (text) => message([text]);
 
-export const MOVED =
-  'This ticket has moved to a thread in another channel. Replies here no longer reach it.';
+export const MOVED = 'This ticket has moved out of this channel. Replies here no longer reach it.';
 export const NOT_ADDED =
-  'That was not added, as this ticket has moved. Write it in its new thread, or in the app.';
+  'That was not added, as this ticket has moved. Write it in the app, or in its new thread if it has one.';
 export const CLOSED_MEANWHILE = 'This ticket has since been closed.';
 
 const HOW_TO_LINK = 'link your account in the app, under Settings › Notifications';

@@ -14,7 +14,8 @@ import { groupBy } from '../group-by.js';
 
 export const CHAT_QUEUED = 'chat:queued';
 
-export const RANK = { urgent: 0, personal: 1, alerting: 2, usual: 3, bulk: 4 };
+/** These are stored, and the upgrade from 0.1.0 writes the usual one. */
+export const RANK = { urgent: -1, personal: 0, alerting: 1, bulkMention: 2, usual: 3, bulk: 4 };
 
 const UNSET = {
   held: 0,

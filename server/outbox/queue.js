@@ -4,15 +4,21 @@ import { rowsWhereIn } from '../db/rows.js';
 import { distinct } from '../distinct.js';
 import { addEntries, RANK } from './entries.js';
 import { isTold, reachableMembers, sitesOfAlert } from './reach.js';
-import { collectingChannels, regionsOfSites, shareOut } from './routing.js';
+import { channelFor, collectingChannels, regionsOfSites, shareOut } from './routing.js';
+import { endStrayThreads } from './thread-ends.js';
 
-function rankOfEvent({ event, ticket }, mentions) {
+function rankOfEvent({ event, ticket }, mentions, inBulk) {
+  // Thousands of these can come at once, so they give way to any other mention.
+  if (inBulk) return mentions ? RANK.bulkMention : RANK.bulk;
   const turnsUrgent = ['created', 'priority'].includes(event.kind);
   if (ticket.priority === 'urgent' && (turnsUrgent || mentions)) return RANK.urgent;
   return mentions ? RANK.personal : RANK.usual;
 }
 
-/** Clearing out old tickets must not start a thread for each, so what waits for those goes too. */
+/**
+ * Clearing out old tickets must not start a thread for each, so what waits for those goes too. A
+ * ticket that was closed already keeps what waits for it, and only then is its change posted.
+ */
 async function withoutClosedUnposted(tx, channels, platform, news) {
   const closed = distinct(news.map(({ ticket }) => ticket.status === 'closed' && ticket.id));
   const threads = tx.select('chat_threads').selectAll().where('platform', '=', platform);
@@ -20,9 +26,31 @@ async function withoutClosedUnposted(tx, channels, platform, news) {
   for (const { ticketId, channelId } of await rowsWhereIn(threads, 'ticketId', closed)) {
     if (channels.some((channel) => channel.channelId === channelId)) unposted.delete(ticketId);
   }
-  const waiting = tx.remove('chat_outbox').where('platform', '=', platform);
-  await rowsWhereIn(waiting, 'topic', [...unposted]);
+  const waiting = (query, ids) => rowsWhereIn(query.where('platform', '=', platform), 'topic', ids);
+  const cleared = news
+    .filter(({ event }) => event.kind === 'status' && unposted.has(event.ticketId))
+    .map(({ ticket }) => ticket.id);
+  await waiting(tx.remove('chat_outbox'), distinct(cleared));
+  for (const { topic } of await waiting(tx.select('chat_outbox').select('topic'), [...unposted])) {
+    unposted.delete(topic);
+  }
   return news.filter(({ ticket }) => !unposted.has(ticket.id));
+}
+
+/**
+ * A ticket that has changed site leaves its thread at once. So does one that is found with no
+ * channel, for which no sender will look. What rules do is not checked, to spare intake.
+ */
+async function endThreadsLeft(tx, channels, news) {
+  const byPeople = news.filter(({ event }) => event.authorId || event.chatAuthor);
+  for (const platform of distinct(channels.map((channel) => channel.platform))) {
+    const homes = new Map();
+    for (const { event, ticket, regionId } of byPeople) {
+      const home = channelFor(channels, platform, regionId);
+      if (!home || (event.kind === 'edit' && event.text === 'siteId')) homes.set(ticket.id, home);
+    }
+    await endStrayThreads(tx, platform, homes);
+  }
 }
 
 /** Queues each `{ event, ticket }` for every platform but the one that it came from. */
@@ -37,6 +65,7 @@ export async function queueEvents(tx, happenings, { source, inBulk }) {
     const [regionId, toldId] = [regions.get(ticket.siteId), whoIsToldOf(event, ticket)];
     return { event, ticket, regionId, toldId };
   });
+  await endThreadsLeft(tx, channels, all);
 
   for (const [channel, share] of shareOut(channels, all)) {
     const { platform, postAlerts } = channel;
@@ -48,7 +77,7 @@ export async function queueEvents(tx, happenings, { source, inBulk }) {
     const toEntry = (one) => ({
       kind: one.event.kind === 'created' ? 'opening' : 'event',
       topic: one.ticket.id,
-      rank: inBulk ? RANK.bulk : rankOfEvent(one, mentions(one)),
+      rank: rankOfEvent(one, mentions(one), inBulk),
       ticketId: one.ticket.id,
       eventId: one.event.id,
       toldId: one.toldId,

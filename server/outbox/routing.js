@@ -5,15 +5,16 @@ import { distinct } from '../distinct.js';
 /** The `regionId` of an organisation's own channel. */
 export const NO_REGION = '';
 
-/** The channels that posts are queued for. An organisation that never had one is spared the query. */
+/** The channels that posts are queued for. */
+export const selectCollecting = (db) =>
+  db
+    .select('integrations')
+    .select(['platform', 'regionId', 'channelId', 'postAlerts'])
+    .where('collecting', '=', 1);
+
+/** An organisation that never had one is spared the query. */
 export const collectingChannels = async (tx) =>
-  tx.organisation.usesChat
-    ? tx
-        .select('integrations')
-        .select(['platform', 'regionId', 'channelId', 'postAlerts'])
-        .where('collecting', '=', 1)
-        .execute()
-    : [];
+  tx.organisation.usesChat ? selectCollecting(tx).execute() : [];
 
 /** A map from each of these sites to its region. */
 export async function regionsOfSites(db, siteIds) {

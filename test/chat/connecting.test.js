@@ -32,6 +32,7 @@ test('a platform that is not set up names its missing settings', async (t) => {
     available: false,
     botName: null,
     postAlerts: true,
+    disconnectDrops: 0,
     halted: false,
     channelRef: null,
     connected: false,

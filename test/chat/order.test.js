@@ -39,6 +39,16 @@ const backlog = (count, details) => times(count, () => ({ title: 'Backlog', ...d
 const untilLimited = (admin, platform) =>
   untilIntegration(admin, platform, ({ lastError }) => /Too Many Requests/.test(lastError));
 
+const changeInBulk = async (admin, tickets, change) => {
+  const ids = tickets.map(({ id }) => id);
+  await finished(admin, expectStatus(await admin.post('/tickets/bulk', { ids, change }), 202));
+};
+
+async function halt({ admin, platform, channel }) {
+  await channel.removeBot();
+  await untilIntegration(admin, platform, ({ halted }) => halted);
+}
+
 for (const kind of PLATFORMS) {
   describe(`the order of posts on ${kind.name}`, { concurrency: true }, () => {
     test('behind 5,000 posts at the rate limit, an urgent ticket is among the next three', async (t) => {
@@ -78,6 +88,37 @@ for (const kind of PLATFORMS) {
       await untilLimited(admin, platform);
       await addComment(small, await addTicket(small, { priority: 'low' }), 'Modest');
       assert.match((await nextSent(platform, 5)).join(), /Modest/);
+    });
+
+    test('a bulk mention passes the backlog, and a single mention passes it', async (t) => {
+      const scene = await connected(t, kind);
+      const { platform, admin, channel } = scene;
+      const sam = await admin.invite('staff');
+      await linked(sam, platform, channel);
+      await drained(admin, platform);
+      await halt(scene);
+      await addTicket(admin, { title: 'Backlog' });
+      const assigneeId = sam.userId;
+      await changeInBulk(admin, [await addTicket(admin, { title: 'Many' })], { assigneeId });
+      await addTicket(admin, { title: 'Single', assigneeId });
+      await channel.addBot();
+      assert.match(textsOf(await untilPosted(channel, 5)).join(), /Single.*Many.*Backlog/s);
+    });
+
+    test('a bulk change to closed tickets drops nothing that waits, and starts no thread', async (t) => {
+      const scene = await connected(t, kind);
+      const { platform, admin, channel } = scene;
+      await halt(scene);
+      const [single, cleared] = [await addTicket(admin), await addTicket(admin)];
+      for (const status of ['resolved', 'closed'])
+        await admin.change(`/tickets/${single.id}`, { status });
+      await changeInBulk(admin, [cleared], { status: 'closed' });
+      await changeInBulk(admin, [single, cleared], { priority: 'low' });
+      await channel.addBot();
+      await drained(admin, platform);
+      const posted = textsOf(await botMessages(channel)).join();
+      assert.match(posted, /^Ticket #1.*to Closed.*to Low$/s);
+      assert.doesNotMatch(posted, /Ticket #2/);
     });
 
     test('tickets closed in bulk are posted only where their thread has begun', async (t) => {

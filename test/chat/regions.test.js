@@ -15,6 +15,7 @@ import {
 import { expectRefusal, expectStatus } from '../support/http.js';
 import { PLATFORMS } from './support/platforms.js';
 import {
+  commentsFromChat,
   connected,
   drained,
   inRegion,
@@ -84,9 +85,69 @@ for (const kind of PLATFORMS) {
       await admin.change(`/sites/${north.site.id}`, { regionId: null });
       await north.channel.reply(root.id, 'Before it said so');
       const back = (await untilPosted(channel, 4))[3];
-      assert.match((await untilPosted(north.channel, 3))[2].text, /has moved/);
+      const ending = textsOf(await untilPosted(north.channel, 4)).slice(2);
+      assert.match(ending.join(), /^This ticket has moved.*,That was not added/);
       await channel.reply(back.id, 'Back again');
-      await untilReplies(admin, ticket, ['Here now', 'Before it said so', 'Back again']);
+      await untilReplies(admin, ticket, ['Here now', 'Back again']);
+    });
+
+    test('a ticket that is left with no channel ends its thread, however that comes to light', async (t) => {
+      const { platform, admin } = await unconnected(t, kind);
+      const { channel, site, region } = await regionWithChannel(admin, platform, 'North');
+      const open = () => openThread(admin, channel, { siteId: site.id });
+      const [moved, commented, answered] = [await open(), await open(), await open()];
+      const expectLast = async (count, { rootId }, words) => {
+        const last = (await untilPosted(channel, count)).at(-1);
+        assert.equal(last.rootId, rootId);
+        assert.match(last.text, words);
+      };
+
+      await admin.change(`/tickets/${moved.ticket.id}`, { siteId: null });
+      await expectLast(4, moved, /^This ticket has moved/);
+      await channel.reply(moved.rootId, 'Too late');
+      await expectLast(5, moved, /^That was not added/);
+
+      await admin.change(`/sites/${site.id}`, { regionId: null });
+      await addComment(admin, commented.ticket, 'Private');
+      await expectLast(6, commented, /^This ticket has moved/);
+      await channel.reply(answered.rootId, 'Too late');
+      await expectLast(8, answered, /^That was not added/);
+      for (const { ticket } of [moved, answered])
+        assert.deepEqual(await commentsFromChat(admin, ticket), []);
+
+      await admin.change(`/sites/${site.id}`, { regionId: region.id });
+      await addComment(admin, answered.ticket, 'Back');
+      await channel.reply((await untilPosted(channel, 10))[8].id, 'Heard');
+      await untilReplies(admin, answered.ticket, ['Heard']);
+    });
+
+    test('Disconnect passes on what another channel can take, and counts only what it drops', async (t) => {
+      const { platform, server, admin, channel } = await connected(t, kind);
+      const survey = await addSurvey(admin);
+      await addRule(admin);
+      async function disconnectWithBacklog(name) {
+        const own = await regionWithChannel(admin, platform, name);
+        await own.channel.removeBot();
+        await untilIntegration(admin, own.platform, ({ halted }) => halted);
+        await addComment(
+          admin,
+          await addTicket(admin, { title: name, siteId: own.site.id }),
+          'Gas',
+        );
+        await answer(server, survey, 0, { siteId: own.site.id, comment: 'Cold' });
+        const { pending, disconnectDrops } = await integrationOf(admin, own.platform);
+        expectStatus(await admin.delete(pathOf(own.platform)), 204);
+        await drained(admin, platform);
+        return [pending, disconnectDrops];
+      }
+
+      assert.deepEqual(await disconnectWithBacklog('North'), [3, 0]);
+      assert.match(textsOf(await untilPosted(channel, 3)).join(), /North.*Gas,Alert: Cold/s);
+      await admin.change(pathOf(platform), { postAlerts: false });
+      assert.deepEqual(await disconnectWithBacklog('South'), [3, 1]);
+      assert.match(textsOf(await untilPosted(channel, 5)).join(), /South.*Gas$/s);
+      await admin.delete(pathOf(platform));
+      assert.deepEqual(await disconnectWithBacklog('East'), [3, 3]);
     });
 
     test('a broken channel holds up no other, and what waits follows its ticket in order', async (t) => {
