@@ -6,12 +6,13 @@ import { startTestServer } from '../support/server.js';
 
 const NOW = '2026-06-12T10:00:00Z';
 
-/** The same handle, which runs `write` between each statement and whatever waits for its result. */
+/** The same handle, which runs one statement at a time, and `write` before each. */
 function interruptedBy(db, write) {
+  let last = Promise.resolve();
   const interrupted = (query) =>
     new Proxy(query, {
       get(_, name) {
-        if (name === 'execute') return () => query.execute().finally(write);
+        if (name === 'execute') return () => (last = last.then(write).then(() => query.execute()));
         if (typeof query[name] !== 'function') return query[name];
         return (...given) => {
           const result = query[name](...given);
@@ -29,7 +30,10 @@ test("answers from before its period never show in a region's KPI while they are
   const [survey, { id: regionId }] = [await addSurvey(admin), await addRegion(admin)];
   const { id: siteId } = await addSite(admin, 'Lobby', { regionId });
   await addSite(admin, 'Pier', { regionId });
-  await answerAll(server, survey, [10, 10, 9, 5, 3], { siteId });
+  await answerAll(server, survey, [10, 10, 9, 5, 3], {
+    siteId,
+    answeredAt: '2026-05-20T12:00:00Z',
+  });
 
   // The period starts on 14 May, so it is read as that month less the days before.
   const db = interruptedBy(server.database.read(survey.orgId), () =>
