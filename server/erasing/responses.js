@@ -1,6 +1,7 @@
 import { timeSpanOf } from '../../domain/responses.js';
 import { removeAlertsAbout } from '../alerts/store.js';
 import { announceChange, announceOrganisationChange } from '../announcements.js';
+import { unindexedNumber } from '../db/filters.js';
 import { kindOf } from '../db/rows.js';
 import { startJob } from '../jobs/jobs.js';
 import { notFound } from '../problems.js';
@@ -57,10 +58,11 @@ export const describeErasure = async (
 });
 
 const searchOf = (db, { filter, throughSeq }) =>
-  describeSearch(db, (all) => selectForErasing(db, all).where(arrivedBy(throughSeq)), filter);
-
-// The sum keeps the planner from walking the whole index of arrivals.
-const arrivedBy = (seq) => (eb) => eb(eb('seq', '+', eb.lit(0)), '<=', seq);
+  describeSearch(
+    db,
+    (all) => selectForErasing(db, all).where(unindexedNumber('seq'), '<=', throughSeq),
+    filter,
+  );
 
 export const countErasure = (db, task) => countMatches(db, searchOf(db, task), spanOf(task.times));
 
