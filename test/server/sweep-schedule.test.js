@@ -17,18 +17,21 @@ function holdWaitsOf(t, milliseconds) {
       : wait(length, ...rest),
   );
   syncBuiltinESMExports();
-  return () => eventually(() => held.shift() ?? false).then((end) => end());
+  return async (count) => {
+    await eventually(() => held.length === count);
+    for (const end of held.splice(0)) end();
+  };
 }
 
 test('with no request to prompt it, the server runs the rules every 15 minutes', async (t) => {
-  const endWait = holdWaitsOf(t, 15 * 60_000);
+  const endWaits = holdWaitsOf(t, 15 * 60_000);
   const server = await startTestServer(t);
   const admin = await server.signUp();
   await addRule(admin, { type: 'unresolved_ticket_over', threshold: 1 });
   for (const expected of [1, 2]) {
     await addTicket(admin);
     server.clock.advance(2 * HOUR_MS);
-    await endWait();
+    await endWaits(2); // Held answers are released on the same schedule.
     await eventually(async () => assert.equal((await admin.all('/alerts')).length, expected));
   }
 });
