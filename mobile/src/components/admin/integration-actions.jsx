@@ -56,10 +56,10 @@ export function TestButton({ integration }) {
   );
 }
 
-function consequencesOf({ regionName, pending }) {
+function consequencesOf({ regionName, disconnectDrops }) {
   const sentences = [
-    pending > 0 &&
-      `${plural(pending, 'waiting message')} will be dropped. “Use another channel” drops none.`,
+    disconnectDrops > 0 &&
+      `${plural(disconnectDrops, 'waiting message')} will be dropped. “Use another channel” drops none.`,
     regionName
       ? `Tickets of ${regionName} will go to the organisation’s channel, if there is one.`
       : 'Tickets stop being posted there, and replies stop arriving here.',
