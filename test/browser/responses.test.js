@@ -109,9 +109,11 @@ test('archived sites and surveys are offered in filters, but not for a new ticke
 
 test('a long name shows its end in rows, pickers, chips and rankings', async (t) => {
   const name = 'Grand Metropolitan Riverside Conference Centre, West Wing 12';
-  const { page } = await openFeed(t, async ({ server, admin, survey }) =>
-    answerAll(server, survey, repeat(9, 5), { siteId: (await addSite(admin, name)).id }),
-  );
+  const { page } = await openFeed(t, async ({ server, admin, survey }) => {
+    // Sites are ranked only where there are two.
+    await addSite(admin, 'Annex');
+    await answerAll(server, survey, repeat(9, 5), { siteId: (await addSite(admin, name)).id });
+  });
 
   async function expectWhole(times) {
     await text(page, name)
