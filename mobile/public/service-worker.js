@@ -9,14 +9,13 @@ const files = new workbox.precaching.PrecacheController();
 files.addToCacheList(self.__WB_MANIFEST);
 
 /**
- * A build is in use once its page is stored, which comes last. So an update never waits for the
- * browser to change workers, which it puts off for minutes while the old one is busy.
+ * A build is in use once its page is stored, which comes last. So the earlier worker serves it until
+ * every tab has closed. With `skipWaiting`, a reload during the handover can hang in Chromium.
  */
 async function install(event) {
   await files.install(event);
   const newest = await caches.open('newest-page');
   await newest.put(PAGE, await files.matchPrecache(PAGE));
-  self.skipWaiting();
 }
 
 // From any build that is kept: a tab that runs an earlier one needs files that the server has dropped.

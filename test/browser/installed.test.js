@@ -23,6 +23,7 @@ async function openTabAt(context, address) {
 
 async function update(page) {
   const before = await buildOn(page);
+  await see(page, OFFER);
   await Promise.all([page.waitForEvent('load'), tap(page, 'Update')]);
   assert.notEqual(await buildOn(page), before);
 }
@@ -45,9 +46,10 @@ test('offline it reopens to its tickets and queues a comment, which outlasts an 
   await comment(page, 'Written in the cellar');
   await pending(page).waitFor();
 
-  await upgrade();
+  // While the server is still stopped, so that the network does not change under an installing worker.
   await context.route(/\/comments$/, (route) => route.abort());
   await context.setOffline(false);
+  await upgrade();
   await update(page);
   await pending(page).waitFor();
   await context.unrouteAll();
@@ -118,7 +120,18 @@ test('an update in one tab leaves another its typed text and its own build’s s
 
   await first.close();
   await update(second);
-  await eventually(async () => !(await keptFiles(second)).includes(oldBuild));
+
+  // The new worker takes over once no tab has the app open, and then drops the old build.
+  const third = await openTabAt(second.context(), `${server.url}/health`);
+  await second.close();
+  await eventually(() =>
+    third.evaluate(async () => {
+      const { waiting, active } = await navigator.serviceWorker.getRegistration('/app/');
+      return !waiting && active.state === 'activated';
+    }),
+  );
+  await third.goto(`${server.url}/app/`);
+  await eventually(async () => !(await keptFiles(third)).includes(oldBuild));
 });
 
 test('a new build is used only once all of it is on the device', async (t) => {
