@@ -110,6 +110,8 @@ test('figures for another period or site are never shown under the new words', a
   const { server, open } = await startApp(t, { now: '2026-11-20T12:00:00Z' });
   const admin = await server.signUp();
   const [survey, spa] = [await addSurvey(admin), await addSite(admin, 'Spa')];
+  // Sites are ranked only where there are two.
+  await addSite(admin, 'Annex');
   await answerAll(server, survey, repeat(0, 6), { siteId: spa.id });
   server.clock.set(Date.parse('2026-12-15T12:00:00Z'));
   await answerAll(server, survey, repeat(10, 5), { siteId: spa.id });
