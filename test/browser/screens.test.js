@@ -100,7 +100,7 @@ async function walkErasing(page, inspect) {
 async function walkCases({ page, inspect }, role) {
   await openTab(page, 'Alerts');
   await see(page, '1 unread');
-  await inspect('alerts', /^Low score · /);
+  await inspect('alerts', /Low score · /);
   await openTab(page, 'Tickets');
   await inspect('tickets', MARKUP);
   await button(page, /^#1 /).click();

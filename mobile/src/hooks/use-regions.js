@@ -6,15 +6,13 @@ import { useMember } from '@/stores/session';
 
 export const useRegions = (query, options) => useCollection('regions', regionsApi, query, options);
 
-const useFirstRegions = () => useRegions({ limit: 2 }).items;
-
 /** An organisation that has made no region is shown nothing about them. */
-export const useHasRegions = () => useFirstRegions().length > 0;
+export const useHasRegions = () => useRegions({ limit: 1 }).items.length > 0;
 
 /** Whether to filter and compare by region, which a member who is confined to one has no use for. */
 export function useSpansRegions() {
   const { scope } = useMember();
-  return useFirstRegions().length > (scope ? 1 : 0);
+  return useHasRegions() && (!scope || scope.regionIds.length + scope.siteIds.length > 1);
 }
 
 export const useRegion = (id) => useRecord('regions', regionsApi, id);
