@@ -38,7 +38,9 @@ export async function findTickets(db, filter, { after = -1, wanted, select = sel
   const narrow = (query) =>
     select(db, query)
       .$if(assigneeId === NOBODY, (tickets) => tickets.where('assigneeId', 'is', null))
-      .$if(overdue !== undefined, (tickets) => tickets.where((eb) => eb('overdue', '=', eb.lit(Number(overdue)))));
+      .$if(overdue !== undefined, (tickets) =>
+        tickets.where((eb) => eb('overdue', '=', eb.lit(Number(overdue)))),
+      );
   const part = {
     siteId: await sitesMatching(db, filter),
     assigneeId: inBoth(
