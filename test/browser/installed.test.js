@@ -50,6 +50,14 @@ test('offline it reopens to its tickets and queues a comment, which outlasts an 
   await context.route(/\/comments$/, (route) => route.abort());
   await context.setOffline(false);
   await upgrade();
+  // A look for a new build can fail while the network is coming back. Returning to the tab looks again.
+  await eventually(
+    async () => {
+      await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+      await page.getByText(OFFER).waitFor({ timeout: 10_000 });
+    },
+    { timeout: 60_000 },
+  );
   await update(page);
   await pending(page).waitFor();
   await context.unrouteAll();

@@ -11,11 +11,14 @@ import { MARKUP, startWalk, UNBROKEN } from './support/walk.js';
 const JAPANESE = '福井県立恐竜博物館 新館二階の化石研究体験室とミュージアムショップ';
 const LONG = 'The Grand Metropolitan Riverside Hospitality and Conference Group International';
 
+// Width changes no colour, so each is walked in one scheme. Pictures are taken in both.
+const SCHEMES = ['light', 'dark'];
+const schemesAt = (index) => (process.env.SCREENSHOTS ? SCHEMES : [SCHEMES[(index + 1) % 2]]);
 const DEVICES = [
   { width: 390, height: 844 },
   { width: 320, height: 640 },
   { width: 1280, height: 800 },
-].flatMap((size) => ['light', 'dark'].map((colorScheme) => ({ ...size, colorScheme })));
+].flatMap((size, index) => schemesAt(index).map((colorScheme) => ({ ...size, colorScheme })));
 
 async function awkwardOrganisation(server) {
   const admin = await server.signUp({ name: UNBROKEN, organisationName: LONG });

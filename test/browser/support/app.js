@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { onCleanup } from '../../support/cleanup.js';
 import { eventually } from '../../support/eventually.js';
 import { startTestServer } from '../../support/server.js';
 import { launchChromium } from './chromium.js';
@@ -30,9 +31,10 @@ export async function signIn(page, { email, password }) {
  */
 export async function startApp(t, serverOptions = {}) {
   assert.ok(existsSync(path.join(webRoot, 'index.html')), `There is no web build in ${webRoot}`);
-  const browser = await launchChromium();
-  t.after(() => browser.close());
   const server = await startTestServer(t, { webRoot, ...serverOptions });
+  const browser = await launchChromium();
+  // First, or the server would wait for connections that the browser has opened ahead of need.
+  onCleanup(t, () => browser.close());
   const errors = [];
   t.after(() => assert.deepEqual(errors, []));
 
