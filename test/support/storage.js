@@ -19,47 +19,54 @@ const types = {
     type === BIGINT ? Number : pg.types.getTypeParser(type, format),
 };
 
-async function queryPostgres(connectionString, statement, values = []) {
+// Each of these gives `work` a `query` on one connection, and closes that afterwards.
+
+const inPostgres = (connectionString) => async (work) => {
   const client = new pg.Client({ connectionString, types });
   await client.connect();
   try {
-    let position = 0;
-    const numbered = statement.replaceAll('?', () => `$${++position}`);
-    return (await client.query(numbered, values)).rows;
+    return await work(async (statement, values = []) => {
+      let position = 0;
+      const numbered = statement.replaceAll('?', () => `$${++position}`);
+      return (await client.query(numbered, values)).rows;
+    });
   } finally {
     await client.end();
   }
-}
+};
 
-async function querySqlite(file, statement, values = []) {
+const inSqlite = (file) => async (work) => {
   const connection = new Sqlite(file, { fileMustExist: true });
   try {
     connection.pragma('foreign_keys = ON');
-    const prepared = connection.prepare(statement);
-    if (prepared.reader) return prepared.all(values);
-    prepared.run(values);
-    return [];
+    return await work(async (statement, values = []) => {
+      const prepared = connection.prepare(statement);
+      if (prepared.reader) return prepared.all(values);
+      prepared.run(values);
+      return [];
+    });
   } finally {
     connection.close();
   }
-}
+};
 
 async function createPostgres(t) {
   const name = `test_${randomBytes(8).toString('hex')}`;
-  await queryPostgres(POSTGRES_URL, `create database ${name}`);
-  onCleanup(t, () => queryPostgres(POSTGRES_URL, `drop database ${name} with (force)`));
+  const administer = (statement) => inPostgres(POSTGRES_URL)((query) => query(statement));
+  await administer(`create database ${name}`);
+  onCleanup(t, () => administer(`drop database ${name} with (force)`));
   const url = new URL(POSTGRES_URL);
   url.pathname = `/${name}`;
   return {
     env: { DATABASE_URL: url.href },
-    query: (statement, values) => queryPostgres(url.href, statement, values),
+    connected: inPostgres(url.href),
     listTables: `select tablename as name from pg_tables where schemaname = 'public'`,
   };
 }
 
 const createSqlite = (dataDir) => ({
   env: {},
-  query: (statement, values) => querySqlite(join(dataDir, 'survey-feedback.db'), statement, values),
+  connected: inSqlite(join(dataDir, 'survey-feedback.db')),
   listTables: `select name from sqlite_master where type = 'table'`,
 });
 
@@ -70,16 +77,20 @@ const createSqlite = (dataDir) => ({
 export async function createStorage(t) {
   const dataDir = await mkdtemp(join(tmpdir(), 'survey-feedback-test-'));
   onCleanup(t, () => rm(dataDir, { recursive: true, force: true }));
-  const { env, query, listTables } = POSTGRES_URL ? await createPostgres(t) : createSqlite(dataDir);
-  const tables = async () => (await query(listTables)).map(({ name }) => name).sort();
-  const rows = (table) => query(`select * from "${table}"`);
+  const { env, connected, listTables } = POSTGRES_URL
+    ? await createPostgres(t)
+    : createSqlite(dataDir);
+  const query = (statement, values) => connected((ask) => ask(statement, values));
+  const tables = async (ask = query) => (await ask(listTables)).map(({ name }) => name).sort();
+  const rows = (table, ask = query) => ask(`select * from "${table}"`);
 
-  /** Every row of every table, by table name. */
-  async function dump() {
-    const everything = {};
-    for (const table of await tables()) everything[table] = await rows(table);
-    return everything;
-  }
+  /** Every row of every table, by table name. Tests poll this, so it must not hold their server up. */
+  const dump = () =>
+    connected(async (ask) => {
+      const everything = {};
+      for (const table of await tables(ask)) everything[table] = await rows(table, ask);
+      return everything;
+    });
 
   /** The names of the tables that hold this text, in any letter case. */
   async function tablesWith(text) {
