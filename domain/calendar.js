@@ -1,6 +1,5 @@
 // A day is a YYYY-MM-DD string. Days are stepped as dates and only then placed in a zone, because
 // adding 24 hours to a zoned time is wrong across a clock change.
-import { range } from './range.js';
 
 export const PERIODS = [7, 30, 90, 365];
 export const DEFAULT_PERIOD = 30;
@@ -89,9 +88,6 @@ export function startOfDay(day, timeZone) {
   }
   return within * MINUTE_MS;
 }
-
-export const daysEnding = (lastDay, count) =>
-  range(1 - count, 0).map((offset) => addDays(lastDay, offset));
 
 const STARTS_A = {
   day: () => true,

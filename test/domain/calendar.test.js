@@ -6,13 +6,13 @@ import {
   dayAt,
   dayFromNumber,
   dayNumber,
-  daysEnding,
   groupDays,
   HOUR_MS,
   isDay,
   isTimeZone,
   startOfDay,
 } from '../../domain/calendar.js';
+import { daysEnding } from '../support/days.js';
 import { seeded } from '../support/seeded.js';
 
 const startOf = (day, zone) => new Date(startOfDay(day, zone)).toISOString();

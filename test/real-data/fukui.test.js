@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { daysEnding } from '../../domain/calendar.js';
 import { startApp } from '../browser/support/app.js';
 import { choose, see } from '../browser/support/controls.js';
 import { screenshot } from '../browser/support/inspect.js';
+import { daysEnding } from '../support/days.js';
 import { exactKpi } from '../support/exact-kpi.js';
 import { expected, KINDS, replayFukui, rows } from './fukui.js';
 

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import fc from 'fast-check';
-import { daysEnding, HOUR_MS } from '../../domain/calendar.js';
+import { HOUR_MS } from '../../domain/calendar.js';
 import { matchesResponseFilter } from '../../domain/responses.js';
+import { daysEnding } from '../support/days.js';
 import { addSite, addSurvey, answer, answerAll, idsOf, together } from '../support/fixtures.js';
 import { createHistory, phrases, sometimes, WORDS } from '../support/history.js';
 import { expectRefusal } from '../support/http.js';

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { dayAt, daysEnding, HOUR_MS, PERIODS } from '../../domain/calendar.js';
+import { dayAt, HOUR_MS, PERIODS } from '../../domain/calendar.js';
+import { daysEnding } from '../support/days.js';
 import { exactKpi } from '../support/exact-kpi.js';
 import { addSite, addSurvey, answer, together } from '../support/fixtures.js';
 import { seeded } from '../support/seeded.js';

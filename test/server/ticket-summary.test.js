@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { dayAt, daysEnding, HOUR_MS, MINUTE_MS, PERIODS } from '../../domain/calendar.js';
+import { dayAt, HOUR_MS, MINUTE_MS, PERIODS } from '../../domain/calendar.js';
 import { nextStatuses } from '../../domain/tickets.js';
+import { daysEnding } from '../support/days.js';
 import {
   addRegion,
   addRule,

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
-import { addDays, dayAt, daysEnding, groupDays } from '../../domain/calendar.js';
+import { addDays, dayAt, groupDays } from '../../domain/calendar.js';
 import { KINDS, scoresOf } from '../../domain/kpi.js';
 import { matchesResponseFilter } from '../../domain/responses.js';
+import { daysEnding } from './days.js';
 import { exactKpi } from './exact-kpi.js';
 import { plainClearChange, plainMargin } from './plain-margins.js';
 
