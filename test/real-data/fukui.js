@@ -15,8 +15,9 @@ export const expected = JSON.parse(await read('fukui-2025-expected.json'));
 export const KINDS = ['nps', 'csat'];
 
 /**
- * Posts each visitor's two scores through intake at the time they were given, the comment with the
- * NPS one. `atEndOf(day, admin)` runs at the last second of each day, Tokyo time.
+ * Posts each visitor's two scores through intake, the comment with the NPS one. Most go when they
+ * were given. Every tenth waits for the last second of its day, Tokyo time, and those go newest
+ * first. `atEndOf(day, admin)` runs after them.
  */
 export async function replayFukui(server, atEndOf) {
   server.clock.set(rows[0].answered_at);
@@ -26,16 +27,23 @@ export async function replayFukui(server, atEndOf) {
   const siteIds = {};
   for (const { site } of rows) siteIds[site] ??= (await addSite(admin, site)).id;
 
+  function post(row, sentWith) {
+    const details = { siteId: siteIds[row.site], ...sentWith };
+    return Promise.all([
+      answer(server, nps, row.nps, { ...details, comment: row.comment }),
+      answer(server, csat, row.csat, details),
+    ]);
+  }
+
+  const heldBack = [];
   for (const [index, row] of rows.entries()) {
     server.clock.set(row.answered_at);
-    const siteId = siteIds[row.site];
-    await Promise.all([
-      answer(server, nps, row.nps, { siteId, comment: row.comment }),
-      answer(server, csat, row.csat, { siteId }),
-    ]);
+    if (index % 10 === 0) heldBack.unshift(row);
+    else await post(row);
     const day = row.answered_at.slice(0, 10);
     if (rows[index + 1]?.answered_at.startsWith(day)) continue;
     server.clock.set(`${day}T23:59:59+09:00`);
+    for (const late of heldBack.splice(0)) await post(late, { answeredAt: late.answered_at });
     await atEndOf(day, admin);
   }
   return { admin, surveys: { nps, csat }, siteIds };
