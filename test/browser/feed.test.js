@@ -97,6 +97,7 @@ testAtBothSpeeds(
     await network.cut({ api: false });
     await say('Towels');
     network.mend();
+    await network.caughtUp();
     await button(page, /^\d+ new$/).waitFor();
     const reading = await rowsOf(feed);
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setTimeout as pause } from 'node:timers/promises';
 import { READY_RULES } from '../../domain/ready-rules.js';
 import { addRegion, addRule, addSite, addSurvey } from '../support/fixtures.js';
 import { startApp } from './support/app.js';
@@ -33,10 +34,7 @@ const threeSurveys = async (admin) => ({
 
 test('each ready choice is a whole rule in two taps, saved once, with no word of regions', async (t) => {
   const { admin, page, made } = await openRules(t, threeSurveys);
-  await page.route('**/alert-rules', async (route) => {
-    await page.waitForTimeout(300);
-    await route.continue();
-  });
+  await page.route('**/alert-rules', (route) => pause(300).then(() => route.continue()));
   for (const [choice, sentence] of Object.entries({
     'A washroom needs cleaning':
       'Alert when a CSAT score is below 3, and open a ticket for the site’s person.',

@@ -17,6 +17,8 @@ export function watchSocket(page) {
 const isApi = ({ pathname }) => pathname !== '/' && !pathname.startsWith('/app');
 
 export const SLOW_MS = 500;
+// Longer than the app rests between two reads of one thing.
+const QUIET_MS = 2000;
 
 const SERVER_FAULT = {
   status: 500,
@@ -87,6 +89,13 @@ export async function networkOf(page, { latency = 0 } = {}) {
       sockets.clear();
     },
     mend: () => Object.assign(line, { api: true, socket: true, failing: null }),
+    /** Waits for the socket, and for the last of the reads with which the app then catches up. */
+    async caughtUp() {
+      await eventually(() => sockets.size > 0);
+      for (let seen; seen !== requests.length; await pause(line.latency + QUIET_MS)) {
+        seen = requests.length;
+      }
+    },
   };
 }
 
