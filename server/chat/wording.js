@@ -42,7 +42,7 @@ export const NOT_ADDED =
   'That was not added, as this ticket has moved. Write it in the app, or in its new thread if it has one.';
 export const CLOSED_MEANWHILE = 'This ticket has since been closed.';
 
-const HOW_TO_LINK = 'link your account in the app, under Settings › Notifications';
+const HOW_TO_LINK = 'link your account in the app, under Settings › With the app closed';
 export const LINK_FIRST = `Nothing changed. To use commands, ${HOW_TO_LINK}.`;
 export const WHICH_PRIORITY = `Write !priority and one of ${PRIORITIES.join(', ')}`;
 export const HELP =
