@@ -43,5 +43,6 @@ const tickets = [
 export const figures = (schema) => [
   ...months(schema),
   ...tickets,
+  ...schema.readFromIndexes('tickets'),
   ...schema.plannerHints({ largeTables: ['month_counts'], responsesPerKey: {} }),
 ];

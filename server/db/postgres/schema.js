@@ -22,6 +22,8 @@ export const postgresSchema = {
     `create trigger ${table}_no_delete before delete on ${table}
       for each row when (not ${table}_may_go(old)) execute function refuse_change()`,
   ],
+  // An index alone answers only for pages that have been vacuumed since they last changed.
+  readFromIndexes: (table) => [`alter table ${table} set (autovacuum_vacuum_scale_factor = 0.002)`],
   indexHints: () => [],
   plannerHints: ({ largeTables }) =>
     largeTables.map((table) => `alter table ${table} alter "orgId" set (n_distinct = 1)`),

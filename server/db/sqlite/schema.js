@@ -30,6 +30,7 @@ export const sqliteSchema = {
     refusal(table, 'update'),
     refusal(table, 'delete', `when not ${mayGo}`),
   ],
+  readFromIndexes: () => [],
   indexHints,
   plannerHints,
   replacePlannerHints: (hints) => ['delete from sqlite_stat1', ...plannerHints(hints)],
